@@ -1,0 +1,1186 @@
+# Generated from server/api by "npm run generate". DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Miyar API
+  version: 1.0.0
+  description: "Every operation names its minimum role in `x-access`: public, staff or manager. A row
+    of another organisation or branch is a 404. A request body holds at most 1 MiB unless the
+    operation sets `x-max-body-bytes`. The client generates the UUID of whatever it creates."
+security:
+  - session: []
+paths:
+  /healthz:
+    get:
+      operationId: GetHealth
+      summary: Report that the process is serving requests.
+      x-access: public
+      security: []
+      responses:
+        "200":
+          description: The process is live.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /me:
+    get:
+      operationId: GetProfile
+      summary: Get the signed-in user with their organisation and branches.
+      x-access: staff
+      responses:
+        "200":
+          description: The profile.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /auth/otp:
+    post:
+      operationId: SendCode
+      summary: Send a six-digit code by SMS.
+      description: A code is valid for 5 minutes and 5 attempts, and can be replaced after 60 seconds.
+        Every purpose except `login` needs a session.
+      x-access: public
+      security:
+        - {}
+        - session: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CodeRequest"
+      responses:
+        "200":
+          description: The code was sent.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CodeChallenge"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /auth/verify:
+    post:
+      operationId: VerifyCode
+      summary: Exchange a code for a session token or a phone proof.
+      description: A wrong code is a 400 and an expired one a 410. The fifth wrong code and every later
+        attempt are a 429.
+      x-access: public
+      security:
+        - {}
+        - session: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CodeAttempt"
+      responses:
+        "200":
+          description: The code was correct.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CodeResult"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /auth/sign-out:
+    post:
+      operationId: SignOut
+      summary: Revoke the current session.
+      x-access: staff
+      responses:
+        "204":
+          description: The session is revoked.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /kyc-form:
+    get:
+      operationId: GetKycForm
+      summary: Get the current acquaintance form and privacy notice in both languages.
+      x-access: staff
+      responses:
+        "200":
+          description: The texts, with the organisation's name filled in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KycForm"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /verifications:
+    get:
+      operationId: ListVerifications
+      summary: List verifications, newest first.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/Search"
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/VerificationStatus"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/VerificationPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    post:
+      operationId: CreateVerification
+      summary: Save a verification whose files are already uploaded.
+      description: A repeated request returns the stored record. The same `id` with other content is a
+        409, and the `id` of a deleted record is a 410.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewVerification"
+      responses:
+        "201":
+          description: The record and each of its files are stored.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Verification"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /verifications/summary:
+    get:
+      operationId: GetVerificationSummary
+      summary: Count the records that need attention.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+      responses:
+        "200":
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/VerificationSummary"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /verifications/{id}:
+    get:
+      operationId: GetVerification
+      summary: Get a verification. The view is logged.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Verification"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    put:
+      operationId: UpdateVerification
+      summary: Replace the fields of an unsealed verification.
+      description: Changing a value that the signed form showed needs a new signature or none; keeping the
+        old one is a 409 `signature_outdated`.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VerificationUpdate"
+      responses:
+        "200":
+          description: The updated record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Verification"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    delete:
+      operationId: DeleteVerification
+      summary: Delete an unsealed verification. The deletion is logged.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/ExpectedVersion"
+      responses:
+        "204":
+          description: The record and its data key are deleted.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /verifications/{id}/seal:
+    get:
+      operationId: CheckSeal
+      summary: Verify a sealed record against its signed manifest and its stored files.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The result of this check.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SealCheck"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    post:
+      operationId: SealVerification
+      summary: Seal a record whose status is `pending_seal`.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VersionedRequest"
+      responses:
+        "200":
+          description: The sealed record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Verification"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /verifications/{id}/files/{kind}/{sha256}:
+    put:
+      operationId: UploadVerificationFile
+      summary: Upload an image before the request that refers to it.
+      description: A JPEG or PNG of at most 8 MiB and 25 megapixels; a signature is a PNG. An upload that
+        no record refers to is deleted after a day.
+      x-access: staff
+      x-max-body-bytes: 8388608
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/FileKindParameter"
+        - $ref: "#/components/parameters/FileHashParameter"
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      responses:
+        "204":
+          description: The file is stored.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    get:
+      operationId: DownloadVerificationFile
+      summary: Download an image that the record refers to.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/FileKindParameter"
+        - $ref: "#/components/parameters/FileHashParameter"
+      responses:
+        "200":
+          description: The image.
+          content:
+            image/*:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+components:
+  securitySchemes:
+    session:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  parameters:
+    ID:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+      x-oapi-codegen-extra-tags:
+        validate: required
+    BranchFilter:
+      name: branch_id
+      in: query
+      description: Restricts the result to one branch. The default is all of the user's branches.
+      schema:
+        type: string
+        format: uuid
+    Search:
+      name: search
+      in: query
+      description: Word prefixes, in any order. Letter case and Turkish letters are folded.
+      schema:
+        type: string
+        maxLength: 200
+      x-oapi-codegen-extra-tags:
+        validate: omitempty,max=200,text
+    Cursor:
+      name: cursor
+      in: query
+      description: The `next_cursor` of the previous page.
+      schema:
+        type: string
+        maxLength: 1000
+      x-oapi-codegen-extra-tags:
+        validate: omitempty,max=1000,text
+    Limit:
+      name: limit
+      in: query
+      description: The page size. The default is 30.
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 100
+      x-oapi-codegen-extra-tags:
+        validate: omitempty,min=1,max=100
+    ExpectedVersion:
+      name: expected_version
+      in: query
+      required: true
+      schema:
+        type: integer
+        minimum: 1
+      x-oapi-codegen-extra-tags:
+        validate: min=1
+    FileKindParameter:
+      name: kind
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/FileKind"
+      x-oapi-codegen-extra-tags:
+        validate: required,enum
+    FileHashParameter:
+      name: sha256
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/FileHash"
+      x-oapi-codegen-extra-tags:
+        validate: required,sha256
+  responses:
+    ProblemResponse:
+      description: An error, as RFC 9457 problem details.
+      content:
+        application/problem+json:
+          schema:
+            $ref: "#/components/schemas/Problem"
+  schemas:
+    Problem:
+      type: object
+      required:
+        - title
+        - status
+        - code
+      properties:
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        status:
+          type: integer
+        code:
+          $ref: "#/components/schemas/ErrorCode"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        detail:
+          type: string
+          description: For developers. Clients translate `code`.
+        request_id:
+          type: string
+        errors:
+          type: array
+          items:
+            $ref: "#/components/schemas/FieldError"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,dive
+        params:
+          type: object
+          additionalProperties: true
+          description: Values for the message, such as `attempts_left` or `retry_after_seconds`.
+    FieldError:
+      type: object
+      required:
+        - field
+        - code
+      properties:
+        field:
+          type: string
+          description: A dotted path, such as `lines.0.grams`.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        code:
+          $ref: "#/components/schemas/FieldErrorCode"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+    FieldErrorCode:
+      type: string
+      enum:
+        - required
+        - invalid
+        - too_small
+        - too_large
+        - too_short
+        - too_long
+        - too_precise
+        - checksum
+    ErrorCode:
+      type: string
+      enum:
+        - malformed_request
+        - validation_failed
+        - body_too_large
+        - unauthenticated
+        - manager_required
+        - not_found
+        - method_not_allowed
+        - id_conflict
+        - version_conflict
+        - rate_limited
+        - service_unavailable
+        - internal_error
+        - account_not_found
+        - code_wrong
+        - code_expired
+        - code_locked
+        - resend_too_early
+        - phone_country_not_allowed
+        - phone_proof_invalid
+        - sms_failed
+        - card_expired
+        - signature_outdated
+        - verification_deleted
+        - verification_sealed
+        - verification_not_sealed
+        - verification_incomplete
+        - verification_corrupt
+        - file_not_uploaded
+        - file_hash_mismatch
+        - file_corrupt
+        - image_invalid
+        - image_too_large
+        - id_images_not_allowed
+    VersionedRequest:
+      type: object
+      required:
+        - expected_version
+      properties:
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+    Decimal:
+      type: string
+      format: decimal
+      example: "1234.56"
+      x-go-type: decimal.Decimal
+      x-go-type-import:
+        path: github.com/shopspring/decimal
+    Language:
+      type: string
+      enum:
+        - tr
+        - en
+    Role:
+      type: string
+      enum:
+        - staff
+        - manager
+    Sector:
+      type: string
+      enum:
+        - jewellery
+        - real_estate
+        - car_rental
+        - lodging
+        - finance
+        - legal
+        - membership
+        - other
+    Profile:
+      type: object
+      required:
+        - id
+        - name
+        - phone
+        - role
+        - organisation
+        - branches
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        phone:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        role:
+          $ref: "#/components/schemas/Role"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        organisation:
+          $ref: "#/components/schemas/Organisation"
+        branches:
+          type: array
+          items:
+            $ref: "#/components/schemas/Branch"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    Organisation:
+      type: object
+      required:
+        - id
+        - name
+        - tax_id
+        - tax_office
+        - address
+        - district
+        - city
+        - sector
+        - stores_id_images
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        tax_id:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        tax_office:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        address:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        district:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        city:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        sector:
+          $ref: "#/components/schemas/Sector"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        stores_id_images:
+          type: boolean
+          description: False for lodging, which may not keep card images or portraits.
+    Branch:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+    CodePurpose:
+      type: string
+      description: The default is `login`.
+      enum:
+        - login
+        - verification
+    CodeRequest:
+      type: object
+      required:
+        - phone
+      properties:
+        phone:
+          type: string
+          maxLength: 32
+          example: 0532 123 45 67
+          x-oapi-codegen-extra-tags:
+            validate: required,max=32,text
+        purpose:
+          $ref: "#/components/schemas/CodePurpose"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        language:
+          $ref: "#/components/schemas/Language"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+    CodeChallenge:
+      type: object
+      required:
+        - phone
+        - expires_in_seconds
+        - resend_in_seconds
+      properties:
+        phone:
+          type: string
+          description: The number in E.164 format.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        expires_in_seconds:
+          type: integer
+        resend_in_seconds:
+          type: integer
+    CodeAttempt:
+      type: object
+      required:
+        - phone
+        - code
+      properties:
+        phone:
+          type: string
+          maxLength: 32
+          x-oapi-codegen-extra-tags:
+            validate: required,max=32,text
+        code:
+          type: string
+          minLength: 6
+          maxLength: 6
+          x-validate: number
+          x-oapi-codegen-extra-tags:
+            validate: required,min=6,max=6,notblank,text,number
+        purpose:
+          $ref: "#/components/schemas/CodePurpose"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        device_name:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+    CodeResult:
+      type: object
+      properties:
+        token:
+          type: string
+          description: The session token. Present for `login`.
+        phone_proof:
+          type: string
+          description: Present for `verification`. Marks this phone as verified on one record of this
+            organisation, within 30 days.
+    KycForm:
+      type: object
+      required:
+        - version
+        - tr
+        - en
+      properties:
+        version:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        tr:
+          $ref: "#/components/schemas/KycFormText"
+        en:
+          $ref: "#/components/schemas/KycFormText"
+    KycFormText:
+      type: object
+      required:
+        - title
+        - organisation_name
+        - account_question
+        - own_account_answer
+        - third_party_answer
+        - declaration
+        - privacy_acknowledgement
+        - privacy_link_text
+        - privacy_notice
+      properties:
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        organisation_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        account_question:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        own_account_answer:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        third_party_answer:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        declaration:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        privacy_acknowledgement:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        privacy_link_text:
+          type: string
+          description: The part of `privacy_acknowledgement` that opens the notice.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        privacy_notice:
+          type: array
+          items:
+            $ref: "#/components/schemas/NoticeSection"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    NoticeSection:
+      type: object
+      required:
+        - heading
+        - body
+      properties:
+        heading:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        body:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+    VerificationStatus:
+      type: string
+      enum:
+        - draft
+        - pending_seal
+        - sealed
+    VerificationMethod:
+      type: string
+      enum:
+        - nfc
+        - ocr
+    MissingItem:
+      type: string
+      enum:
+        - id
+        - phone
+        - signature
+        - address
+        - occupation
+    IdentityDocumentType:
+      type: string
+      enum:
+        - id_card
+        - legacy_id_card
+    IdentityField:
+      type: string
+      enum:
+        - national_id
+        - first_name
+        - last_name
+        - birth_date
+        - doc_no
+        - doc_expiry
+    FileKind:
+      type: string
+      enum:
+        - card_front
+        - card_back
+        - portrait
+        - signature
+    FileHash:
+      type: string
+      description: The SHA-256 of the file, in lower-case hexadecimal.
+      x-validate: sha256
+    Identity:
+      type: object
+      required:
+        - document_type
+        - first_name
+        - last_name
+        - birth_date
+        - doc_no
+      properties:
+        document_type:
+          $ref: "#/components/schemas/IdentityDocumentType"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        national_id:
+          type: string
+          description: Required for Turkish documents.
+          x-validate: national_id
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,national_id
+        first_name:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,notblank,text
+        last_name:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,notblank,text
+        birth_date:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags:
+            validate: required
+        doc_no:
+          type: string
+          minLength: 1
+          maxLength: 20
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=20,notblank,text
+        doc_expiry:
+          type: string
+          format: date
+          description: Absent for `legacy_id_card` only.
+        typed_fields:
+          type: array
+          description: The fields that the user typed or corrected.
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/IdentityField"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,unique,dive,enum
+    IdentityImages:
+      type: object
+      properties:
+        card_front:
+          $ref: "#/components/schemas/FileHash"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,sha256
+        card_back:
+          $ref: "#/components/schemas/FileHash"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,sha256
+        portrait:
+          $ref: "#/components/schemas/FileHash"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,sha256
+    FormAnswers:
+      type: object
+      description: The customer's answers and signature. Signing acknowledges the privacy notice.
+      required:
+        - form_version
+        - language
+        - acts_for_third_party
+        - signature_hash
+      properties:
+        form_version:
+          type: string
+          maxLength: 20
+          x-oapi-codegen-extra-tags:
+            validate: required,max=20,text
+        language:
+          $ref: "#/components/schemas/Language"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        acts_for_third_party:
+          type: boolean
+        third_party_name:
+          type: string
+          maxLength: 200
+          description: Required when `acts_for_third_party` is true.
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+        signature_hash:
+          $ref: "#/components/schemas/FileHash"
+          x-oapi-codegen-extra-tags:
+            validate: required,sha256
+    VerificationFields:
+      type: object
+      required:
+        - identity
+      properties:
+        identity:
+          $ref: "#/components/schemas/Identity"
+        images:
+          $ref: "#/components/schemas/IdentityImages"
+        address:
+          type: string
+          maxLength: 500
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=500,text
+        occupation:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+        phone:
+          type: string
+          maxLength: 32
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=32,text
+        form:
+          $ref: "#/components/schemas/FormAnswers"
+    NewVerification:
+      type: object
+      required:
+        - id
+        - branch_id
+        - captured_at
+        - fields
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        captured_at:
+          type: string
+          format: date-time
+          description: When the card was read, at most 180 days ago. A future time counts as now.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        fields:
+          $ref: "#/components/schemas/VerificationFields"
+        phone_proof:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+    VerificationUpdate:
+      type: object
+      required:
+        - expected_version
+        - fields
+      properties:
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        fields:
+          $ref: "#/components/schemas/VerificationFields"
+        phone_proof:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+    SignedForm:
+      type: object
+      description: The form as the customer saw it. A value that it did not show is absent.
+      required:
+        - text
+        - signed_at
+      properties:
+        text:
+          $ref: "#/components/schemas/KycFormText"
+        signed_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        address:
+          type: string
+        occupation:
+          type: string
+        phone:
+          type: string
+    Verification:
+      type: object
+      required:
+        - id
+        - version
+        - branch_id
+        - created_at
+        - created_by_name
+        - method
+        - status
+        - missing
+        - is_card_expired
+        - fields
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        version:
+          type: integer
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        created_at:
+          type: string
+          format: date-time
+          description: The capture time.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        created_by_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        method:
+          $ref: "#/components/schemas/VerificationMethod"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        status:
+          $ref: "#/components/schemas/VerificationStatus"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        missing:
+          type: array
+          items:
+            $ref: "#/components/schemas/MissingItem"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive,enum
+        is_card_expired:
+          type: boolean
+          description: The card had expired at `created_at`.
+        fields:
+          $ref: "#/components/schemas/VerificationFields"
+        phone_verified_at:
+          type: string
+          format: date-time
+        signed_form:
+          $ref: "#/components/schemas/SignedForm"
+        sealed_by_name:
+          type: string
+        sealed_at:
+          type: string
+          format: date-time
+        seal_signature_valid:
+          type: boolean
+          description: Whether the stored signature matched `signature_hash` at sealing.
+    VerificationListItem:
+      type: object
+      required:
+        - id
+        - branch_id
+        - created_at
+        - first_name
+        - last_name
+        - method
+        - status
+        - missing
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        created_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        first_name:
+          type: string
+          description: Empty when the stored record is corrupt.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        last_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        method:
+          $ref: "#/components/schemas/VerificationMethod"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        status:
+          $ref: "#/components/schemas/VerificationStatus"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        missing:
+          type: array
+          items:
+            $ref: "#/components/schemas/MissingItem"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive,enum
+    VerificationPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/VerificationListItem"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        next_cursor:
+          type: string
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: required
+    VerificationSummary:
+      type: object
+      description: Counting stops at 100.
+      required:
+        - pending_seal_count
+        - draft_count
+      properties:
+        pending_seal_count:
+          type: integer
+        oldest_pending_seal_at:
+          type: string
+          format: date-time
+        draft_count:
+          type: integer
+    SealCheck:
+      type: object
+      required:
+        - sealed_by_name
+        - sealed_at
+        - signature_valid
+        - record_intact
+      properties:
+        sealed_by_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        sealed_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        signature_valid:
+          type: boolean
+          description: The stored signature matched `signature_hash` at sealing and matches it now.
+        record_intact:
+          type: boolean
+          description: The manifest's signature is valid, and the fields and files match it.
