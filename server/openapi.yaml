@@ -478,6 +478,20 @@ components:
         - image_invalid
         - image_too_large
         - id_images_not_allowed
+    AuditAction:
+      type: string
+      enum:
+        - signed_in
+        - signed_out
+        - verification_created
+        - verification_viewed
+        - verification_updated
+        - verification_sealed
+        - verification_deleted
+    LiveEventType:
+      type: string
+      enum:
+        - verification
     VersionedRequest:
       type: object
       required:

@@ -58,6 +58,8 @@ components:
         - phone_country_not_allowed
         - phone_proof_invalid
         - sms_failed
+    AuditAction:
+      enum: [signed_in, signed_out]
     CodePurpose:
       type: string
       description: The default is `login`.

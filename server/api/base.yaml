@@ -94,6 +94,9 @@ components:
         - rate_limited
         - service_unavailable
         - internal_error
+    # Like ErrorCode, these two enums are extended by each feature's file.
+    AuditAction: { type: string, enum: [] }
+    LiveEventType: { type: string, enum: [] }
     VersionedRequest:
       type: object
       required: [expected_version]

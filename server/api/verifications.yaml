@@ -175,6 +175,17 @@ components:
         - image_invalid
         - image_too_large
         - id_images_not_allowed
+    AuditAction:
+      enum:
+        [
+          verification_created,
+          verification_viewed,
+          verification_updated,
+          verification_sealed,
+          verification_deleted,
+        ]
+    LiveEventType:
+      enum: [verification]
     VerificationStatus:
       type: string
       enum: [draft, pending_seal, sealed]

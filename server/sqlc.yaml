@@ -1,0 +1,33 @@
+version: '2'
+sql:
+  - &feature
+    engine: postgresql
+    schema: migrations
+    queries: internal/accounts
+    gen:
+      go: &go
+        out: internal/accounts/store
+        package: store
+        sql_package: pgx/v5
+        emit_empty_slices: true
+        emit_pointers_for_null_types: true
+        omit_unused_structs: true
+        query_parameter_limit: 2
+  - { <<: *feature, queries: internal/audit, gen: { go: { <<: *go, out: internal/audit/store } } }
+  - { <<: *feature, queries: internal/auth, gen: { go: { <<: *go, out: internal/auth/store } } }
+  - { <<: *feature, queries: internal/keys, gen: { go: { <<: *go, out: internal/keys/store } } }
+  - { <<: *feature, queries: internal/ratelimit, gen: { go: { <<: *go, out: internal/ratelimit/store } } }
+  - { <<: *feature, queries: internal/verifications, gen: { go: { <<: *go, out: internal/verifications/store } } }
+overrides:
+  go:
+    overrides:
+      - { db_type: uuid, go_type: github.com/google/uuid.UUID }
+      - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }
+      - { db_type: timestamptz, go_type: time.Time }
+      - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+      - { db_type: date, go_type: time.Time }
+      - { db_type: date, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+      - { db_type: pg_catalog.int4, go_type: int }
+      - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
+      - { db_type: pg_catalog.numeric, go_type: github.com/shopspring/decimal.Decimal }
+      - { db_type: pg_catalog.numeric, nullable: true, go_type: { import: github.com/shopspring/decimal, type: Decimal, pointer: true } }
