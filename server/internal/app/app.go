@@ -1,0 +1,57 @@
+// Package app wires the features together. Every entry point calls New with its own dependencies.
+package app
+
+import (
+	"log/slog"
+	"net/http"
+
+	"github.com/hibiken/asynq"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"miyar.app/server/internal/auth"
+	"miyar.app/server/internal/clock"
+	"miyar.app/server/internal/httpserver"
+	"miyar.app/server/internal/jobs"
+	"miyar.app/server/internal/keys"
+	"miyar.app/server/internal/objectstore"
+	"miyar.app/server/internal/sms"
+)
+
+// Settings holds the options that have defaults. Its tags name their environment variables.
+type Settings struct {
+	HTTP       httpserver.Settings
+	CodeLimits auth.Limits
+}
+
+// Dependencies is everything that differs between production, development and tests.
+type Dependencies struct {
+	Settings   Settings
+	Logger     *slog.Logger
+	Clock      clock.Clock
+	Pool       *pgxpool.Pool
+	Redis      asynq.RedisConnOpt
+	Objects    objectstore.Store
+	Keyring    *keys.Keyring
+	Signer     *keys.Signer
+	SessionKey keys.Key
+
+	DefaultSMSSender sms.Sender
+}
+
+// App is one server instance. The entry point serves Handler and calls Jobs.Run.
+type App struct {
+	Services
+	Handler http.Handler
+	Jobs    *jobs.Runner
+}
+
+// New wires an instance. It starts no goroutine and opens no connection.
+func New(dependencies Dependencies) *App {
+	runner := jobs.NewRunner(dependencies.Redis, dependencies.Logger)
+	services := newServices(dependencies, runner)
+	handler := httpserver.NewRouter(newHandlers(dependencies, services), services.Auth, dependencies.Settings.HTTP, dependencies.Logger)
+	return &App{Services: services, Handler: handler, Jobs: runner}
+}
+
+// Close releases what the instance opened. The caller owns the dependencies.
+func (a *App) Close() error { return a.Jobs.Close() }

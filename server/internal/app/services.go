@@ -1,0 +1,36 @@
+package app
+
+import (
+	"miyar.app/server/internal/accounts"
+	"miyar.app/server/internal/auth"
+	"miyar.app/server/internal/jobs"
+	"miyar.app/server/internal/sms"
+	"miyar.app/server/internal/verifications"
+)
+
+// Services holds one service per feature.
+type Services struct {
+	Accounts      *accounts.Service
+	Auth          *auth.Service
+	Verifications *verifications.Service
+}
+
+// newServices creates each service after those that it depends on.
+func newServices(d Dependencies, runner *jobs.Runner) Services {
+	var s Services
+
+	s.Accounts = &accounts.Service{Pool: d.Pool, Clock: d.Clock}
+
+	s.Auth = &auth.Service{
+		Pool: d.Pool, Clock: d.Clock, SessionKey: d.SessionKey, Limits: d.Settings.CodeLimits,
+		SMS: &sms.Dispatcher{DefaultSender: d.DefaultSMSSender},
+	}
+	s.Auth.RegisterJobs(runner)
+
+	s.Verifications = &verifications.Service{
+		Pool: d.Pool, Clock: d.Clock, Keyring: d.Keyring, Signer: d.Signer, Objects: d.Objects, Auth: s.Auth,
+	}
+	s.Verifications.RegisterJobs(runner)
+
+	return s
+}

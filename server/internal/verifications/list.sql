@@ -1,0 +1,50 @@
+-- name: ListVerificationKeys :many
+-- Reads at most one page from each branch's index and merges them.
+SELECT page.id, page.created_at
+FROM branches b, LATERAL (
+    SELECT v.id, v.created_at FROM verifications v
+    WHERE v.branch_id = b.id
+        AND (sqlc.narg(status)::text IS NULL OR v.status = sqlc.narg(status))
+        AND (v.created_at, v.id) < (@after_time::timestamptz, @after_id::uuid)
+    ORDER BY v.created_at DESC, v.id DESC
+    LIMIT @row_limit::integer
+) page
+WHERE b.id = ANY(@branch_ids::uuid[])
+ORDER BY page.created_at DESC, page.id DESC
+LIMIT @row_limit::integer;
+
+-- name: SearchVerificationKeys :many
+SELECT page.id, page.created_at
+FROM branches b, LATERAL (
+    SELECT p.verification_id AS id, p.created_at FROM verification_name_prefixes p
+    WHERE p.branch_id = b.id AND p.prefix = @prefix
+        AND ' ' || p.folded_name LIKE ALL(@patterns::text[])
+        AND (sqlc.narg(status)::text IS NULL
+            OR sqlc.narg(status) = (SELECT v.status FROM verifications v WHERE v.id = p.verification_id))
+        AND (p.created_at, p.verification_id) < (@after_time::timestamptz, @after_id::uuid)
+    ORDER BY p.created_at DESC, p.verification_id DESC
+    LIMIT @row_limit::integer
+) page
+WHERE b.id = ANY(@branch_ids::uuid[])
+ORDER BY page.created_at DESC, page.id DESC
+LIMIT @row_limit::integer;
+
+-- name: ListVerificationsByID :many
+SELECT v.id, v.org_id, v.branch_id, v.created_at, v.method, v.status, v.missing, v.encrypted_content,
+    k.master_key_id, k.wrapped_key
+FROM verifications v
+JOIN data_keys k ON k.owner_id = v.id AND k.purpose = 'verification'
+WHERE v.id = ANY(@ids::uuid[])
+ORDER BY v.created_at DESC, v.id DESC;
+
+-- name: ListOldestCaptureTimes :many
+SELECT page.created_at
+FROM branches b, LATERAL (
+    SELECT v.created_at FROM verifications v
+    WHERE v.branch_id = b.id AND v.status = @status
+    ORDER BY v.created_at
+    LIMIT @row_limit::integer
+) page
+WHERE b.id = ANY(@branch_ids::uuid[])
+ORDER BY page.created_at
+LIMIT @row_limit::integer;
