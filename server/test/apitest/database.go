@@ -1,0 +1,47 @@
+package apitest
+
+import (
+	"cmp"
+	"context"
+	"database/sql"
+	"net/url"
+	"os"
+	"strings"
+	"testing"
+
+	"github.com/peterldowns/pgtestdb"
+	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/stretchr/testify/require"
+
+	"miyar.app/server/internal/database"
+	"miyar.app/server/migrations"
+	"miyar.app/server/test/fixture"
+)
+
+// CreateDatabase returns the URL of a migrated database that is dropped when the test passes.
+// TEST_DATABASE_URL names the PostgreSQL server.
+func CreateDatabase(t testing.TB) string {
+	t.Helper()
+	serverURL, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), fixture.FormatLocalDatabaseURL("postgres")))
+	require.NoError(t, err)
+	password, _ := serverURL.User.Password()
+	return pgtestdb.Custom(t, pgtestdb.Config{
+		DriverName:                "pgx",
+		Host:                      serverURL.Hostname(),
+		Port:                      cmp.Or(serverURL.Port(), "5432"),
+		User:                      serverURL.User.Username(),
+		Password:                  password,
+		Database:                  strings.TrimPrefix(serverURL.Path, "/"),
+		Options:                   serverURL.RawQuery,
+		ForceTerminateConnections: true,
+	}, migrator{}).URL()
+}
+
+// migrator lets pgtestdb build one template database per set of migrations.
+type migrator struct{}
+
+func (migrator) Hash() (string, error) { return common.HashDirs(migrations.Files, "*.sql", ".") }
+
+func (migrator) Migrate(_ context.Context, _ *sql.DB, config pgtestdb.Config) error {
+	return database.Migrate(config.URL())
+}
