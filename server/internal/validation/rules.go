@@ -15,7 +15,7 @@ import (
 	"miyar.app/server/internal/turkish"
 )
 
-// These bounds reject values such as 1e999999999, whose comparison would exhaust memory.
+// These bounds reject values such as 1e9999 before any arithmetic is done on them.
 const (
 	maxDecimalExponent = 30
 	maxCoefficientBits = 128
