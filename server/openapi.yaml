@@ -94,6 +94,49 @@ paths:
           description: The session is revoked.
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /integrations/einvoice:
+    get:
+      operationId: GetIntegrator
+      summary: Get the organisation's e-document integrator. Credentials are never returned.
+      x-access: manager
+      responses:
+        "200":
+          description: The connection.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IntegratorConnection"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    put:
+      operationId: ConnectIntegrator
+      summary: Check a Mysoft access key and store it encrypted.
+      description: The key must cover the company that has the organisation's tax ID.
+      x-access: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/IntegratorCredentials"
+      responses:
+        "200":
+          description: The connection.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IntegratorConnection"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    delete:
+      operationId: DisconnectIntegrator
+      summary: Delete the stored access key.
+      x-access: manager
+      responses:
+        "204":
+          description: The organisation has no integrator.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /kyc-form:
     get:
       operationId: GetKycForm
@@ -465,6 +508,11 @@ components:
         - phone_country_not_allowed
         - phone_proof_invalid
         - sms_failed
+        - integrator_not_connected
+        - integrator_credentials_rejected
+        - integrator_company_mismatch
+        - integrator_rejected
+        - integrator_unreachable
         - card_expired
         - signature_outdated
         - verification_deleted
@@ -483,6 +531,8 @@ components:
       enum:
         - signed_in
         - signed_out
+        - integrator_connected
+        - integrator_disconnected
         - verification_created
         - verification_viewed
         - verification_updated
@@ -707,6 +757,44 @@ components:
           type: string
           description: Present for `verification`. Marks this phone as verified on one record of this
             organisation, within 30 days.
+    IntegratorName:
+      type: string
+      enum:
+        - none
+        - mysoft
+    IntegratorConnection:
+      type: object
+      required:
+        - einvoice_integrator
+      properties:
+        einvoice_integrator:
+          $ref: "#/components/schemas/IntegratorName"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        company_name:
+          type: string
+          description: The name that the integrator has on file.
+        connected_at:
+          type: string
+          format: date-time
+    IntegratorCredentials:
+      type: object
+      required:
+        - client_id
+        - client_secret
+      properties:
+        client_id:
+          type: string
+          minLength: 1
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=200,notblank,text
+        client_secret:
+          type: string
+          minLength: 1
+          maxLength: 500
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=500,notblank,text
     KycForm:
       type: object
       required:

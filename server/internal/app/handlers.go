@@ -5,6 +5,7 @@ import (
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/auth"
 	"miyar.app/server/internal/health"
+	"miyar.app/server/internal/integrator"
 	"miyar.app/server/internal/kycform"
 	"miyar.app/server/internal/verifications"
 )
@@ -14,6 +15,7 @@ type (
 	accountsHandler      = accounts.Handler
 	authHandler          = auth.Handler
 	healthHandler        = health.Handler
+	integratorHandler    = integrator.Handler
 	kycFormHandler       = kycform.Handler
 	verificationsHandler = verifications.Handler
 )
@@ -23,6 +25,7 @@ type handlers struct {
 	accountsHandler
 	authHandler
 	healthHandler
+	integratorHandler
 	kycFormHandler
 	verificationsHandler
 }
@@ -32,6 +35,7 @@ func newHandlers(d Dependencies, s Services) api.StrictServerInterface {
 		accountsHandler{Service: s.Accounts},
 		authHandler{Service: s.Auth},
 		healthHandler{},
+		integratorHandler{Service: s.Integrator},
 		kycFormHandler{Pool: d.Pool},
 		verificationsHandler{Service: s.Verifications},
 	}

@@ -3,6 +3,7 @@ package app
 import (
 	"miyar.app/server/internal/accounts"
 	"miyar.app/server/internal/auth"
+	"miyar.app/server/internal/integrator"
 	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/sms"
 	"miyar.app/server/internal/verifications"
@@ -12,6 +13,7 @@ import (
 type Services struct {
 	Accounts      *accounts.Service
 	Auth          *auth.Service
+	Integrator    *integrator.Service
 	Verifications *verifications.Service
 }
 
@@ -26,6 +28,8 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 		SMS: &sms.Dispatcher{DefaultSender: d.DefaultSMSSender},
 	}
 	s.Auth.RegisterJobs(runner)
+
+	s.Integrator = &integrator.Service{Pool: d.Pool, Clock: d.Clock, Keyring: d.Keyring, Client: d.Mysoft}
 
 	s.Verifications = &verifications.Service{
 		Pool: d.Pool, Clock: d.Clock, Keyring: d.Keyring, Signer: d.Signer, Objects: d.Objects, Auth: s.Auth,
