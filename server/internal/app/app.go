@@ -13,6 +13,7 @@ import (
 	"miyar.app/server/internal/httpserver"
 	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/keys"
+	"miyar.app/server/internal/mail"
 	"miyar.app/server/internal/mysoft"
 	"miyar.app/server/internal/objectstore"
 	"miyar.app/server/internal/sms"
@@ -36,6 +37,7 @@ type Dependencies struct {
 	Signer     *keys.Signer
 	SessionKey keys.Key
 
+	Mail             mail.Sender
 	DefaultSMSSender sms.Sender
 	Mysoft           *mysoft.Client
 }

@@ -22,15 +22,6 @@ type Authenticator interface {
 	AuthenticateToken(ctx context.Context, token string) (access.Actor, error)
 }
 
-// Settings configures the HTTP layer.
-type Settings struct {
-	// TrustedProxies holds the CIDR ranges whose X-Forwarded-For entries are skipped. When it is
-	// empty, the header is ignored.
-	TrustedProxies []string `env:"TRUSTED_PROXIES"`
-	// RequestsPerMinute limits each client IP address on each server instance. Zero disables it.
-	RequestsPerMinute int `env:"REQUESTS_PER_IP_PER_MINUTE" envDefault:"3000"`
-}
-
 // NewRouter serves every operation of the OpenAPI document.
 func NewRouter(handlers api.StrictServerInterface, authenticator Authenticator, settings Settings, logger *slog.Logger) http.Handler {
 	problems := problemWriter{logger: logger}
@@ -41,6 +32,7 @@ func NewRouter(handlers api.StrictServerInterface, authenticator Authenticator, 
 		problems.recoverPanics,
 		resolveClientIP(settings.TrustedProxies),
 		middleware.SetHeader("Cache-Control", "no-store"),
+		middleware.SetHeader("Strict-Transport-Security", "max-age=31536000"),
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
 	)
 	if settings.RequestsPerMinute > 0 {

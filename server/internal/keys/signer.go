@@ -31,9 +31,15 @@ type Signer struct {
 }
 
 func NewSigner(seed Key, previousKeys PublicKeys) *Signer {
-	privateKey := ed25519.NewKeyFromSeed(seed[:])
-	currentKey := privateKey.Public().(ed25519.PublicKey)
-	return &Signer{PublicKeys: append(PublicKeys{currentKey}, previousKeys...), privateKey: privateKey}
+	return &Signer{
+		PublicKeys: append(PublicKeys{DerivePublicKey(seed)}, previousKeys...),
+		privateKey: ed25519.NewKeyFromSeed(seed[:]),
+	}
+}
+
+// DerivePublicKey returns the public key of an Ed25519 seed.
+func DerivePublicKey(seed Key) ed25519.PublicKey {
+	return ed25519.NewKeyFromSeed(seed[:]).Public().(ed25519.PublicKey)
 }
 
 // KeyID names the current key.
