@@ -4,6 +4,8 @@ import jest from 'eslint-plugin-jest';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+import app from './eslint.app.mjs';
+
 export default defineConfig(
   globalIgnores(['**/.expo/', '**/dist/', '**/build/', '**/*.gen.ts', '**/*-env.d.ts', 'server/']),
   js.configs.recommended,
@@ -29,5 +31,6 @@ export default defineConfig(
     },
   },
   { files: ['**/*.test.{ts,tsx}'], extends: [jest.configs['flat/recommended']] },
+  app,
   prettier
 );

@@ -1,0 +1,28 @@
+const preset = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = [
+  '@noble',
+  '@scure',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'mrz',
+];
+const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFiles: ['<rootDir>/src/testing/mockNativeModules.ts'],
+  transform: {
+    '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+    '\\.onnx$': 'jest-expo/src/preset/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+    ...otherPatterns,
+  ],
+  clearMocks: true,
+  // The first test of a file also pays for transforming lazily loaded modules.
+  testTimeout: 120_000,
+};

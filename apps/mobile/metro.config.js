@@ -1,0 +1,4 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { extendMetroConfig } = require('./metro.shared');
+
+module.exports = extendMetroConfig(getDefaultConfig(__dirname));

@@ -1,0 +1,82 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsOnline, useQueuedCount } from '@/api';
+import { useScheme } from '@/theme';
+
+import { OfflineBanner } from '../states/offline';
+import { useRefreshControl } from '../states/useRefreshControl';
+import { SCREEN_MARGIN, useBottomPadding } from './useBottomPadding';
+
+export interface ScreenFrameProps extends PropsWithChildren {
+  /** Fixed content above the body, such as a search input, filters or step progress. */
+  readonly toolbar?: ReactNode;
+  /** The primary action, fixed above the safe area and the keyboard. */
+  readonly footer?: ReactNode;
+  /**
+   * `scroll` has a margin and a gap of 16, and `scrollWide` a margin of 24. `fill` has neither and
+   * does not scroll: it is for a `PagedList` or a camera.
+   */
+  readonly layout?: 'scroll' | 'scrollWide' | 'fill';
+  /** Enables pull to refresh in a scrolling layout. */
+  readonly onRefresh?: () => Promise<unknown>;
+}
+
+/** The safe areas, offline banner, keyboard handling and footer that every screen shares. */
+export function ScreenFrame({
+  header,
+  toolbar,
+  footer,
+  layout = 'scroll',
+  onRefresh,
+  children,
+}: ScreenFrameProps & { readonly header?: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
+  const scheme = useScheme();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const queuedCount = useQueuedCount();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const marginClassName = layout === 'scrollWide' ? 'px-6' : 'px-4';
+
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      {isFocused && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
+      {!isOnline && <OfflineBanner queuedCount={queuedCount} />}
+      {header}
+      {toolbar ? <View className="gap-2 px-4 pb-1 pt-1.5">{toolbar}</View> : null}
+      {layout === 'fill' ? (
+        <View className="flex-1">{children}</View>
+      ) : (
+        <KeyboardAwareScrollView
+          bottomOffset={(footer ? footerHeight : 0) + 2 * SCREEN_MARGIN}
+          contentContainerStyle={{ flexGrow: 1 }}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          style={{ flex: 1 }}>
+          <View
+            className={`grow gap-4 pt-1.5 ${marginClassName}`}
+            style={{ paddingBottom: footer ? SCREEN_MARGIN : bottomPadding }}>
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomPadding - SCREEN_MARGIN }}>
+          <View
+            className={`gap-2 bg-background pt-2 ${marginClassName}`}
+            style={{ paddingBottom: bottomPadding }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import type { LucideIcon } from 'lucide-react-native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { Linking, View } from 'react-native';
+
+import { useTranslation } from '@/i18n';
+import type { Tone } from '@/theme';
+
+import { Text } from '../content/Text';
+import { Button, type ButtonProps } from '../controls/Button';
+import type { PressHandler } from '../controls/Pressable';
+import { Illustration } from './Illustration';
+
+export interface EmptyStateProps {
+  readonly icon: LucideIcon;
+  readonly tone?: Tone;
+  readonly title: string;
+  readonly message: string;
+  readonly action?: ButtonProps;
+  readonly secondaryAction?: ButtonProps;
+}
+
+/** Fills the space of absent content with its cause and the next action. */
+export function EmptyState({
+  icon,
+  tone = 'accent',
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps) {
+  return (
+    <View className="grow items-center justify-center gap-5 px-4 py-6">
+      <Illustration icon={icon} tone={tone} />
+      <View className="max-w-xs gap-1.5">
+        <Text role="heading" variant="heading" className="text-center">
+          {title}
+        </Text>
+        <Text color="textSecondary" className="text-center">
+          {message}
+        </Text>
+      </View>
+      <View className="min-w-52 gap-2">
+        {action && <Button {...action} />}
+        {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+      </View>
+    </View>
+  );
+}
+
+export function NoResultsState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={t('common.noResults.title')}
+      message={t('common.noResults.message')}
+    />
+  );
+}
+
+export function OfflineState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={WifiOff}
+      tone="warning"
+      title={t('common.needsConnection')}
+      message={t('common.offline.message')}
+    />
+  );
+}
+
+interface ErrorStateProps {
+  readonly error: unknown;
+  readonly onRetry: PressHandler;
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps) {
+  const { t, translateError } = useTranslation();
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      tone="error"
+      title={t('common.loadFailed')}
+      message={translateError(error)}
+      secondaryAction={{ label: t('common.retry'), icon: RefreshCw, onPress: onRetry }}
+    />
+  );
+}
+
+/** Explains a denied permission and opens the app's page in the system settings. */
+export function PermissionDeniedState(props: Omit<EmptyStateProps, 'action' | 'tone'>) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      {...props}
+      tone="warning"
+      action={{ label: t('common.openSettings'), onPress: () => Linking.openSettings() }}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { createContext, use, type ComponentType, type Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+
+import type { Network } from './network';
+import type { SecureStorage } from './secureStorage';
+import type { Sharing } from './sharing';
+
+/** What the app needs from the device. Each entry point passes its own implementations. */
+export interface Adapters {
+  readonly apiUrl: string;
+  /** Identifies this phone in the list of signed-in devices. */
+  readonly deviceName: string;
+  readonly network: Network;
+  readonly secureStorage: SecureStorage;
+  readonly sharing: Sharing;
+  /** The text input that keeps a bottom sheet above the keyboard. */
+  readonly SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (!adapters) throw new Error('useAdapters was called outside AdaptersContext');
+  return adapters;
+}

@@ -1,0 +1,19 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { modelName } from 'expo-device';
+import { Platform } from 'react-native';
+
+import type { Adapters } from '../adapters';
+import { getApiUrl } from './apiUrl';
+import { network } from './network';
+import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
+
+export const nativeAdapters: Adapters = {
+  apiUrl: getApiUrl(),
+  deviceName: modelName ?? Platform.OS,
+  network,
+  secureStorage,
+  sharing,
+  // The library types its ref as gesture-handler's wrapper, which forwards to TextInput.
+  SheetTextInput: BottomSheetTextInput as Adapters['SheetTextInput'],
+};

@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { BrandMark, Notice, ScreenFrame, Text } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useSessionStore } from '@/session';
+
+interface SignInFrameProps extends PropsWithChildren {
+  readonly submitButton: ReactNode;
+}
+
+/** The parts of the sign-in screen that do not depend on the sign-in method. */
+export function SignInFrame({ submitButton, children }: SignInFrameProps) {
+  const { t } = useTranslation();
+  const isSessionExpired = useSessionStore(({ expiredPhone }) => expiredPhone !== null);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  return (
+    <ScreenFrame
+      layout="scrollWide"
+      footer={
+        <>
+          {submitButton}
+          {!isKeyboardVisible && (
+            <Text variant="caption" color="textSecondary" className="mt-2 text-center">
+              {t('auth.disclaimer')}
+            </Text>
+          )}
+        </>
+      }>
+      <View className="max-h-5 grow" />
+      <BrandMark />
+      <View className="mb-1 mt-1 gap-2">
+        <Text role="heading" variant="title">
+          {t('auth.title')}
+        </Text>
+        <Text color="textSecondary">{t('auth.tagline')}</Text>
+      </View>
+      {isSessionExpired && <Notice tone="warning" message={t('common.errors.unauthenticated')} />}
+      {children}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,21 @@
+export const en = {
+  title: 'Sign in to Miyar',
+  tagline: 'Know your customer, issue your documents.',
+  disclaimer: 'Miyar is a commercial product, not an official government app.',
+  phoneLabel: 'Mobile phone',
+  codeLabel: '6-digit code',
+  sendCode: 'Send code',
+  sendNewCode: 'Send a new code',
+  resendCountdown: 'You can request a new code in {{countdown}}.',
+  signIn: 'Sign in',
+  errors: {
+    account_not_found: 'There is no account for this number. Ask your manager to add you.',
+    code_wrong: 'Wrong code. Attempts left: {{attempts_left}}.',
+    code_expired: 'This code has expired. Request a new code.',
+    code_locked: 'Too many wrong attempts. This code is locked; request a new code.',
+    resend_too_early: 'A code was just sent. Wait a minute before requesting another.',
+    phone_country_not_allowed: 'Codes cannot be sent to this country.',
+    phone_proof_invalid: 'The phone verification is no longer valid. Verify the number again.',
+    sms_failed: 'The SMS could not be sent. Please try again.',
+  },
+};

@@ -1,0 +1,2 @@
+export { PhoneCodeButton, PhoneCodeFields } from './PhoneCodeFields';
+export { usePhoneCode, type PhoneCodeFlow, type VerifiedCode } from './usePhoneCode';

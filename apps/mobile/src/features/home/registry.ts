@@ -1,0 +1,17 @@
+import type { ComponentType } from 'react';
+
+import type { AttentionItem, NavigationEntry } from '@/navigation';
+
+export const homeSections: readonly ComponentType[] = [
+  // Full-width blocks above the quick actions, from top to bottom. A block may render null.
+];
+
+export const quickActions: readonly NavigationEntry[] = [
+  // One row of tiles, from left to right.
+];
+
+export function useAttentionGroups(): (readonly AttentionItem[] | undefined)[] {
+  return [
+    // One hook call per feature. A hook returns undefined until its data has loaded.
+  ];
+}

@@ -1,0 +1,3 @@
+export { cancelConfirmations, requestConfirmation, type Confirmation } from './confirmation';
+export * from './haptics';
+export { copyText, showErrorToast, showToast } from './toast';

@@ -1,0 +1,25 @@
+function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Validates the two check digits of an 11-digit national ID (TCKN or YKN). */
+export function isValidNationalId(text: string): boolean {
+  if (!/^[1-9]\d{10}$/.test(text)) return false;
+  const digits = Array.from(text, Number);
+  // Subtracting a digit equals adding nine times that digit, modulo 10; the sum stays positive.
+  const weightedSum = sumValues(
+    digits.slice(0, 9).map((digit, index) => digit * (index % 2 === 0 ? 7 : 9))
+  );
+  return weightedSum % 10 === digits[9] && sumValues(digits.slice(0, 10)) % 10 === digits[10];
+}
+
+/** Validates the check digit of a 10-digit tax number (VKN). */
+export function isValidTaxNumber(text: string): boolean {
+  if (!/^\d{10}$/.test(text)) return false;
+  const digits = Array.from(text, Number);
+  const terms = digits.slice(0, 9).map((digit, index) => {
+    const shiftedDigit = (digit + 9 - index) % 10;
+    return shiftedDigit === 9 ? 9 : (shiftedDigit * 2 ** (9 - index)) % 9;
+  });
+  return (10 - (sumValues(terms) % 10)) % 10 === digits[9];
+}

@@ -1,0 +1,6 @@
+export * from './date';
+export * from './decimal';
+export * from './formatter';
+export * from './identifiers';
+export * from './phone';
+export * from './text';

@@ -1,0 +1,31 @@
+import type { Language } from '@/api/schema.gen';
+
+/** Reduces text to lower-case words without diacritics, as the server does for search. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replaceAll('ı', 'i')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+/** Reports whether each word of `search` is a prefix of a word of `text`, after folding. */
+export function matchesSearch(text: string, search: string): boolean {
+  const words = foldText(text).split(' ');
+  return foldText(search)
+    .split(' ')
+    .every((prefix) => words.some((word) => word.startsWith(prefix)));
+}
+
+/** Use this instead of `textTransform`, which follows the device's locale and not the app's. */
+export function toUpperCase(text: string, language: Language): string {
+  return (language === 'tr' ? text.replaceAll('i', 'İ') : text).toUpperCase();
+}
+
+/** Returns the first letters of the first and last words of `name`. */
+export function getInitials(name: string): string {
+  const [firstWord = '', ...otherWords] = name.match(/[\p{L}\p{N}]\S*/gu) ?? [];
+  return toUpperCase(firstWord.charAt(0) + (otherWords.at(-1)?.charAt(0) ?? ''), 'tr');
+}

@@ -1,0 +1,7 @@
+export * from './binding';
+export * from './FormScreen';
+export * from './schemas';
+export * from './selectionFields';
+export * from './textFields';
+export * from './useSchemaForm';
+export * from './useSubmit';

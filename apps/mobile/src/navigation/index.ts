@@ -1,0 +1,4 @@
+export * from './entries';
+export * from './goBack';
+export * from './useAndroidBack';
+export * from './useDiscardGuard';

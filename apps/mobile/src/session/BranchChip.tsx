@@ -1,0 +1,37 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Store from 'lucide-react-native/icons/store';
+import { View } from 'react-native';
+
+import { Chip, OptionSheet, useDisclosure } from '@/components';
+import { useTranslation } from '@/i18n';
+
+import { selectBranch, useActiveBranch, useBranchOptions } from './branch';
+
+/** Shows the active branch and switches it. Hidden for a user with one branch. */
+export function BranchChip() {
+  const { t } = useTranslation();
+  const branch = useActiveBranch();
+  const options = useBranchOptions();
+  const sheet = useDisclosure();
+
+  if (options.length < 2) return null;
+  return (
+    <View className="max-w-44 shrink">
+      <Chip
+        label={branch.name}
+        accessibilityLabel={t('common.branchChip', { name: branch.name })}
+        icon={Store}
+        trailingIcon={ChevronDown}
+        onPress={sheet.open}
+      />
+      <OptionSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={t('common.branch')}
+        options={options}
+        value={branch.id}
+        onChange={selectBranch}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+export { selectBranch, useActiveBranch, useBranchOptions } from './branch';
+export * from './BranchChip';
+export * from './BranchField';
+export * from './profile';
+export { signIn, signOut, useSessionStore, type Session } from './session';

@@ -1,0 +1,25 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+
+import { useSessionStore } from '@/session';
+
+import * as sessionServices from './services.registry';
+
+export function SignedInLayout() {
+  const isSignedIn = useSessionStore(({ session }) => session !== null);
+
+  // Screens and open sheets unmount in the render that ends the session, before they can read it.
+  if (!isSignedIn) return null;
+  return (
+    <>
+      <BottomSheetModalProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </BottomSheetModalProvider>
+      {Object.entries(sessionServices).map(([name, Service]) => (
+        <Service key={name} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { View } from 'react-native';
+
+import { Icon, Pressable, Text } from '@/components';
+import { playHaptic } from '@/feedback';
+import { useTranslation } from '@/i18n';
+
+import { tabs } from './tabs.registry';
+
+export function TabsLayout() {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const activeRouteName = state.routes[state.index]?.name;
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-background px-1"
+      style={{ paddingBottom: insets.bottom }}>
+      {tabs.map(({ routeName, icon, labelKey }) => {
+        const isActive = routeName === activeRouteName;
+        const color = isActive ? 'accent' : 'textTertiary';
+        return (
+          <Pressable
+            key={routeName}
+            role="tab"
+            aria-selected={isActive}
+            className="min-w-14 grow items-center gap-0.5 pb-1.5 pt-2"
+            onPress={() => {
+              playHaptic('selection');
+              navigation.navigate(routeName);
+            }}>
+            <Icon icon={icon} size={24} color={color} />
+            <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {t(labelKey)}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+// Each component exported here is mounted, above all screens, while a user is signed in.
+export { ProfileRefresh } from '@/session/ProfileRefresh';

@@ -1,0 +1,27 @@
+import { TextInput } from 'react-native';
+
+import type { Adapters } from '@/device/adapters';
+import type { SecureStorage } from '@/device/secureStorage';
+
+export function createMemorySecureStorage(): SecureStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: (key) => Promise.resolve(values.get(key) ?? null),
+    setItem: (key, value) => Promise.resolve(void values.set(key, value)),
+    removeItem: (key) => Promise.resolve(void values.delete(key)),
+  };
+}
+
+export function createTestAdapters(): Adapters {
+  return {
+    apiUrl: 'http://127.0.0.1',
+    deviceName: 'Test phone',
+    network: { subscribe: () => jest.fn() },
+    secureStorage: createMemorySecureStorage(),
+    sharing: {
+      shareFile: jest.fn(() => Promise.resolve()),
+      shareText: jest.fn(() => Promise.resolve()),
+    },
+    SheetTextInput: TextInput,
+  };
+}

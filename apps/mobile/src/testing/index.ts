@@ -1,0 +1,4 @@
+export * from './adapters';
+export * from './mockApi';
+export * from './profiles';
+export * from './render';

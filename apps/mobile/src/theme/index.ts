@@ -1,0 +1,2 @@
+export * from './ThemeScope';
+export * from './tokens';

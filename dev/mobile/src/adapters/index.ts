@@ -1,0 +1,17 @@
+import { TextInput } from 'react-native';
+
+import type { Adapters } from '@/device/adapters';
+
+import { apiUrl } from '../apiUrl';
+import { network } from './network';
+import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
+
+export const devAdapters: Adapters = {
+  apiUrl,
+  deviceName: 'Browser preview',
+  network,
+  secureStorage,
+  sharing,
+  SheetTextInput: TextInput,
+};

@@ -1,0 +1,2 @@
+// The dev panel shows a control for each setting exported here.
+export { networkSetting } from './adapters/network';
