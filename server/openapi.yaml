@@ -94,6 +94,48 @@ paths:
           description: The session is revoked.
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /chip/challenges:
+    post:
+      operationId: CreateChipChallenges
+      summary: Issue single-use challenges for active authentication.
+      description: A phone keeps several for offline use. A challenge proves a chip's presence for one
+        record of the organisation, if that record arrives within 30 days.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChipChallengeRequest"
+      responses:
+        "201":
+          description: The new challenges.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChipChallenges"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /chip/check:
+    post:
+      operationId: CheckChip
+      summary: Authenticate a chip read without storing it or consuming its challenge.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChipEvidence"
+      responses:
+        "200":
+          description: The result that a record with this evidence would get now.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChipCheck"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /integrations/einvoice:
     get:
       operationId: GetIntegrator
@@ -180,7 +222,8 @@ paths:
       operationId: CreateVerification
       summary: Save a verification whose files are already uploaded.
       description: A repeated request returns the stored record. The same `id` with other content is a
-        409, and the `id` of a deleted record is a 410.
+        409, and the `id` of a deleted record is a 410. With `chip`, the identity and the portrait
+        come from its files and cannot be changed afterwards.
       x-access: staff
       requestBody:
         required: true
@@ -508,6 +551,8 @@ components:
         - phone_country_not_allowed
         - phone_proof_invalid
         - sms_failed
+        - chip_data_invalid
+        - chip_fields_read_only
         - integrator_not_connected
         - integrator_credentials_rejected
         - integrator_company_mismatch
@@ -757,6 +802,272 @@ components:
           type: string
           description: Present for `verification`. Marks this phone as verified on one record of this
             organisation, within 30 days.
+    ChipChallengeRequest:
+      type: object
+      required:
+        - count
+      properties:
+        count:
+          type: integer
+          minimum: 1
+          maximum: 100
+          x-oapi-codegen-extra-tags:
+            validate: min=1,max=100
+    ChipChallenges:
+      type: object
+      required:
+        - challenges
+      properties:
+        challenges:
+          type: array
+          description: Eight random bytes each.
+          items:
+            type: string
+            format: byte
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    ChipBytes:
+      type: string
+      format: byte
+      description: At most 128 KiB, exactly as the chip returned them.
+      x-validate: max=131072
+      x-go-type-skip-optional-pointer: true
+    ChipEvidence:
+      type: object
+      description: The raw files of one chip read, and its active authentication exchange.
+      required:
+        - sod
+        - dg1
+      properties:
+        sod:
+          $ref: "#/components/schemas/ChipBytes"
+          x-oapi-codegen-extra-tags:
+            validate: required,max=131072
+        dg1:
+          $ref: "#/components/schemas/ChipBytes"
+          x-oapi-codegen-extra-tags:
+            validate: required,max=131072
+        dg2:
+          $ref: "#/components/schemas/ChipBytes"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=131072
+        dg11:
+          $ref: "#/components/schemas/ChipBytes"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=131072
+        dg12:
+          $ref: "#/components/schemas/ChipBytes"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=131072
+        dg15:
+          $ref: "#/components/schemas/ChipBytes"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=131072
+        challenge:
+          $ref: "#/components/schemas/ChipBytes"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=131072
+        signature:
+          $ref: "#/components/schemas/ChipBytes"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=131072
+    ChipOutcome:
+      type: string
+      description: "`presence_unproven` is authentic data that could have come from a copy."
+      enum:
+        - authentic
+        - presence_unproven
+        - unknown_issuer
+        - failed
+    ChipFinding:
+      type: string
+      description: "`verified`, or the first check that did not pass."
+      enum:
+        - security_object_malformed
+        - data_altered
+        - algorithm_unsupported
+        - signature_invalid
+        - issuer_not_trusted
+        - certificate_invalid
+        - active_authentication_unsupported
+        - chip_signature_invalid
+        - challenge_not_issued
+        - verified
+    ChipCheck:
+      type: object
+      required:
+        - outcome
+        - finding
+      properties:
+        outcome:
+          $ref: "#/components/schemas/ChipOutcome"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        finding:
+          $ref: "#/components/schemas/ChipFinding"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        challenge_issued_at:
+          type: string
+          format: date-time
+          description: For `authentic` only. The chip was present after this time.
+    NewVerification:
+      properties:
+        chip:
+          $ref: "#/components/schemas/ChipEvidence"
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        captured_at:
+          type: string
+          format: date-time
+          description: When the card was read, at most 180 days ago. A future time counts as now.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        fields:
+          $ref: "#/components/schemas/VerificationFields"
+        phone_proof:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+      type: object
+      required:
+        - id
+        - branch_id
+        - captured_at
+        - fields
+    Verification:
+      properties:
+        chip:
+          $ref: "#/components/schemas/ChipCheck"
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        version:
+          type: integer
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        created_at:
+          type: string
+          format: date-time
+          description: The capture time.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        created_by_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        method:
+          $ref: "#/components/schemas/VerificationMethod"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        status:
+          $ref: "#/components/schemas/VerificationStatus"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        missing:
+          type: array
+          items:
+            $ref: "#/components/schemas/MissingItem"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive,enum
+        is_card_expired:
+          type: boolean
+          description: The card had expired at `created_at`.
+        fields:
+          $ref: "#/components/schemas/VerificationFields"
+        phone_verified_at:
+          type: string
+          format: date-time
+        signed_form:
+          $ref: "#/components/schemas/SignedForm"
+        sealed_by_name:
+          type: string
+        sealed_at:
+          type: string
+          format: date-time
+        seal_signature_valid:
+          type: boolean
+          description: Whether the stored signature matched `signature_hash` at sealing.
+      type: object
+      required:
+        - id
+        - version
+        - branch_id
+        - created_at
+        - created_by_name
+        - method
+        - status
+        - missing
+        - is_card_expired
+        - fields
+    VerificationListItem:
+      properties:
+        chip_outcome:
+          $ref: "#/components/schemas/ChipOutcome"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        created_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        first_name:
+          type: string
+          description: Empty when the stored record is corrupt.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        last_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        method:
+          $ref: "#/components/schemas/VerificationMethod"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        status:
+          $ref: "#/components/schemas/VerificationStatus"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        missing:
+          type: array
+          items:
+            $ref: "#/components/schemas/MissingItem"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive,enum
+      type: object
+      required:
+        - id
+        - branch_id
+        - created_at
+        - first_name
+        - last_name
+        - method
+        - status
+        - missing
     IntegratorName:
       type: string
       enum:
@@ -1045,37 +1356,6 @@ components:
             validate: omitempty,max=32,text
         form:
           $ref: "#/components/schemas/FormAnswers"
-    NewVerification:
-      type: object
-      required:
-        - id
-        - branch_id
-        - captured_at
-        - fields
-      properties:
-        id:
-          type: string
-          format: uuid
-          x-oapi-codegen-extra-tags:
-            validate: required
-        branch_id:
-          type: string
-          format: uuid
-          x-oapi-codegen-extra-tags:
-            validate: required
-        captured_at:
-          type: string
-          format: date-time
-          description: When the card was read, at most 180 days ago. A future time counts as now.
-          x-oapi-codegen-extra-tags:
-            validate: required
-        fields:
-          $ref: "#/components/schemas/VerificationFields"
-        phone_proof:
-          type: string
-          maxLength: 100
-          x-oapi-codegen-extra-tags:
-            validate: omitempty,max=100,text
     VerificationUpdate:
       type: object
       required:
@@ -1114,124 +1394,6 @@ components:
           type: string
         phone:
           type: string
-    Verification:
-      type: object
-      required:
-        - id
-        - version
-        - branch_id
-        - created_at
-        - created_by_name
-        - method
-        - status
-        - missing
-        - is_card_expired
-        - fields
-      properties:
-        id:
-          type: string
-          format: uuid
-          x-oapi-codegen-extra-tags:
-            validate: required
-        version:
-          type: integer
-        branch_id:
-          type: string
-          format: uuid
-          x-oapi-codegen-extra-tags:
-            validate: required
-        created_at:
-          type: string
-          format: date-time
-          description: The capture time.
-          x-oapi-codegen-extra-tags:
-            validate: required
-        created_by_name:
-          type: string
-          x-oapi-codegen-extra-tags:
-            validate: required
-        method:
-          $ref: "#/components/schemas/VerificationMethod"
-          x-oapi-codegen-extra-tags:
-            validate: required,enum
-        status:
-          $ref: "#/components/schemas/VerificationStatus"
-          x-oapi-codegen-extra-tags:
-            validate: required,enum
-        missing:
-          type: array
-          items:
-            $ref: "#/components/schemas/MissingItem"
-          x-oapi-codegen-extra-tags:
-            validate: required,dive,enum
-        is_card_expired:
-          type: boolean
-          description: The card had expired at `created_at`.
-        fields:
-          $ref: "#/components/schemas/VerificationFields"
-        phone_verified_at:
-          type: string
-          format: date-time
-        signed_form:
-          $ref: "#/components/schemas/SignedForm"
-        sealed_by_name:
-          type: string
-        sealed_at:
-          type: string
-          format: date-time
-        seal_signature_valid:
-          type: boolean
-          description: Whether the stored signature matched `signature_hash` at sealing.
-    VerificationListItem:
-      type: object
-      required:
-        - id
-        - branch_id
-        - created_at
-        - first_name
-        - last_name
-        - method
-        - status
-        - missing
-      properties:
-        id:
-          type: string
-          format: uuid
-          x-oapi-codegen-extra-tags:
-            validate: required
-        branch_id:
-          type: string
-          format: uuid
-          x-oapi-codegen-extra-tags:
-            validate: required
-        created_at:
-          type: string
-          format: date-time
-          x-oapi-codegen-extra-tags:
-            validate: required
-        first_name:
-          type: string
-          description: Empty when the stored record is corrupt.
-          x-oapi-codegen-extra-tags:
-            validate: required
-        last_name:
-          type: string
-          x-oapi-codegen-extra-tags:
-            validate: required
-        method:
-          $ref: "#/components/schemas/VerificationMethod"
-          x-oapi-codegen-extra-tags:
-            validate: required,enum
-        status:
-          $ref: "#/components/schemas/VerificationStatus"
-          x-oapi-codegen-extra-tags:
-            validate: required,enum
-        missing:
-          type: array
-          items:
-            $ref: "#/components/schemas/MissingItem"
-          x-oapi-codegen-extra-tags:
-            validate: required,dive,enum
     VerificationPage:
       type: object
       required:

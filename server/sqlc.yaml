@@ -16,6 +16,7 @@ sql:
   - { <<: *feature, queries: internal/audit, gen: { go: { <<: *go, out: internal/audit/store } } }
   - { <<: *feature, queries: internal/auth, gen: { go: { <<: *go, out: internal/auth/store } } }
   - { <<: *feature, queries: internal/integrator, gen: { go: { <<: *go, out: internal/integrator/store } } }
+  - { <<: *feature, queries: internal/chip, gen: { go: { <<: *go, out: internal/chip/store } } }
   - { <<: *feature, queries: internal/keys, gen: { go: { <<: *go, out: internal/keys/store } } }
   - { <<: *feature, queries: internal/ratelimit, gen: { go: { <<: *go, out: internal/ratelimit/store } } }
   - { <<: *feature, queries: internal/verifications, gen: { go: { <<: *go, out: internal/verifications/store } } }

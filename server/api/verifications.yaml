@@ -21,7 +21,8 @@ paths:
       summary: Save a verification whose files are already uploaded.
       description: >-
         A repeated request returns the stored record. The same `id` with other content is a 409, and
-        the `id` of a deleted record is a 410.
+        the `id` of a deleted record is a 410. With `chip`, the identity and the portrait come from
+        its files and cannot be changed afterwards.
       x-access: staff
       requestBody:
         required: true

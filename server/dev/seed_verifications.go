@@ -67,6 +67,12 @@ func (s seeder) seedVerification(ctx context.Context, index int, customer sample
 	if fields.Images, err = s.uploadCardImage(ctx, request); err != nil {
 		return err
 	}
+	// Every third customer's card is only photographed.
+	if index%3 != 1 {
+		if request.Chip, err = s.readSampleChip(ctx, fields.Identity); err != nil {
+			return err
+		}
+	}
 
 	verification, err := s.services.Verifications.CreateVerification(ctx, manager, request)
 	if err != nil || customer.status != api.VerificationStatusSealed {

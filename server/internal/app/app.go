@@ -11,6 +11,7 @@ import (
 	"miyar.app/server/internal/auth"
 	"miyar.app/server/internal/clock"
 	"miyar.app/server/internal/httpserver"
+	"miyar.app/server/internal/icao"
 	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/keys"
 	"miyar.app/server/internal/mail"
@@ -36,6 +37,7 @@ type Dependencies struct {
 	Keyring    *keys.Keyring
 	Signer     *keys.Signer
 	SessionKey keys.Key
+	TrustStore icao.TrustStore
 
 	Mail             mail.Sender
 	DefaultSMSSender sms.Sender

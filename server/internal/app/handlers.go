@@ -4,6 +4,7 @@ import (
 	"miyar.app/server/internal/accounts"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/auth"
+	"miyar.app/server/internal/chip"
 	"miyar.app/server/internal/health"
 	"miyar.app/server/internal/integrator"
 	"miyar.app/server/internal/kycform"
@@ -14,6 +15,7 @@ import (
 type (
 	accountsHandler      = accounts.Handler
 	authHandler          = auth.Handler
+	chipHandler          = chip.Handler
 	healthHandler        = health.Handler
 	integratorHandler    = integrator.Handler
 	kycFormHandler       = kycform.Handler
@@ -24,6 +26,7 @@ type (
 type handlers struct {
 	accountsHandler
 	authHandler
+	chipHandler
 	healthHandler
 	integratorHandler
 	kycFormHandler
@@ -34,6 +37,7 @@ func newHandlers(d Dependencies, s Services) api.StrictServerInterface {
 	return handlers{
 		accountsHandler{Service: s.Accounts},
 		authHandler{Service: s.Auth},
+		chipHandler{Service: s.Chip},
 		healthHandler{},
 		integratorHandler{Service: s.Integrator},
 		kycFormHandler{Pool: d.Pool},

@@ -3,6 +3,7 @@ package app
 import (
 	"miyar.app/server/internal/accounts"
 	"miyar.app/server/internal/auth"
+	"miyar.app/server/internal/chip"
 	"miyar.app/server/internal/integrator"
 	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/sms"
@@ -13,6 +14,7 @@ import (
 type Services struct {
 	Accounts      *accounts.Service
 	Auth          *auth.Service
+	Chip          *chip.Service
 	Integrator    *integrator.Service
 	Verifications *verifications.Service
 }
@@ -31,8 +33,11 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 
 	s.Integrator = &integrator.Service{Pool: d.Pool, Clock: d.Clock, Keyring: d.Keyring, Client: d.Mysoft}
 
+	s.Chip = &chip.Service{Pool: d.Pool, Clock: d.Clock, TrustStore: d.TrustStore}
+	s.Chip.RegisterJobs(runner)
+
 	s.Verifications = &verifications.Service{
-		Pool: d.Pool, Clock: d.Clock, Keyring: d.Keyring, Signer: d.Signer, Objects: d.Objects, Auth: s.Auth,
+		Pool: d.Pool, Clock: d.Clock, Keyring: d.Keyring, Signer: d.Signer, Objects: d.Objects, Auth: s.Auth, Chip: s.Chip,
 	}
 	s.Verifications.RegisterJobs(runner)
 

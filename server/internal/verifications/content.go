@@ -22,6 +22,7 @@ type Content struct {
 	Fields          api.VerificationFields `json:"fields"`
 	PhoneVerifiedAt *time.Time             `json:"phone_verified_at,omitempty"`
 	SignedForm      *api.SignedForm        `json:"signed_form,omitempty"`
+	Chip            *ChipContent           `json:"chip,omitempty"`
 }
 
 // ListMissingItems returns what the record lacks. The API accepts no record without ID data.
@@ -58,6 +59,7 @@ func (c Content) CollectFileHashes() map[api.FileKind]string {
 		api.FileKindCardBack:  lo.FromPtr(images.CardBack),
 		api.FileKindPortrait:  lo.FromPtr(images.Portrait),
 		api.FileKindSignature: lo.FromPtr(c.Fields.Form).SignatureHash,
+		FileKindChipEvidence:  lo.FromPtr(c.Chip).EvidenceHash,
 	}, []string{""})
 }
 

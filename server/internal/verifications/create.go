@@ -26,11 +26,15 @@ func (s *Service) CreateVerification(ctx context.Context, actor access.Actor, re
 		return api.Verification{}, err
 	}
 	request.CapturedAt = request.CapturedAt.UTC()
+	read, err := s.storeChipRead(ctx, actor, request)
+	if err != nil {
+		return api.Verification{}, err
+	}
 	return database.Transact(ctx, s.Pool, func(tx pgx.Tx) (api.Verification, error) {
 		if err := database.LockID(ctx, tx, request.ID); err != nil {
 			return api.Verification{}, err
 		}
-		// The replay check comes first, because the first request consumed the phone proof.
+		// The replay check comes first, because the first request consumed the single-use proofs.
 		row, exists, err := findRow(ctx, tx, actor, request.ID)
 		if err != nil {
 			return api.Verification{}, err
@@ -38,7 +42,7 @@ func (s *Service) CreateVerification(ctx context.Context, actor access.Actor, re
 		if exists {
 			return s.replayCreation(ctx, tx, row, request)
 		}
-		if err := s.insertRecord(ctx, tx, actor, request); err != nil {
+		if err := s.insertRecord(ctx, tx, actor, request, read); err != nil {
 			return api.Verification{}, err
 		}
 		return s.completeSave(ctx, tx, actor, request.ID, api.AuditActionVerificationCreated)
@@ -56,7 +60,7 @@ func (s *Service) replayCreation(ctx context.Context, tx pgx.Tx, row store.GetVe
 	return s.DescribeRecord(ctx, tx, record)
 }
 
-func (s *Service) insertRecord(ctx context.Context, tx pgx.Tx, actor access.Actor, request api.NewVerification) error {
+func (s *Service) insertRecord(ctx context.Context, tx pgx.Tx, actor access.Actor, request api.NewVerification, read *chipRead) error {
 	now := s.Clock.Now()
 	capturedAt := lo.Earliest(request.CapturedAt, now)
 	if now.Sub(capturedAt) > maxCaptureAge {
@@ -66,9 +70,13 @@ func (s *Service) insertRecord(ctx context.Context, tx pgx.Tx, actor access.Acto
 	if err != nil {
 		return err
 	}
-	content, err := s.applyRevision(ctx, tx, actor, revision{
-		fields: request.Fields, phoneProof: request.PhoneProof, capturedAt: capturedAt, editedAt: capturedAt,
-	})
+	change := revision{fields: request.Fields, phoneProof: request.PhoneProof, capturedAt: capturedAt, editedAt: capturedAt}
+	if read != nil {
+		if change, err = s.applyChipRead(ctx, tx, actor.OrgID, change, *read); err != nil {
+			return err
+		}
+	}
+	content, err := s.applyRevision(ctx, tx, actor, change)
 	if err != nil {
 		return err
 	}
@@ -80,7 +88,7 @@ func (s *Service) insertRecord(ctx context.Context, tx pgx.Tx, actor access.Acto
 		CreatedAt:        capturedAt,
 		ReceivedAt:       now,
 		RequestDigest:    computeRequestDigest(key, request),
-		Method:           string(api.VerificationMethodOcr),
+		Method:           string(content.DeriveMethod()),
 		Status:           string(content.DeriveStatus()),
 		Missing:          convertStrings[string](content.ListMissingItems()),
 		EncryptedContent: encryptContent(key, content),

@@ -43,6 +43,10 @@ func (s *Service) UploadFile(ctx context.Context, actor access.Actor, file FileI
 	if err := s.checkUpload(ctx, actor, file, content); err != nil {
 		return err
 	}
+	return s.storeFile(ctx, actor, file, content)
+}
+
+func (s *Service) storeFile(ctx context.Context, actor access.Actor, file FileID, content []byte) error {
 	// The row is committed before the object is written, so that no object is ever untracked.
 	var key keys.Key
 	row, err := database.Transact(ctx, s.Pool, func(tx pgx.Tx) (row store.ReserveFileRow, err error) {

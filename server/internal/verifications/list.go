@@ -77,14 +77,15 @@ func (s *Service) ListItemsByID(ctx context.Context, ids []uuid.UUID) ([]api.Ver
 			return nil, fmt.Errorf("verification %s: %w", row.ID, err)
 		}
 		items = append(items, api.VerificationListItem{
-			ID:        row.ID,
-			BranchID:  row.BranchID,
-			CreatedAt: row.CreatedAt,
-			FirstName: content.Fields.Identity.FirstName,
-			LastName:  content.Fields.Identity.LastName,
-			Method:    api.VerificationMethod(row.Method),
-			Status:    api.VerificationStatus(row.Status),
-			Missing:   convertStrings[api.MissingItem](row.Missing),
+			ID:          row.ID,
+			BranchID:    row.BranchID,
+			CreatedAt:   row.CreatedAt,
+			FirstName:   content.Fields.Identity.FirstName,
+			LastName:    content.Fields.Identity.LastName,
+			Method:      api.VerificationMethod(row.Method),
+			Status:      api.VerificationStatus(row.Status),
+			Missing:     convertStrings[api.MissingItem](row.Missing),
+			ChipOutcome: lo.EmptyableToPtr(lo.FromPtr(content.Chip).Check.Outcome),
 		})
 	}
 	return items, nil

@@ -132,6 +132,7 @@ func (s *Service) DescribeRecord(ctx context.Context, db database.Querier, recor
 		Fields:             record.Content.Fields,
 		PhoneVerifiedAt:    record.Content.PhoneVerifiedAt,
 		SignedForm:         record.Content.SignedForm,
+		Chip:               record.Content.FindChipCheck(),
 		SealedByName:       record.SealedByName,
 		SealedAt:           record.SealedAt,
 		SealSignatureValid: record.SealSignatureValid,

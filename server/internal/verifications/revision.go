@@ -20,6 +20,7 @@ import (
 type revision struct {
 	previous   Content
 	fields     api.VerificationFields
+	chip       *ChipContent
 	phoneProof *string
 	capturedAt time.Time
 	editedAt   time.Time
@@ -32,6 +33,9 @@ func (s *Service) applyRevision(ctx context.Context, tx pgx.Tx, actor access.Act
 		return Content{}, err
 	}
 	if change.fields, err = normalizeFields(change.fields); err != nil {
+		return Content{}, err
+	}
+	if err := checkChipFieldsUnchanged(change.previous, change.fields); err != nil {
 		return Content{}, err
 	}
 	if err := checkIdentity(change.fields.Identity, change.capturedAt); err != nil {
@@ -51,7 +55,7 @@ func (s *Service) applyRevision(ctx context.Context, tx pgx.Tx, actor access.Act
 	if err != nil {
 		return Content{}, err
 	}
-	return Content{Fields: change.fields, PhoneVerifiedAt: phoneVerifiedAt, SignedForm: signedForm}, nil
+	return Content{Fields: change.fields, PhoneVerifiedAt: phoneVerifiedAt, SignedForm: signedForm, Chip: change.chip}, nil
 }
 
 func normalizeFields(fields api.VerificationFields) (api.VerificationFields, error) {

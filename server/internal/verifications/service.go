@@ -15,6 +15,7 @@ import (
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/audit"
 	"miyar.app/server/internal/auth"
+	"miyar.app/server/internal/chip"
 	"miyar.app/server/internal/clock"
 	"miyar.app/server/internal/database"
 	"miyar.app/server/internal/keys"
@@ -30,6 +31,7 @@ type Service struct {
 	Signer  *keys.Signer
 	Objects objectstore.Store
 	Auth    *auth.Service
+	Chip    *chip.Service
 	Hooks   Hooks
 }
 

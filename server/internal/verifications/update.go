@@ -23,6 +23,7 @@ func (s *Service) UpdateVerification(ctx context.Context, actor access.Actor, id
 		content, err := s.applyRevision(ctx, tx, actor, revision{
 			previous:   record.Content,
 			fields:     request.Fields,
+			chip:       record.Content.Chip,
 			phoneProof: request.PhoneProof,
 			capturedAt: record.CreatedAt,
 			editedAt:   s.Clock.Now(),
