@@ -1,1 +1,8 @@
+export { getChipAccessValues } from './chipAccess';
+export { createDocumentReader } from './documentReader';
+export { hasBackSide } from './fields';
+export type { ModelName, OnnxRuntime } from './inference/models';
+export { isValidNationalId } from './nationalId';
+export { getReadingSize, PHOTO_LONG_SIDE } from './photoSize';
+export { reconcileSides } from './reconcile';
 export type * from './types';

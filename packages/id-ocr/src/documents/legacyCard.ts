@@ -1,0 +1,112 @@
+/**
+ * The front of the old nüfus cüzdanı: a table whose rows hold the series and number, national ID,
+ * surname, given names and the parents' names, each after its label. The birth date comes last.
+ */
+import { findMaxBy, getQuantile, sortBy } from '../arrays';
+import { getReliability } from '../fields';
+import { encloseBoxes, getCenterOffset, getStartOffset } from '../geometry';
+import { type Line, locateMatch, type Page } from '../recognition/page';
+import { readPrintedName } from '../recognition/printedNames';
+import {
+  DATE_PATTERN,
+  NATIONAL_ID_PATTERN,
+  readPrintedDate,
+  readPrintedNationalId,
+  readPrintedValue,
+} from '../recognition/printedValues';
+import type { FieldReading, FieldReadings, TextBox } from '../types';
+import { hasKeyword } from './keywords';
+
+const CARD_KEYWORDS = ['NUFUS', 'CUZDANI', 'NUFUSCUZDANI', 'BABA', 'BABAADI'];
+const SERIES_PATTERN = /\S ?[\dO]{2}(?= |$)/;
+const NUMBER_PATTERN = /\d{5,6}$/;
+/** Matches a line's text after its label, if the two were detected as one line. */
+const NAME_PATTERN =
+  /(?<=^(?:SOY|BABA ?|ANA ?)?AD[Iİl] ).+|^(?!(?:SOY|BABA ?|ANA ?)?AD[Iİl](?: |$)).+/;
+
+async function readSerialNumber(
+  page: Page,
+  nationalId: TextBox
+): Promise<FieldReading | undefined> {
+  const rowAbove = page.boxes.filter((box) => {
+    const rowOffset = getCenterOffset(nationalId, box).y / nationalId.height;
+    return rowOffset < -1.2 && rowOffset > -6;
+  });
+  const lines = await page.readLines(sortBy(rowAbove, (box) => getStartOffset(nationalId, box).x));
+  const [numberBox] = lines.flatMap((line) => locateMatch(line, NUMBER_PATTERN) ?? []);
+  if (!numberBox) return undefined;
+  const isBeforeNumber = (box: TextBox) => getStartOffset(numberBox, box).x < -2 * box.height;
+  const seriesBox =
+    lines.flatMap((line) => locateMatch(line, SERIES_PATTERN) ?? []).find(isBeforeNumber) ??
+    findMaxBy(lines.map(({ box }) => box).filter(isBeforeNumber), (box) => box.height);
+  if (!seriesBox) return undefined;
+
+  const series = await readPrintedValue(page.photo, seriesBox, 'a99');
+  const number = await readPrintedValue(page.photo, numberBox, '999999');
+  if (!series || !number) return undefined;
+  return {
+    value: series.value + number.value,
+    confidence: Math.min(series.confidence, number.confidence),
+    isChecked: false,
+    box: encloseBoxes([seriesBox, numberBox], numberBox.angle),
+  };
+}
+
+/** Returns the values in the first two rows under the national ID. A row that was not detected is undefined. */
+async function findNameBoxes(page: Page, nationalId: TextBox): Promise<(TextBox | undefined)[]> {
+  const getDepth = (box: TextBox) => getStartOffset(nationalId, box).y;
+  const column = page.boxes.filter((box) => {
+    const { x, y } = getStartOffset(nationalId, box);
+    return (
+      y > nationalId.height &&
+      y < 14 * nationalId.height &&
+      x < nationalId.width / 2 &&
+      x + box.width > nationalId.height
+    );
+  });
+  const lines = await page.readLines(sortBy(column, getDepth));
+  const values = lines
+    .filter(({ box }) => box.height > 0.7 * nationalId.height)
+    .flatMap((line) => locateMatch(line, NAME_PATTERN) ?? []);
+  const depths = values.map(getDepth);
+  const gaps = depths.map((depth, index) => depth - (depths[index - 1] ?? 0));
+  const rowPitch = getQuantile(
+    gaps.filter((gap) => gap > nationalId.height),
+    0.3
+  );
+  return [1, 2].map((rowIndex) =>
+    values.find((box) => Math.round(getDepth(box) / rowPitch) === rowIndex)
+  );
+}
+
+function findBirthDate(lines: Line[], nationalId: TextBox): TextBox | undefined {
+  const dates = lines.flatMap((line) => locateMatch(line, DATE_PATTERN) ?? []);
+  return dates.find((box) => {
+    const { x, y } = getCenterOffset(nationalId, box);
+    return y > 6 * nationalId.height && Math.abs(x) < 1.6 * nationalId.width;
+  });
+}
+
+/** Returns undefined if `page` is not the front of an old card. */
+export async function readLegacyCard(page: Page): Promise<FieldReadings | undefined> {
+  const { photo } = page;
+  const lines = await page.readLines(page.getProminentBoxes(4, 19));
+  if (!lines.some(({ text }) => hasKeyword(text, CARD_KEYWORDS))) return undefined;
+
+  const candidates: (FieldReading | undefined)[] = [];
+  for (const box of lines.flatMap((line) => locateMatch(line, NATIONAL_ID_PATTERN) ?? [])) {
+    candidates.push(await readPrintedNationalId(photo, box));
+  }
+  const nationalId = findMaxBy(candidates, getReliability);
+  if (!nationalId) return undefined;
+
+  const [surname, givenNames] = await findNameBoxes(page, nationalId.box);
+  const birthDate = findBirthDate(lines, nationalId.box);
+  return {
+    nationalId,
+    surname: surname && (await readPrintedName(photo, surname)),
+    givenNames: givenNames && (await readPrintedName(photo, givenNames)),
+    birthDate: birthDate && (await readPrintedDate(photo, birthDate)),
+    documentNumber: await readSerialNumber(page, nationalId.box),
+  };
+}

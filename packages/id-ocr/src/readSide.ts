@@ -1,0 +1,69 @@
+import { getChipAccessValues } from './chipAccess';
+import { detectDetailedLines, findTextBlocks, type TextBlock } from './detection/textBlocks';
+import { type PageReading, readPage } from './documents/readPage';
+import { getReliability, mergeFieldReadings, REQUIRED_FIELDS } from './fields';
+import type { Photo } from './inference/photo';
+import { diagnoseQuality } from './quality';
+import { Page } from './recognition/page';
+import type { DocumentSide, SideResult } from './types';
+
+const LEGIBLE_RELIABILITY = 0.55;
+const MINIMUM_LEGIBLE_FIELD_COUNT = 2;
+
+function countLegibleFields({ kind, printedFields, mrzFields }: PageReading): number {
+  const fields = mergeFieldReadings(printedFields, mrzFields);
+  return REQUIRED_FIELDS[kind].filter((name) => getReliability(fields[name]) >= LEGIBLE_RELIABILITY)
+    .length;
+}
+
+function isComplete(reading: PageReading): boolean {
+  // The fronts of foreign cards have no common layout; their fields come from the back.
+  if (reading.kind === 'foreign_card' && reading.side === 'front') return true;
+  if (reading.mrzLines && !getChipAccessValues(reading)) return false;
+  return countLegibleFields(reading) === REQUIRED_FIELDS[reading.kind].length;
+}
+
+/** Reads the block again with a finer detection and the other recognizer, and keeps the best of both readings. */
+async function improveReading(
+  photo: Photo,
+  block: TextBlock,
+  first: PageReading,
+  currentYear: number
+): Promise<PageReading> {
+  const boxes = await detectDetailedLines(photo, block.region);
+  const second = await readPage(new Page(photo, boxes, 'latinRecognizer'), currentYear);
+  if (!second) return first;
+  const better = countLegibleFields(second) > countLegibleFields(first) ? second : first;
+  if (second.kind !== first.kind || second.side !== first.side) return better;
+  return {
+    ...better,
+    printedFields: mergeFieldReadings(first.printedFields, second.printedFields),
+    mrzFields: mergeFieldReadings(first.mrzFields, second.mrzFields),
+  };
+}
+
+export async function readSide(
+  photo: Photo,
+  side: DocumentSide,
+  currentYear: number
+): Promise<SideResult> {
+  for await (const block of findTextBlocks(photo)) {
+    let reading = await readPage(new Page(photo, block.boxes, 'turkishRecognizer'), currentYear);
+    if (!reading) continue;
+    if (reading.side === side && !isComplete(reading))
+      reading = await improveReading(photo, block, reading, currentYear);
+    if (reading.side !== side) return { status: 'rejected', problem: 'wrong_side' };
+    if (isComplete(reading)) return { status: 'read', reading: { ...reading, isComplete: true } };
+
+    const qualityProblem = await diagnoseQuality(photo, block.region);
+    return countLegibleFields(reading) >= MINIMUM_LEGIBLE_FIELD_COUNT
+      ? { status: 'read', reading: { ...reading, isComplete: false, qualityProblem } }
+      : { status: 'rejected', problem: qualityProblem ?? 'blur' };
+  }
+  // Where no document was found, a highlight may be any bright object.
+  const problem = await diagnoseQuality(photo, photo.bounds);
+  return {
+    status: 'rejected',
+    problem: problem === undefined || problem === 'glare' ? 'no_card' : problem,
+  };
+}

@@ -1,0 +1,119 @@
+/** Decoding of connectionist temporal classification (CTC) output. */
+import { getItem } from '../arrays';
+import { BLANK } from '../inference/models';
+import type { Lattice } from '../inference/photo';
+import { foldName } from '../text';
+
+export interface Glyph {
+  character: string;
+  confidence: number;
+  /** The glyph's centre as a fraction of the recognized region's width. */
+  position: number;
+  startFrame: number;
+  endFrame: number;
+  /** The frame in which the character is most probable. */
+  peak: Lattice;
+}
+
+/** The characters that a recognized one may stand for, most likely first. */
+const LOOKALIKES: Partial<Record<string, string>> = {
+  ...{ 0: 'O', 1: 'I', 2: 'Z', 5: 'S', 6: 'G', 8: 'B' },
+  ...{ O: '0', D: '0', Q: '0', I: '1', İ: 'I1', Z: '2', S: '5', G: '6', B: '8' },
+  ...{ o: 'O0', i: 'I1', ı: 'I1', l: 'I1', s: 'S5', z: 'Z2' },
+  ...{ ' ': BLANK, '.': BLANK, '-': BLANK, '/': BLANK },
+};
+
+export function getFrameCount({ alphabet, probabilities }: Lattice): number {
+  return probabilities.length / alphabet.length;
+}
+
+export function getText(glyphs: Pick<Glyph, 'character'>[]): string {
+  return glyphs.map(({ character }) => character).join('');
+}
+
+export function getConfidence(glyphs: Pick<Glyph, 'confidence'>[]): number {
+  return glyphs.length === 0 ? 0 : Math.min(...glyphs.map(({ confidence }) => confidence));
+}
+
+/** Keeps only `characters`, crediting each with the probability of its excluded lookalikes and variants. */
+export function restrictLattice(lattice: Lattice, characters: string): Lattice {
+  const alphabet = BLANK + characters;
+  const frameCount = getFrameCount(lattice);
+  const probabilities = new Float32Array(frameCount * alphabet.length);
+  Array.from(lattice.alphabet).forEach((character, sourceClass) => {
+    const readings = character + (LOOKALIKES[character] ?? foldName(character));
+    const target = Array.from(readings).find((reading) => alphabet.includes(reading));
+    if (target === undefined) return;
+    let sourceIndex = sourceClass;
+    for (
+      let index = alphabet.indexOf(target);
+      index < probabilities.length;
+      index += alphabet.length
+    ) {
+      probabilities[index] =
+        (probabilities[index] ?? 0) + (lattice.probabilities[sourceIndex] ?? 0);
+      sourceIndex += lattice.alphabet.length;
+    }
+  });
+  return { alphabet, probabilities };
+}
+
+/** Returns the most probable class of each frame, among the classes from `firstClass` on. */
+export function getBestClasses(
+  lattice: Lattice,
+  firstClass = 0
+): { classIndex: number; probability: number }[] {
+  const classCount = lattice.alphabet.length;
+  return Array.from({ length: getFrameCount(lattice) }, (_, frame) => {
+    let best = { classIndex: firstClass, probability: 0 };
+    for (let classIndex = firstClass; classIndex < classCount; classIndex++) {
+      const probability = lattice.probabilities[frame * classCount + classIndex] ?? 0;
+      if (probability > best.probability) best = { classIndex, probability };
+    }
+    return best;
+  });
+}
+
+/** Returns the glyph of class `classIndex` that spans the frames from `startFrame` to before `endFrame`. */
+export function createGlyph(
+  lattice: Lattice,
+  classIndex: number,
+  startFrame: number,
+  endFrame: number
+): Glyph {
+  const { alphabet, probabilities } = lattice;
+  const getProbability = (frame: number) =>
+    getItem(probabilities, frame * alphabet.length + classIndex);
+  let peakFrame = startFrame;
+  for (let frame = startFrame + 1; frame < endFrame; frame++) {
+    if (getProbability(frame) > getProbability(peakFrame)) peakFrame = frame;
+  }
+  return {
+    character: alphabet.charAt(classIndex),
+    confidence: getProbability(peakFrame),
+    position: (startFrame + endFrame) / 2 / getFrameCount(lattice),
+    startFrame,
+    endFrame,
+    peak: {
+      alphabet,
+      probabilities: probabilities.subarray(
+        peakFrame * alphabet.length,
+        (peakFrame + 1) * alphabet.length
+      ),
+    },
+  };
+}
+
+/** Decodes the most probable class of each frame from `firstFrame` on. */
+export function decodeGreedily(lattice: Lattice, firstFrame = 0): Glyph[] {
+  const classes = getBestClasses(lattice).map(({ classIndex }) => classIndex);
+  const glyphs: Glyph[] = [];
+  let startFrame = firstFrame;
+  for (let frame = firstFrame + 1; frame <= classes.length; frame++) {
+    const classIndex = getItem(classes, startFrame);
+    if (classes[frame] === classIndex) continue;
+    if (classIndex !== 0) glyphs.push(createGlyph(lattice, classIndex, startFrame, frame));
+    startFrame = frame;
+  }
+  return glyphs;
+}

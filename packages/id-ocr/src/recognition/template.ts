@@ -1,0 +1,114 @@
+import { getItem } from '../arrays';
+import { DIGITS, LETTERS } from '../inference/models';
+import type { Lattice } from '../inference/photo';
+import {
+  createGlyph,
+  decodeGreedily,
+  getBestClasses,
+  getFrameCount,
+  type Glyph,
+  restrictLattice,
+} from './ctc';
+
+/** For each position of a text, the characters that it may hold. */
+export type Template = string[];
+
+const PLACEHOLDERS: Partial<Record<string, string>> = {
+  9: DIGITS,
+  a: LETTERS,
+  c: `${DIGITS}<`,
+  n: `${LETTERS}<`,
+  s: 'FM<',
+  x: `${DIGITS}${LETTERS}<`,
+};
+
+/** Expands the `PLACEHOLDERS` in `pattern`. Any other character stands for itself. */
+export function parseTemplate(pattern: string): Template {
+  return Array.from(pattern, (character) => PLACEHOLDERS[character] ?? character);
+}
+
+interface Emission {
+  classIndex: number;
+  score: number;
+}
+
+interface State {
+  lattice: Lattice;
+  /** What the state emits in each frame. */
+  emissions: Emission[];
+}
+
+function createState(lattice: Lattice, firstClass: number): State {
+  const emissions = getBestClasses(lattice, firstClass).map(({ classIndex, probability }) => ({
+    classIndex,
+    score: Math.log(probability + 1e-9),
+  }));
+  return { lattice, emissions };
+}
+
+/** Returns the Viterbi path: one index into `states` per frame. Odd states are characters, even ones optional blanks. */
+function findBestPath(states: State[], frameCount: number): number[] {
+  const predecessors = new Uint16Array(frameCount * states.length);
+  let scores = states.map((_, index): number => (index === 0 ? 0 : -Infinity));
+  let characters = states.map(() => '');
+
+  for (let frame = 0; frame < frameCount; frame++) {
+    const previousScores = scores;
+    const previousCharacters = characters;
+    characters = [];
+    scores = states.map(({ lattice, emissions }, index) => {
+      const { classIndex, score } = getItem(emissions, frame);
+      const character = lattice.alphabet.charAt(classIndex);
+      characters.push(character);
+      const isBlank = index % 2 === 0;
+      // CTC merges equal neighbours: a character continues only as itself, and repeats only after a blank.
+      const canStay = isBlank || previousCharacters[index] === character;
+      const canSkipBlank = !isBlank && index > 1 && previousCharacters[index - 2] !== character;
+      const incoming = [
+        canStay ? getItem(previousScores, index) : -Infinity,
+        index > 0 ? getItem(previousScores, index - 1) : -Infinity,
+        canSkipBlank ? getItem(previousScores, index - 2) : -Infinity,
+      ];
+      const bestScore = Math.max(...incoming);
+      predecessors[frame * states.length + index] = index - incoming.indexOf(bestScore);
+      return bestScore + score;
+    });
+  }
+
+  const path = [states.length - 1];
+  for (let frame = frameCount - 1; frame > 0; frame--) {
+    path.unshift(getItem(predecessors, frame * states.length + getItem(path, 0)));
+  }
+  return path;
+}
+
+/**
+ * Decodes the most probable text that starts with `template` and continues with any number of
+ * `tailCharacters`. Returns no glyphs if the lattice has too few frames for the template.
+ */
+export function decodeTemplate(lattice: Lattice, template: Template, tailCharacters = ''): Glyph[] {
+  const frameCount = getFrameCount(lattice);
+  const blank = createState(restrictLattice(lattice, ''), 0);
+  const tail = createState(restrictLattice(lattice, tailCharacters), 0);
+  const statesByCharacters = new Map<string, State>();
+  const slots = template.map((characters) => {
+    const state =
+      statesByCharacters.get(characters) ?? createState(restrictLattice(lattice, characters), 1);
+    statesByCharacters.set(characters, state);
+    return state;
+  });
+
+  const path = findBestPath([...slots.flatMap((slot) => [blank, slot]), tail], frameCount);
+  if (getItem(path, 0) > 1) return [];
+  const glyphs = slots.map((slot, index) => {
+    const startFrame = path.indexOf(2 * index + 1);
+    const endFrame = path.lastIndexOf(2 * index + 1) + 1;
+    return createGlyph(
+      slot.lattice,
+      getItem(slot.emissions, startFrame).classIndex,
+      startFrame,
+      endFrame
+    );
+  });
+  return [...glyphs, ...decodeGreedily(tail.lattice, path.indexOf(2 * slots.length))];
+}
