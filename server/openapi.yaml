@@ -136,6 +136,162 @@ paths:
                 $ref: "#/components/schemas/ChipCheck"
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /contacts:
+    get:
+      operationId: ListContacts
+      summary: List contacts by name. The search also matches a tax ID or phone number.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ContactPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    post:
+      operationId: CreateContact
+      summary: Add a contact.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewContact"
+      responses:
+        "201":
+          description: The contact.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contact"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /contacts/{id}:
+    get:
+      operationId: GetContact
+      summary: Get a contact.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The contact.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contact"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    put:
+      operationId: UpdateContact
+      summary: Replace the fields of a contact.
+      description: "`tax_id` is `locked` once the current account has an entry."
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ContactUpdate"
+      responses:
+        "200":
+          description: The updated contact.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contact"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    delete:
+      operationId: DeleteContact
+      summary: Delete a contact that has no document and no account entry.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/ExpectedVersion"
+      responses:
+        "204":
+          description: The contact is deleted.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /verifications/{id}/contact:
+    post:
+      operationId: EnsureVerificationContact
+      summary: Get the contact of a verified customer, creating it if there is none.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The contact.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contact"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /contacts/{id}/account:
+    get:
+      operationId: GetCurrentAccount
+      summary: Get the balance and the entries of a current account, newest first.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CurrentAccountPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /contacts/{id}/transactions:
+    post:
+      operationId: CreateCustomerTransaction
+      summary: Record a collection from, or a payment to, a contact.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewCustomerTransaction"
+      responses:
+        "201":
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccountEntry"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /account-entries/{id}/reversal:
+    post:
+      operationId: ReverseCustomerTransaction
+      summary: Reverse a collection or payment. Repeating the request changes nothing.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The entry is reversed.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /integrations/einvoice:
     get:
       operationId: GetIntegrator
@@ -191,6 +347,257 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/KycForm"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /rules:
+    get:
+      operationId: ListRules
+      summary: List all rules, at most 1,000, newest first.
+      x-access: manager
+      responses:
+        "200":
+          description: The rules.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RuleList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    post:
+      operationId: CreateRule
+      summary: Add a rule.
+      x-access: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewRule"
+      responses:
+        "201":
+          description: The rule.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Rule"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /rules/match:
+    post:
+      operationId: MatchRules
+      summary: List the warnings to confirm before documents are created. Nothing is stored.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RuleMatchRequest"
+      responses:
+        "200":
+          description: The distinct warnings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RuleWarningList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /rules/{id}:
+    put:
+      operationId: UpdateRule
+      summary: Replace the fields of a rule.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RuleUpdate"
+      responses:
+        "200":
+          description: The updated rule.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Rule"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    delete:
+      operationId: DeleteRule
+      summary: Delete a rule.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/ExpectedVersion"
+      responses:
+        "204":
+          description: The rule is deleted.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /series:
+    get:
+      operationId: ListSeries
+      summary: List all series, at most 500.
+      x-access: staff
+      responses:
+        "200":
+          description: The series.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SeriesList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    post:
+      operationId: CreateSeries
+      summary: Add a series.
+      x-access: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewSeries"
+      responses:
+        "201":
+          description: The series.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Series"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /series/{id}:
+    put:
+      operationId: UpdateSeries
+      summary: Archive a series, or set which of the user's branches use it by default.
+      description: Archiving a series that stays the default of any branch is a 409 `series_is_default`.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SeriesUpdate"
+      responses:
+        "200":
+          description: The updated series.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Series"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /products:
+    get:
+      operationId: ListProducts
+      summary: List the whole catalogue, at most 1,000 products, with their stock.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+      responses:
+        "200":
+          description: The catalogue.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProductList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    post:
+      operationId: CreateProduct
+      summary: Add a product.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewProduct"
+      responses:
+        "201":
+          description: The product.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Product"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /products/starter-catalogue:
+    post:
+      operationId: AddStarterCatalogue
+      summary: Add the common karats, bars and coins, skipping names that exist.
+      x-access: staff
+      responses:
+        "204":
+          description: The products are added.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /products/{id}:
+    put:
+      operationId: UpdateProduct
+      summary: Replace the fields of a product.
+      description: "`unit` is `locked` once the product has a stock move."
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProductUpdate"
+      responses:
+        "200":
+          description: The updated product.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Product"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /products/{id}/moves:
+    get:
+      operationId: ListStockMoves
+      summary: List a product's stock moves, newest first.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StockMovePage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /stock-batches:
+    post:
+      operationId: CreateStockBatch
+      summary: Move the stock of several products in one transaction.
+      description: A product that ends below zero is a 409 `stock_negative` unless `allow_negative` is true.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewStockBatch"
+      responses:
+        "201":
+          description: The moves.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StockBatch"
         default:
           $ref: "#/components/responses/ProblemResponse"
   /verifications:
@@ -528,6 +935,8 @@ components:
         - too_long
         - too_precise
         - checksum
+        - duplicate
+        - locked
     ErrorCode:
       type: string
       enum:
@@ -553,11 +962,18 @@ components:
         - sms_failed
         - chip_data_invalid
         - chip_fields_read_only
+        - contact_in_use
         - integrator_not_connected
         - integrator_credentials_rejected
         - integrator_company_mismatch
         - integrator_rejected
         - integrator_unreachable
+        - rule_warning_unacknowledged
+        - series_kind_mismatch
+        - series_archived
+        - series_is_default
+        - stock_negative
+        - item_limit_reached
         - card_expired
         - signature_outdated
         - verification_deleted
@@ -576,8 +992,21 @@ components:
       enum:
         - signed_in
         - signed_out
+        - contact_created
+        - contact_updated
+        - contact_deleted
+        - customer_transaction_created
+        - customer_transaction_reversed
         - integrator_connected
         - integrator_disconnected
+        - rule_created
+        - rule_updated
+        - rule_deleted
+        - series_created
+        - series_updated
+        - product_created
+        - product_updated
+        - stock_batch_created
         - verification_created
         - verification_viewed
         - verification_updated
@@ -586,6 +1015,11 @@ components:
     LiveEventType:
       type: string
       enum:
+        - contact
+        - rule
+        - series
+        - product
+        - stock_batch
         - verification
     VersionedRequest:
       type: object
@@ -1068,6 +1502,318 @@ components:
         - method
         - status
         - missing
+    PaymentMethod:
+      type: string
+      enum:
+        - cash
+        - card
+        - transfer
+    NewContact:
+      type: object
+      required:
+        - id
+        - name
+        - tax_id
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=200,notblank,text
+        tax_id:
+          type: string
+          minLength: 1
+          maxLength: 32
+          description: A TCKN or VKN.
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=32,notblank,text
+        phone:
+          type: string
+          maxLength: 32
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=32,text
+        email:
+          type: string
+          maxLength: 254
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=254,text
+        tax_office:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+        address:
+          type: string
+          maxLength: 500
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=500,text
+        district:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+        city:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+    ContactUpdate:
+      type: object
+      required:
+        - expected_version
+        - name
+        - tax_id
+      properties:
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=200,notblank,text
+        tax_id:
+          type: string
+          minLength: 1
+          maxLength: 32
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=32,notblank,text
+        phone:
+          type: string
+          maxLength: 32
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=32,text
+        email:
+          type: string
+          maxLength: 254
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=254,text
+        tax_office:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+        address:
+          type: string
+          maxLength: 500
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=500,text
+        district:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+        city:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+    Contact:
+      type: object
+      required:
+        - id
+        - version
+        - name
+        - tax_id
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        version:
+          type: integer
+        name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        tax_id:
+          type: string
+          description: 11111111111 for a customer with no national ID.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        phone:
+          type: string
+        email:
+          type: string
+        tax_office:
+          type: string
+        address:
+          type: string
+        district:
+          type: string
+        city:
+          type: string
+        einvoice_registered:
+          type: boolean
+          description: Absent until it is checked.
+        checked_at:
+          type: string
+          format: date-time
+        verification_id:
+          type: string
+          format: uuid
+          description: The verification that the contact was created from.
+        balance:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal
+    ContactPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          description: Only here does a contact have `balance`, summed over the user's branches.
+          items:
+            $ref: "#/components/schemas/Contact"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        next_cursor:
+          type: string
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: required
+    CustomerTransactionKind:
+      type: string
+      enum:
+        - collection
+        - payment
+    NewCustomerTransaction:
+      type: object
+      required:
+        - id
+        - branch_id
+        - kind
+        - amount
+        - payment_method
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        kind:
+          $ref: "#/components/schemas/CustomerTransactionKind"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        amount:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=2
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=2
+        payment_method:
+          $ref: "#/components/schemas/PaymentMethod"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        note:
+          type: string
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+    AccountEntryKind:
+      type: string
+      enum:
+        - invoice
+        - expense_voucher
+        - e_expense
+        - collection
+        - payment
+    AccountEntry:
+      type: object
+      required:
+        - id
+        - branch_id
+        - kind
+        - amount
+        - is_reversal
+        - is_reversed
+        - created_at
+        - created_by_name
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        kind:
+          $ref: "#/components/schemas/AccountEntryKind"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        amount:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        payment_method:
+          $ref: "#/components/schemas/PaymentMethod"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        note:
+          type: string
+        document_id:
+          type: string
+          format: uuid
+        document_number:
+          type: string
+        is_reversal:
+          type: boolean
+          description: The entry reverses an earlier one.
+        is_reversed:
+          type: boolean
+          description: A later entry reverses this one.
+        created_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        created_by_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+    CurrentAccountPage:
+      type: object
+      description: A positive balance or amount is owed by the contact, a negative one to the contact.
+      required:
+        - balance
+        - items
+        - next_cursor
+      properties:
+        balance:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AccountEntry"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        next_cursor:
+          type: string
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: required
     IntegratorName:
       type: string
       enum:
@@ -1185,6 +1931,620 @@ components:
             validate: required
         body:
           type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+    NewRule:
+      type: object
+      description: Needs at least one of `party_name`, `party_tax_id` and `match_text`.
+      required:
+        - id
+        - warning
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        party_name:
+          type: string
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+        party_tax_id:
+          type: string
+          x-validate: tax_id
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,tax_id
+        match_text:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+        warning:
+          type: string
+          minLength: 1
+          maxLength: 500
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=500,notblank,text
+    RuleUpdate:
+      type: object
+      required:
+        - expected_version
+        - warning
+      properties:
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        party_name:
+          type: string
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+        party_tax_id:
+          type: string
+          x-validate: tax_id
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,tax_id
+        match_text:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+        warning:
+          type: string
+          minLength: 1
+          maxLength: 500
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=500,notblank,text
+    Rule:
+      type: object
+      required:
+        - id
+        - version
+        - warning
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        version:
+          type: integer
+        party_name:
+          type: string
+        party_tax_id:
+          type: string
+        match_text:
+          type: string
+        warning:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+    RuleList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Rule"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    RuleSubject:
+      type: object
+      required:
+        - contact_id
+      properties:
+        contact_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        description:
+          type: string
+          maxLength: 2000
+          description: Of the document's bank movement.
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=2000,text
+    RuleMatchRequest:
+      type: object
+      required:
+        - subjects
+      properties:
+        subjects:
+          type: array
+          minItems: 1
+          maxItems: 500
+          items:
+            $ref: "#/components/schemas/RuleSubject"
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=500,dive
+    RuleWarning:
+      type: object
+      required:
+        - rule_id
+        - subject
+        - warning
+      properties:
+        rule_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        subject:
+          type: string
+          description: The party or the text that matched.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        warning:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+    RuleWarningList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/RuleWarning"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    SeriesKind:
+      type: string
+      enum:
+        - e_invoice
+        - e_archive
+        - expense_voucher
+        - e_expense
+        - dispatch
+    NewSeries:
+      type: object
+      required:
+        - id
+        - kind
+        - prefix
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        kind:
+          $ref: "#/components/schemas/SeriesKind"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        prefix:
+          type: string
+          description: ASCII letters or digits. It is upper-cased and right-padded with `0`.
+          minLength: 1
+          maxLength: 3
+          x-validate: alphanum
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=3,notblank,text,alphanum
+        next_no:
+          type: integer
+          description: Continues a series that other software used this year. The default is 1.
+          minimum: 1
+          maximum: 900000000
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,min=1,max=900000000
+        default_for_branch_ids:
+          type: array
+          maxItems: 500
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=500,unique,dive
+    SeriesUpdate:
+      type: object
+      required:
+        - expected_version
+        - is_archived
+        - default_for_branch_ids
+      properties:
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        is_archived:
+          type: boolean
+        default_for_branch_ids:
+          type: array
+          maxItems: 500
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required,max=500,unique,dive
+    Series:
+      type: object
+      required:
+        - id
+        - version
+        - kind
+        - prefix
+        - next_no
+        - next_number
+        - is_archived
+        - default_for_branch_ids
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        version:
+          type: integer
+        kind:
+          $ref: "#/components/schemas/SeriesKind"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        prefix:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        next_no:
+          type: integer
+          description: The next sequence number of the current year.
+        next_number:
+          type: string
+          example: B002027000000001
+          x-oapi-codegen-extra-tags:
+            validate: required
+        is_archived:
+          type: boolean
+        default_for_branch_ids:
+          type: array
+          description: Only the user's branches are listed.
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    SeriesList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Series"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    ProductUnit:
+      type: string
+      enum:
+        - gram
+        - piece
+    Metal:
+      type: string
+      enum:
+        - gold
+        - silver
+    TaxTreatment:
+      type: string
+      enum:
+        - special_base
+        - exempt
+        - standard
+    NewProduct:
+      type: object
+      description: "`unit_grams` is the weight of one piece. Only the unit `piece` has it."
+      required:
+        - id
+        - name
+        - unit
+        - metal
+        - purity
+        - tax_treatment
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,notblank,text
+        unit:
+          $ref: "#/components/schemas/ProductUnit"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        unit_grams:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_above=0,decimal_max=1000000,decimal_scale=3
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal,decimal_above=0,decimal_max=1000000,decimal_scale=3
+        metal:
+          $ref: "#/components/schemas/Metal"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        purity:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_min=0,decimal_max=1,decimal_scale=4
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal,decimal_min=0,decimal_max=1,decimal_scale=4
+        tax_treatment:
+          $ref: "#/components/schemas/TaxTreatment"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+    ProductUpdate:
+      type: object
+      required:
+        - expected_version
+        - name
+        - unit
+        - metal
+        - purity
+        - tax_treatment
+        - is_archived
+      properties:
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,notblank,text
+        unit:
+          $ref: "#/components/schemas/ProductUnit"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        unit_grams:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_above=0,decimal_max=1000000,decimal_scale=3
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal,decimal_above=0,decimal_max=1000000,decimal_scale=3
+        metal:
+          $ref: "#/components/schemas/Metal"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        purity:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_min=0,decimal_max=1,decimal_scale=4
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal,decimal_min=0,decimal_max=1,decimal_scale=4
+        tax_treatment:
+          $ref: "#/components/schemas/TaxTreatment"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        is_archived:
+          type: boolean
+    Product:
+      type: object
+      description: "`stock` is in `unit`, summed over the selected branches."
+      required:
+        - id
+        - version
+        - name
+        - unit
+        - metal
+        - purity
+        - tax_treatment
+        - is_archived
+        - stock
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        version:
+          type: integer
+        name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        unit:
+          $ref: "#/components/schemas/ProductUnit"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        unit_grams:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal
+        metal:
+          $ref: "#/components/schemas/Metal"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        purity:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        tax_treatment:
+          $ref: "#/components/schemas/TaxTreatment"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        is_archived:
+          type: boolean
+        stock:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+    ProductList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Product"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    StockDirection:
+      type: string
+      enum:
+        - in
+        - out
+    StockRow:
+      type: object
+      description: "`qty` is in the product's unit, and whole for `piece`."
+      required:
+        - product_id
+        - direction
+        - qty
+      properties:
+        product_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        direction:
+          $ref: "#/components/schemas/StockDirection"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        qty:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_above=0,decimal_max=1000000,decimal_scale=3
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal,decimal_above=0,decimal_max=1000000,decimal_scale=3
+    NewStockBatch:
+      type: object
+      required:
+        - id
+        - branch_id
+        - rows
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        rows:
+          type: array
+          minItems: 1
+          maxItems: 500
+          items:
+            $ref: "#/components/schemas/StockRow"
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=500,dive
+        allow_negative:
+          type: boolean
+    StockBatch:
+      type: object
+      required:
+        - id
+        - moves
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        moves:
+          type: array
+          items:
+            $ref: "#/components/schemas/StockMove"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    StockMoveSource:
+      type: string
+      enum:
+        - manual
+        - document
+        - cancellation
+    StockMove:
+      type: object
+      required:
+        - id
+        - batch_id
+        - branch_id
+        - product_id
+        - direction
+        - qty
+        - resulting_stock
+        - source
+        - created_at
+        - created_by_name
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        batch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        product_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        direction:
+          $ref: "#/components/schemas/StockDirection"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        qty:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        resulting_stock:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        source:
+          $ref: "#/components/schemas/StockMoveSource"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        document_id:
+          type: string
+          format: uuid
+        document_number:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        created_by_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+    StockMovePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/StockMove"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        next_cursor:
+          type: string
+          nullable: true
           x-oapi-codegen-extra-tags:
             validate: required
     VerificationStatus:

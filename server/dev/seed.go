@@ -25,6 +25,10 @@ type seeder struct {
 
 var seedSteps = []func(seeder, context.Context) error{
 	seeder.seedVerifications,
+	seeder.seedContacts,
+	seeder.seedStock,
+	seeder.seedSeries,
+	seeder.seedRules,
 }
 
 func (d devTools) seedShop(ctx context.Context, shop fixture.Shop) error {

@@ -1,3 +1,10 @@
+-- The SHA-256 of the request that first used a client-generated ID. It outlives the created row.
+CREATE TABLE creation_requests (
+    id     uuid PRIMARY KEY,
+    org_id uuid NOT NULL REFERENCES organisations,
+    digest bytea NOT NULL
+);
+
 CREATE TABLE contacts (
     id                  uuid PRIMARY KEY,
     org_id              uuid NOT NULL REFERENCES organisations,
@@ -34,11 +41,6 @@ CREATE TABLE contact_search_prefixes (
     PRIMARY KEY (org_id, prefix, sort_key, contact_id) INCLUDE (search_text)
 );
 CREATE INDEX ON contact_search_prefixes (contact_id);
-
--- Keeps a replayed request from recreating a deleted contact.
-CREATE TABLE deleted_contacts (
-    id uuid PRIMARY KEY
-);
 
 -- The current account. Rows are only added: a reversal is a second row with the opposite amount.
 CREATE TABLE account_entries (
@@ -98,7 +100,6 @@ CREATE TABLE stock_batches (
     id              uuid PRIMARY KEY,
     branch_id       uuid NOT NULL REFERENCES branches,
     source          text NOT NULL CHECK (source IN ('manual', 'document', 'cancellation')),
-    note            text,
     document_id     uuid,
     document_number text,
     created_by      uuid NOT NULL REFERENCES users,
@@ -155,8 +156,6 @@ CREATE TABLE rules (
     party_tax_id text,
     match_text   text,
     warning      text NOT NULL,
-    sort_order   bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
-    -- A deleted rule keeps only its ID, so that a replayed request cannot recreate it.
-    is_deleted   boolean NOT NULL DEFAULT false
+    sort_order   bigint NOT NULL GENERATED ALWAYS AS IDENTITY
 );
-CREATE INDEX ON rules (org_id, sort_order) WHERE NOT is_deleted;
+CREATE INDEX ON rules (org_id, sort_order);

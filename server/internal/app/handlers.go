@@ -5,9 +5,13 @@ import (
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/auth"
 	"miyar.app/server/internal/chip"
+	"miyar.app/server/internal/contacts"
 	"miyar.app/server/internal/health"
 	"miyar.app/server/internal/integrator"
 	"miyar.app/server/internal/kycform"
+	"miyar.app/server/internal/rules"
+	"miyar.app/server/internal/series"
+	"miyar.app/server/internal/stock"
 	"miyar.app/server/internal/verifications"
 )
 
@@ -16,9 +20,13 @@ type (
 	accountsHandler      = accounts.Handler
 	authHandler          = auth.Handler
 	chipHandler          = chip.Handler
+	contactsHandler      = contacts.Handler
 	healthHandler        = health.Handler
 	integratorHandler    = integrator.Handler
 	kycFormHandler       = kycform.Handler
+	rulesHandler         = rules.Handler
+	seriesHandler        = series.Handler
+	stockHandler         = stock.Handler
 	verificationsHandler = verifications.Handler
 )
 
@@ -27,9 +35,13 @@ type handlers struct {
 	accountsHandler
 	authHandler
 	chipHandler
+	contactsHandler
 	healthHandler
 	integratorHandler
 	kycFormHandler
+	rulesHandler
+	seriesHandler
+	stockHandler
 	verificationsHandler
 }
 
@@ -38,9 +50,13 @@ func newHandlers(d Dependencies, s Services) api.StrictServerInterface {
 		accountsHandler{Service: s.Accounts},
 		authHandler{Service: s.Auth},
 		chipHandler{Service: s.Chip},
+		contactsHandler{Service: s.Contacts},
 		healthHandler{},
 		integratorHandler{Service: s.Integrator},
 		kycFormHandler{Pool: d.Pool},
+		rulesHandler{Service: s.Rules},
+		seriesHandler{Service: s.Series},
+		stockHandler{Service: s.Stock},
 		verificationsHandler{Service: s.Verifications},
 	}
 }

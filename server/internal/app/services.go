@@ -4,9 +4,13 @@ import (
 	"miyar.app/server/internal/accounts"
 	"miyar.app/server/internal/auth"
 	"miyar.app/server/internal/chip"
+	"miyar.app/server/internal/contacts"
 	"miyar.app/server/internal/integrator"
 	"miyar.app/server/internal/jobs"
+	"miyar.app/server/internal/rules"
+	"miyar.app/server/internal/series"
 	"miyar.app/server/internal/sms"
+	"miyar.app/server/internal/stock"
 	"miyar.app/server/internal/verifications"
 )
 
@@ -15,7 +19,11 @@ type Services struct {
 	Accounts      *accounts.Service
 	Auth          *auth.Service
 	Chip          *chip.Service
+	Contacts      *contacts.Service
 	Integrator    *integrator.Service
+	Rules         *rules.Service
+	Series        *series.Service
+	Stock         *stock.Service
 	Verifications *verifications.Service
 }
 
@@ -40,6 +48,11 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 		Pool: d.Pool, Clock: d.Clock, Keyring: d.Keyring, Signer: d.Signer, Objects: d.Objects, Auth: s.Auth, Chip: s.Chip,
 	}
 	s.Verifications.RegisterJobs(runner)
+
+	s.Contacts = &contacts.Service{Pool: d.Pool, Clock: d.Clock, Verifications: s.Verifications}
+	s.Rules = &rules.Service{Pool: d.Pool, Clock: d.Clock}
+	s.Series = &series.Service{Pool: d.Pool, Clock: d.Clock}
+	s.Stock = &stock.Service{Pool: d.Pool, Clock: d.Clock}
 
 	return s
 }

@@ -1,0 +1,29 @@
+-- name: ListContacts :many
+SELECT * FROM contacts
+WHERE org_id = @org_id AND (sort_key, id) > (@after_sort_key::text, @after_id::uuid)
+ORDER BY sort_key, id
+LIMIT @row_limit::integer;
+
+-- name: SearchContacts :many
+SELECT c.* FROM contacts c
+WHERE c.id IN (
+    SELECT p.contact_id FROM contact_search_prefixes p
+    WHERE p.org_id = @org_id AND p.prefix = @prefix
+        AND ' ' || p.search_text LIKE ALL(@patterns::text[])
+        AND (p.sort_key, p.contact_id) > (@after_sort_key::text, @after_id::uuid)
+    ORDER BY p.sort_key, p.contact_id
+    LIMIT @row_limit::integer
+)
+ORDER BY c.sort_key, c.id;
+
+-- name: DeleteSearchPrefixes :exec
+DELETE FROM contact_search_prefixes WHERE contact_id = $1;
+
+-- name: InsertSearchPrefixes :exec
+INSERT INTO contact_search_prefixes (org_id, prefix, sort_key, contact_id, search_text)
+SELECT @org_id, unnest(@prefixes::text[]), @sort_key, @contact_id, @search_text;
+
+-- name: ListPartyCandidates :many
+SELECT * FROM contacts
+WHERE org_id = @org_id
+    AND (folded_name = ANY(@folded_names::text[]) OR (tax_id = ANY(@tax_ids::text[]) AND tax_id <> '11111111111'));
