@@ -23,6 +23,7 @@ var configurationSteps = []func(*app.Dependencies) error{
 	configureRedis,
 	configureSettings,
 	configureSMS,
+	configureTrustStore,
 }
 
 // loadDependencies names every missing or invalid variable in one error. The caller closes the pool.
