@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
   'lucide-react-native',
   'mrz',
+  'yaml',
 ];
 const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
 

@@ -13,6 +13,8 @@ import { Pressable, type PressHandler } from './Pressable';
 const variants = {
   primary: { className: 'border-textPrimary bg-textPrimary', color: 'background' },
   secondary: { className: 'border-border bg-surface', color: 'textPrimary' },
+  /** For a `GradientCard`. */
+  raised: { className: 'border-surfaceRaised bg-surfaceRaised', color: 'textPrimary' },
   destructive: { className: 'border-error bg-transparent', color: 'error' },
   dashed: { className: 'border-dashed border-accent bg-transparent', color: 'accent' },
   plain: { className: 'border-transparent bg-transparent', color: 'textSecondary' },
