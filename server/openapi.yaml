@@ -663,6 +663,26 @@ paths:
                 $ref: "#/components/schemas/VerificationSummary"
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /verifications/returning-customer:
+    post:
+      operationId: FindReturningCustomer
+      summary: Get the details of a person's latest record in the user's branches. The view is logged.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Identity"
+      responses:
+        "200":
+          description: "`known_details` is absent for a new customer."
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReturningCustomer"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/{id}:
     get:
       operationId: GetVerification
@@ -1478,6 +1498,8 @@ components:
           type: string
           x-oapi-codegen-extra-tags:
             validate: required
+        nationality:
+          type: string
         method:
           $ref: "#/components/schemas/VerificationMethod"
           x-oapi-codegen-extra-tags:
@@ -1856,6 +1878,7 @@ components:
       type: object
       required:
         - version
+        - asks_risk_questions
         - tr
         - en
       properties:
@@ -1863,6 +1886,9 @@ components:
           type: string
           x-oapi-codegen-extra-tags:
             validate: required
+        asks_risk_questions:
+          type: boolean
+          description: Only sectors obliged by MASAK ask about political exposure and source of funds.
         tr:
           $ref: "#/components/schemas/KycFormText"
         en:
@@ -1875,6 +1901,9 @@ components:
         - account_question
         - own_account_answer
         - third_party_answer
+        - pep_question
+        - funds_question
+        - funds_answers
         - declaration
         - privacy_acknowledgement
         - privacy_link_text
@@ -1900,6 +1929,20 @@ components:
           type: string
           x-oapi-codegen-extra-tags:
             validate: required
+        pep_question:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        funds_question:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        funds_answers:
+          type: array
+          items:
+            $ref: "#/components/schemas/FundsAnswer"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
         declaration:
           type: string
           x-oapi-codegen-extra-tags:
@@ -1930,6 +1973,30 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         body:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+    SourceOfFunds:
+      type: string
+      enum:
+        - savings
+        - salary
+        - trade
+        - rent
+        - inheritance
+        - asset_sale
+        - other
+    FundsAnswer:
+      type: object
+      required:
+        - value
+        - label
+      properties:
+        value:
+          $ref: "#/components/schemas/SourceOfFunds"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        label:
           type: string
           x-oapi-codegen-extra-tags:
             validate: required
@@ -2571,6 +2638,8 @@ components:
       enum:
         - id_card
         - legacy_id_card
+        - passport
+        - residence_permit
     IdentityField:
       type: string
       enum:
@@ -2580,6 +2649,14 @@ components:
         - birth_date
         - doc_no
         - doc_expiry
+        - nationality
+        - birthplace
+    SkippableField:
+      type: string
+      enum:
+        - address
+        - occupation
+        - phone
     FileKind:
       type: string
       enum:
@@ -2606,7 +2683,7 @@ components:
             validate: required,enum
         national_id:
           type: string
-          description: Required for Turkish documents.
+          description: Required for both ID cards, optional for a residence permit, absent for a passport.
           x-validate: national_id
           x-oapi-codegen-extra-tags:
             validate: omitempty,national_id
@@ -2637,6 +2714,18 @@ components:
           type: string
           format: date
           description: Absent for `legacy_id_card` only.
+        nationality:
+          type: string
+          description: A three-letter ICAO code. Required for a passport or a residence permit.
+          x-validate: len=3,alpha,uppercase
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,len=3,alpha,uppercase
+        birthplace:
+          type: string
+          description: Required for a passport or a residence permit.
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
         typed_fields:
           type: array
           description: The fields that the user typed or corrected.
@@ -2686,6 +2775,21 @@ components:
           description: Required when `acts_for_third_party` is true.
           x-oapi-codegen-extra-tags:
             validate: omitempty,max=200,text
+        is_pep:
+          type: boolean
+          description: Whether the customer is a politically exposed person. Absent if not asked.
+        source_of_funds:
+          $ref: "#/components/schemas/SourceOfFunds"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        omitted_fields:
+          type: array
+          description: The fields that had no value yet when the customer signed.
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/SkippableField"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,unique,dive,enum
         signature_hash:
           $ref: "#/components/schemas/FileHash"
           x-oapi-codegen-extra-tags:
@@ -2771,6 +2875,33 @@ components:
           nullable: true
           x-oapi-codegen-extra-tags:
             validate: required
+    ReturningCustomer:
+      type: object
+      properties:
+        known_details:
+          $ref: "#/components/schemas/KnownDetails"
+    KnownDetails:
+      type: object
+      required:
+        - verification_id
+        - created_at
+      properties:
+        verification_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        created_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        address:
+          type: string
+        occupation:
+          type: string
+        phone:
+          type: string
     VerificationSummary:
       type: object
       description: Counting stops at 100.

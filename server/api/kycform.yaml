@@ -14,9 +14,12 @@ components:
   schemas:
     KycForm:
       type: object
-      required: [version, tr, en]
+      required: [version, asks_risk_questions, tr, en]
       properties:
         version: { type: string }
+        asks_risk_questions:
+          type: boolean
+          description: Only sectors obliged by MASAK ask about political exposure and source of funds.
         tr: { $ref: '#/components/schemas/KycFormText' }
         en: { $ref: '#/components/schemas/KycFormText' }
     KycFormText:
@@ -27,6 +30,9 @@ components:
         - account_question
         - own_account_answer
         - third_party_answer
+        - pep_question
+        - funds_question
+        - funds_answers
         - declaration
         - privacy_acknowledgement
         - privacy_link_text
@@ -37,6 +43,11 @@ components:
         account_question: { type: string }
         own_account_answer: { type: string }
         third_party_answer: { type: string }
+        pep_question: { type: string }
+        funds_question: { type: string }
+        funds_answers:
+          type: array
+          items: { $ref: '#/components/schemas/FundsAnswer' }
         declaration: { type: string }
         privacy_acknowledgement: { type: string }
         privacy_link_text:
@@ -51,3 +62,12 @@ components:
       properties:
         heading: { type: string }
         body: { type: string }
+    SourceOfFunds:
+      type: string
+      enum: [savings, salary, trade, rent, inheritance, asset_sale, other]
+    FundsAnswer:
+      type: object
+      required: [value, label]
+      properties:
+        value: { $ref: '#/components/schemas/SourceOfFunds' }
+        label: { type: string }

@@ -48,6 +48,22 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/VerificationSummary' }
+  /verifications/returning-customer:
+    post:
+      operationId: FindReturningCustomer
+      summary: Get the details of a person's latest record in the user's branches. The view is logged.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Identity' }
+      responses:
+        '200':
+          description: '`known_details` is absent for a new customer.'
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReturningCustomer' }
   /verifications/{id}:
     get:
       operationId: GetVerification
@@ -198,10 +214,23 @@ components:
       enum: [id, phone, signature, address, occupation]
     IdentityDocumentType:
       type: string
-      enum: [id_card, legacy_id_card]
+      enum: [id_card, legacy_id_card, passport, residence_permit]
     IdentityField:
       type: string
-      enum: [national_id, first_name, last_name, birth_date, doc_no, doc_expiry]
+      enum:
+        [
+          national_id,
+          first_name,
+          last_name,
+          birth_date,
+          doc_no,
+          doc_expiry,
+          nationality,
+          birthplace,
+        ]
+    SkippableField:
+      type: string
+      enum: [address, occupation, phone]
     FileKind:
       type: string
       enum: [card_front, card_back, portrait, signature]
@@ -216,13 +245,21 @@ components:
         document_type: { $ref: '#/components/schemas/IdentityDocumentType' }
         national_id:
           type: string
-          description: Required for Turkish documents.
+          description: Required for both ID cards, optional for a residence permit, absent for a passport.
           x-validate: national_id
         first_name: { type: string, minLength: 1, maxLength: 100 }
         last_name: { type: string, minLength: 1, maxLength: 100 }
         birth_date: { type: string, format: date }
         doc_no: { type: string, minLength: 1, maxLength: 20 }
         doc_expiry: { type: string, format: date, description: Absent for `legacy_id_card` only. }
+        nationality:
+          type: string
+          description: A three-letter ICAO code. Required for a passport or a residence permit.
+          x-validate: len=3,alpha,uppercase
+        birthplace:
+          type: string
+          description: Required for a passport or a residence permit.
+          maxLength: 100
         typed_fields:
           type: array
           description: The fields that the user typed or corrected.
@@ -246,6 +283,15 @@ components:
           type: string
           maxLength: 200
           description: Required when `acts_for_third_party` is true.
+        is_pep:
+          type: boolean
+          description: Whether the customer is a politically exposed person. Absent if not asked.
+        source_of_funds: { $ref: '#/components/schemas/SourceOfFunds' }
+        omitted_fields:
+          type: array
+          description: The fields that had no value yet when the customer signed.
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/SkippableField' }
         signature_hash: { $ref: '#/components/schemas/FileHash' }
     VerificationFields:
       type: object
@@ -328,6 +374,7 @@ components:
         created_at: { type: string, format: date-time }
         first_name: { type: string, description: Empty when the stored record is corrupt. }
         last_name: { type: string }
+        nationality: { type: string }
         method: { $ref: '#/components/schemas/VerificationMethod' }
         status: { $ref: '#/components/schemas/VerificationStatus' }
         missing:
@@ -341,6 +388,19 @@ components:
           type: array
           items: { $ref: '#/components/schemas/VerificationListItem' }
         next_cursor: { type: string, nullable: true }
+    ReturningCustomer:
+      type: object
+      properties:
+        known_details: { $ref: '#/components/schemas/KnownDetails' }
+    KnownDetails:
+      type: object
+      required: [verification_id, created_at]
+      properties:
+        verification_id: { type: string, format: uuid }
+        created_at: { type: string, format: date-time }
+        address: { type: string }
+        occupation: { type: string }
+        phone: { type: string }
     VerificationSummary:
       type: object
       description: Counting stops at 100.

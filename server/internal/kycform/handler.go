@@ -21,5 +21,7 @@ func (h Handler) GetKycForm(ctx context.Context, _ api.GetKycFormRequestObject) 
 	if err != nil {
 		return nil, err
 	}
-	return api.GetKycForm200JSONResponse(lo.Must(FindForm(CurrentVersion, organisation.Name))), nil
+	form := lo.Must(FindForm(CurrentVersion, organisation.Name))
+	form.AsksRiskQuestions = accounts.IsObligedSector(organisation.Sector)
+	return api.GetKycForm200JSONResponse(form), nil
 }

@@ -2,6 +2,7 @@ package verifications
 
 import (
 	"reflect"
+	"slices"
 	"time"
 
 	"github.com/samber/lo"
@@ -39,12 +40,15 @@ func resolveSignedForm(previous Content, fields api.VerificationFields, organisa
 	if !ok {
 		return nil, problem.NewInvalidField("fields.form.form_version", api.FieldErrorCodeInvalid)
 	}
+	getShownValue := func(field api.SkippableField, value *string) *string {
+		return lo.Ternary(slices.Contains(lo.FromPtr(fields.Form.OmittedFields), field), nil, value)
+	}
 	return &api.SignedForm{
 		Text:       lo.Ternary(fields.Form.Language == api.LanguageEn, form.En, form.Tr),
 		SignedAt:   signedAt,
-		Address:    fields.Address,
-		Occupation: fields.Occupation,
-		Phone:      fields.Phone,
+		Address:    getShownValue(api.SkippableFieldAddress, fields.Address),
+		Occupation: getShownValue(api.SkippableFieldOccupation, fields.Occupation),
+		Phone:      getShownValue(api.SkippableFieldPhone, fields.Phone),
 	}, nil
 }
 

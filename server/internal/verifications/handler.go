@@ -73,3 +73,8 @@ func (h Handler) DownloadVerificationFile(ctx context.Context, request api.Downl
 		ContentLength: int64(len(content)),
 	}, err
 }
+
+func (h Handler) FindReturningCustomer(ctx context.Context, request api.FindReturningCustomerRequestObject) (api.FindReturningCustomerResponseObject, error) {
+	details, err := h.Service.FindKnownDetails(ctx, access.GetActor(ctx), *request.Body)
+	return api.FindReturningCustomer200JSONResponse{KnownDetails: details}, err
+}

@@ -4,6 +4,8 @@ import (
 	"strings"
 	"time"
 
+	"github.com/samber/lo"
+
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/clock"
 	"miyar.app/server/internal/problem"
@@ -15,24 +17,36 @@ const earliestBirthYear = 1900
 func normalizeIdentity(identity api.Identity) api.Identity {
 	identity.FirstName = turkish.NormalizeText(identity.FirstName)
 	identity.LastName = turkish.NormalizeText(identity.LastName)
+	identity.Birthplace = turkish.NormalizeOptionalText(identity.Birthplace)
 	identity.DocNo = strings.ToUpper(strings.ReplaceAll(turkish.FoldText(identity.DocNo), " ", ""))
 	return identity
 }
 
 // checkIdentity applies the rules that depend on the document type or on the capture date.
 func checkIdentity(identity api.Identity, capturedAt time.Time) error {
-	hasExpiryDate := identity.DocumentType != api.IdentityDocumentTypeLegacyIDCard
+	isOldCard := identity.DocumentType == api.IdentityDocumentTypeLegacyIDCard
+	isTurkishCard := isOldCard || identity.DocumentType == api.IdentityDocumentTypeIDCard
+	isPassport := identity.DocumentType == api.IdentityDocumentTypePassport
+	newFieldError := func(field api.IdentityField, code api.FieldErrorCode) error {
+		return problem.NewInvalidField("fields.identity."+string(field), code)
+	}
 	switch {
-	case identity.NationalID == nil:
-		return problem.NewInvalidField("fields.identity.national_id", api.FieldErrorCodeRequired)
+	case isTurkishCard && identity.NationalID == nil:
+		return newFieldError(api.IdentityFieldNationalID, api.FieldErrorCodeRequired)
+	case isPassport && identity.NationalID != nil:
+		return newFieldError(api.IdentityFieldNationalID, api.FieldErrorCodeInvalid)
+	case !isTurkishCard && identity.Nationality == nil:
+		return newFieldError(api.IdentityFieldNationality, api.FieldErrorCodeRequired)
+	case !isTurkishCard && identity.Birthplace == nil:
+		return newFieldError(api.IdentityFieldBirthplace, api.FieldErrorCodeRequired)
 	case identity.DocNo == "":
-		return problem.NewInvalidField("fields.identity.doc_no", api.FieldErrorCodeInvalid)
+		return newFieldError(api.IdentityFieldDocNo, api.FieldErrorCodeInvalid)
 	case identity.BirthDate.Year() < earliestBirthYear, identity.BirthDate.After(clock.ToBusinessDate(capturedAt)):
-		return problem.NewInvalidField("fields.identity.birth_date", api.FieldErrorCodeInvalid)
-	case hasExpiryDate && identity.DocExpiry == nil:
-		return problem.NewInvalidField("fields.identity.doc_expiry", api.FieldErrorCodeRequired)
-	case !hasExpiryDate && identity.DocExpiry != nil:
-		return problem.NewInvalidField("fields.identity.doc_expiry", api.FieldErrorCodeInvalid)
+		return newFieldError(api.IdentityFieldBirthDate, api.FieldErrorCodeInvalid)
+	case !isOldCard && identity.DocExpiry == nil:
+		return newFieldError(api.IdentityFieldDocExpiry, api.FieldErrorCodeRequired)
+	case isOldCard && identity.DocExpiry != nil:
+		return newFieldError(api.IdentityFieldDocExpiry, api.FieldErrorCodeInvalid)
 	default:
 		return nil
 	}
@@ -43,7 +57,8 @@ func isCardExpired(identity api.Identity, capturedAt time.Time) bool {
 	return identity.DocExpiry != nil && identity.DocExpiry.Before(clock.ToBusinessDate(capturedAt))
 }
 
-// formatPersonIdentifier returns the value that is the same in all records of one person.
-func formatPersonIdentifier(identity api.Identity) string {
-	return *identity.NationalID
+// FormatPersonIdentifier returns the value that is the same in all records of one person: their
+// national ID or, without one, their nationality and document number.
+func FormatPersonIdentifier(identity api.Identity) string {
+	return lo.FromPtrOr(identity.NationalID, lo.FromPtr(identity.Nationality)+"/"+identity.DocNo)
 }

@@ -40,7 +40,7 @@ func (s *Service) indexRecord(ctx context.Context, tx pgx.Tx, record Record) err
 	if err != nil {
 		return fmt.Errorf("insert name prefixes of verification %s: %w", record.ID, err)
 	}
-	personDigest, err := s.ComputePersonDigest(ctx, tx, record.OrgID, formatPersonIdentifier(identity))
+	personDigest, err := s.ComputePersonDigest(ctx, tx, record.OrgID, FormatPersonIdentifier(identity))
 	if err != nil {
 		return err
 	}

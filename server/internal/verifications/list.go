@@ -82,6 +82,7 @@ func (s *Service) ListItemsByID(ctx context.Context, ids []uuid.UUID) ([]api.Ver
 			CreatedAt:   row.CreatedAt,
 			FirstName:   content.Fields.Identity.FirstName,
 			LastName:    content.Fields.Identity.LastName,
+			Nationality: content.Fields.Identity.Nationality,
 			Method:      api.VerificationMethod(row.Method),
 			Status:      api.VerificationStatus(row.Status),
 			Missing:     convertStrings[api.MissingItem](row.Missing),

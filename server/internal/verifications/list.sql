@@ -48,3 +48,12 @@ FROM branches b, LATERAL (
 WHERE b.id = ANY(@branch_ids::uuid[])
 ORDER BY page.created_at
 LIMIT @row_limit::integer;
+
+-- name: FindLatestRecordWithDetails :one
+-- A record that lacks all three details has nothing to offer.
+SELECT v.id FROM verification_persons p
+JOIN verifications v ON v.id = p.verification_id
+WHERE p.org_id = @org_id AND p.person_digest = @person_digest AND v.branch_id = ANY(@branch_ids::uuid[])
+    AND NOT v.missing @> '{address,occupation,phone}'
+ORDER BY v.created_at DESC
+LIMIT 1;

@@ -80,3 +80,14 @@ func TestStaffCompleteARecordWhoseExpiredCardAManagerAccepted(t *testing.T) {
 
 	saveFields(server.Staff, server.CreateVerification(expireCardYesterday)).RequireSuccess()
 }
+
+func TestSignedFormDoesNotShowAValueAddedBeforeTheFirstSave(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	verification := server.CreateVerification(func(r *api.NewVerification) {
+		r.Fields.Form.OmittedFields = &[]api.SkippableField{api.SkippableFieldPhone}
+	})
+
+	assert.Nil(t, verification.SignedForm.Phone)
+}

@@ -25,6 +25,10 @@ func init() {
 	accessCases["GetVerificationSummary"] = func(server *apitest.Server) accessCase {
 		return accessCase{path: "/verifications/summary" + formatBranchQuery(server)}
 	}
+	accessCases["FindReturningCustomer"] = func(server *apitest.Server) accessCase {
+		verification := server.CreateVerification()
+		return accessCase{scope: sessionScope, path: "/verifications/returning-customer", body: verification.Fields.Identity, marker: fixture.CustomerPhone}
+	}
 	accessCases["CreateVerification"] = func(server *apitest.Server) accessCase {
 		return accessCase{path: "/verifications", body: server.PrepareVerification()}
 	}
