@@ -94,6 +94,248 @@ paths:
           description: The session is revoked.
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /banks:
+    get:
+      operationId: ListBanks
+      summary: List the banks whose codes the server knows.
+      x-access: staff
+      responses:
+        "200":
+          description: Every bank, by code.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BankList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /bank-accounts:
+    get:
+      operationId: ListBankAccounts
+      summary: List bank accounts, oldest first. An organisation has at most 100.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+      responses:
+        "200":
+          description: The accounts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BankAccountList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    post:
+      operationId: CreateBankAccount
+      summary: Add a Turkish lira account.
+      x-access: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewBankAccount"
+      responses:
+        "201":
+          description: The account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BankAccount"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /bank-accounts/refresh:
+    post:
+      operationId: RefreshBankAccounts
+      summary: Fetch the new movements of every account from the bank feed.
+      description: An account that failed has a `refresh_error`, and the others are still updated.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+      responses:
+        "200":
+          description: The accounts after the refresh.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BankAccountList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /bank-accounts/{id}:
+    put:
+      operationId: UpdateBankAccount
+      summary: Replace an account's fields.
+      description: The IBAN is locked once the account has a movement or a QR code.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BankAccountUpdate"
+      responses:
+        "200":
+          description: The account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BankAccount"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    delete:
+      operationId: DeleteBankAccount
+      summary: Delete an account with its movements, unless one of them has a document.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/ExpectedVersion"
+      responses:
+        "204":
+          description: The account is deleted.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /bank-accounts/{id}/qr-codes:
+    post:
+      operationId: AddBankQrCode
+      summary: Save a bank-issued QR code. Saving the same code again changes nothing.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewBankQrCode"
+      responses:
+        "200":
+          description: The account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BankAccount"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /bank-accounts/{id}/qr-codes/{code_id}:
+    delete:
+      operationId: DeleteBankQrCode
+      summary: Remove a saved QR code.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - name: code_id
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+      responses:
+        "204":
+          description: The account no longer has the code.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /bank-accounts/{id}/statements:
+    post:
+      operationId: ImportStatement
+      summary: Add the movements of a statement file that the account does not have yet.
+      description: The body is an xlsx, xls, HTML or CSV file of at most 20 MiB, 100 MiB decompressed and
+        100,000 rows. A rejected file writes nothing.
+      x-access: manager
+      x-max-body-bytes: 20971520
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      responses:
+        "200":
+          description: What the import did.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StatementImport"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /bank-movements:
+    get:
+      operationId: ListBankMovements
+      summary: List bank movements, newest first. A movement must pass every filter.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+        - name: account
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: bank
+          in: query
+          description: A bank's name or code. It selects all of that bank's accounts.
+          schema:
+            type: string
+            maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+        - name: transfer
+          in: query
+          description: True selects only internal transfers, and false leaves them out.
+          schema:
+            type: boolean
+        - name: uninvoiced
+          in: query
+          description: True selects only the incoming payments that still need an invoice.
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BankMovementPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /bank-movements/summary:
+    get:
+      operationId: GetBankMovementSummary
+      summary: Count the incoming payments that still need an invoice.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+      responses:
+        "200":
+          description: The count and total.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BankMovementSummary"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /bank-movements/exemptions:
+    post:
+      operationId: SetBankMovementExemption
+      summary: Mark movements as needing no document, or take that mark back.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BankMovementExemption"
+      responses:
+        "204":
+          description: Every movement is updated.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /chip/challenges:
     post:
       operationId: CreateChipChallenges
@@ -333,6 +575,73 @@ paths:
       responses:
         "204":
           description: The organisation has no integrator.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /kmts/consent:
+    get:
+      operationId: GetKmtsConsent
+      summary: Tell whether the organisation has accepted the KMTS disclosure.
+      x-access: staff
+      responses:
+        "200":
+          description: The consent.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KmtsConsent"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    post:
+      operationId: AcceptKmtsDisclosure
+      summary: Accept the disclosure for the whole organisation. The first acceptance is kept.
+      x-access: staff
+      responses:
+        "200":
+          description: The consent.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KmtsConsent"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /kmts/lookup:
+    post:
+      operationId: LookUpKmtsLabel
+      summary: Look a bullion label up in the registry.
+      description: 409 `kmts_consent_required` before the disclosure is accepted, 404
+        `kmts_label_not_found`, and 503 `kmts_unavailable` when the registry is not configured or
+        gave no valid answer.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/KmtsLookup"
+      responses:
+        "200":
+          description: The label.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KmtsQuery"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /kmts/queries:
+    get:
+      operationId: ListKmtsQueries
+      summary: List the labels that the organisation has found, newest first.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KmtsQueryPage"
         default:
           $ref: "#/components/responses/ProblemResponse"
   /kyc-form:
@@ -980,6 +1289,20 @@ components:
         - phone_country_not_allowed
         - phone_proof_invalid
         - sms_failed
+        - bank_account_in_use
+        - qr_code_unrecognised
+        - qr_code_checksum
+        - qr_code_other_account
+        - statement_unreadable
+        - statement_is_pdf
+        - statement_too_large
+        - statement_header_missing
+        - statement_date_invalid
+        - statement_date_ambiguous
+        - statement_amount_invalid
+        - statement_direction_unclear
+        - statement_foreign_currency
+        - statement_other_account
         - chip_data_invalid
         - chip_fields_read_only
         - contact_in_use
@@ -988,6 +1311,9 @@ components:
         - integrator_company_mismatch
         - integrator_rejected
         - integrator_unreachable
+        - kmts_consent_required
+        - kmts_label_not_found
+        - kmts_unavailable
         - rule_warning_unacknowledged
         - series_kind_mismatch
         - series_archived
@@ -1012,6 +1338,12 @@ components:
       enum:
         - signed_in
         - signed_out
+        - bank_account_created
+        - bank_account_updated
+        - bank_account_deleted
+        - bank_statement_imported
+        - bank_movement_exempted
+        - bank_movement_unexempted
         - contact_created
         - contact_updated
         - contact_deleted
@@ -1019,6 +1351,7 @@ components:
         - customer_transaction_reversed
         - integrator_connected
         - integrator_disconnected
+        - kmts_disclosure_accepted
         - rule_created
         - rule_updated
         - rule_deleted
@@ -1035,6 +1368,7 @@ components:
     LiveEventType:
       type: string
       enum:
+        - bank_account
         - contact
         - rule
         - series
@@ -1256,6 +1590,385 @@ components:
           type: string
           description: Present for `verification`. Marks this phone as verified on one record of this
             organisation, within 30 days.
+    Bank:
+      type: object
+      required:
+        - code
+        - name
+      properties:
+        code:
+          type: string
+          description: Characters 5 to 9 of an IBAN.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+    BankList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Bank"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    NewBankAccount:
+      type: object
+      required:
+        - id
+        - branch_id
+        - name
+        - iban
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=60,notblank,text
+        iban:
+          type: string
+          maxLength: 60
+          description: Spaces and lower case are accepted.
+          x-oapi-codegen-extra-tags:
+            validate: required,max=60,text
+        bank:
+          type: string
+          maxLength: 100
+          description: Read only for an unknown bank code.
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+        holder_name:
+          type: string
+          maxLength: 200
+          description: The default is the organisation's name.
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+    BankAccountUpdate:
+      type: object
+      required:
+        - expected_version
+        - branch_id
+        - name
+        - iban
+      properties:
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=60,notblank,text
+        iban:
+          type: string
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            validate: required,max=60,text
+        bank:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+        holder_name:
+          type: string
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+    BankAccount:
+      type: object
+      required:
+        - id
+        - version
+        - branch_id
+        - name
+        - iban
+        - bank
+        - holder_name
+        - qr_codes
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        version:
+          type: integer
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        iban:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        bank:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        holder_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        qr_codes:
+          type: array
+          items:
+            $ref: "#/components/schemas/BankQrCode"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        balance:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal
+        last_movement_date:
+          type: string
+          format: date
+        refreshed_at:
+          type: string
+          format: date-time
+        refresh_error:
+          $ref: "#/components/schemas/BankRefreshError"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+    BankAccountList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/BankAccount"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    BankRefreshError:
+      type: string
+      description: Why the last refresh failed.
+      enum:
+        - not_connected
+        - unavailable
+    NewBankQrCode:
+      type: object
+      required:
+        - payload
+      properties:
+        payload:
+          type: string
+          minLength: 1
+          maxLength: 1000
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=1000,notblank,text
+    BankQrCode:
+      type: object
+      required:
+        - id
+        - payload
+        - warnings
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        payload:
+          type: string
+          description: The text of the code as it was scanned.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        amount:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal
+        warnings:
+          type: array
+          items:
+            $ref: "#/components/schemas/BankQrWarning"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive,enum
+    BankQrWarning:
+      type: string
+      enum:
+        - expired
+        - single_use
+        - fixed_amount
+        - no_iban
+    StatementImport:
+      type: object
+      required:
+        - added_count
+        - skipped_count
+        - balance_gap_count
+      properties:
+        added_count:
+          type: integer
+        skipped_count:
+          type: integer
+          description: Movements that the account already had.
+        balance_gap_count:
+          type: integer
+          description: Rows whose balance does not follow from the previous row, as in a filtered export.
+    BankMovement:
+      type: object
+      required:
+        - id
+        - account_id
+        - branch_id
+        - date
+        - amount
+        - description
+        - is_transfer
+        - is_exempt
+        - warnings
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        account_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        date:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags:
+            validate: required
+        amount:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        balance_after:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal
+        description:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        reference:
+          type: string
+        channel:
+          $ref: "#/components/schemas/TransferChannel"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        note:
+          type: string
+          description: The part of the description that the payer wrote.
+        counterparty_name:
+          type: string
+        counterparty_iban:
+          type: string
+        counterparty_tax_id:
+          type: string
+        is_transfer:
+          type: boolean
+          description: Between the organisation's own accounts.
+        is_exempt:
+          type: boolean
+          description: The movement needs no document.
+        document_id:
+          type: string
+          format: uuid
+        document_due_date:
+          type: string
+          format: date
+          description: The last day for its invoice or voucher. Present only while it needs one.
+        contact:
+          $ref: "#/components/schemas/Contact"
+        warnings:
+          type: array
+          items:
+            $ref: "#/components/schemas/RuleWarning"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    TransferChannel:
+      type: string
+      enum:
+        - fast
+        - eft
+        - intrabank
+    BankMovementPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/BankMovement"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        next_cursor:
+          type: string
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: required
+    BankMovementSummary:
+      type: object
+      required:
+        - uninvoiced_count
+        - uninvoiced_total
+      description: Both values cover at most the newest 100 payments.
+      properties:
+        uninvoiced_count:
+          type: integer
+        uninvoiced_total:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+    BankMovementExemption:
+      type: object
+      required:
+        - movement_ids
+        - is_exempt
+      properties:
+        movement_ids:
+          type: array
+          minItems: 1
+          maxItems: 500
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=500,unique,dive
+        is_exempt:
+          type: boolean
     ChipChallengeRequest:
       type: object
       required:
@@ -1874,6 +2587,84 @@ components:
           maxLength: 500
           x-oapi-codegen-extra-tags:
             validate: required,min=1,max=500,notblank,text
+    KmtsConsent:
+      type: object
+      properties:
+        kmts_consent_at:
+          type: string
+          format: date-time
+    KmtsLookup:
+      type: object
+      required:
+        - code
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 512
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=512,notblank,text
+    KmtsQuery:
+      type: object
+      required:
+        - id
+        - code
+        - product
+        - purity
+        - weight_g
+        - refinery
+        - activated
+        - queried_at
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        code:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        product:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        purity:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        weight_g:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        refinery:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        activated:
+          type: boolean
+        queried_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    KmtsQueryPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/KmtsQuery"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        next_cursor:
+          type: string
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: required
     KycForm:
       type: object
       required:

@@ -15,11 +15,13 @@ sql:
         query_parameter_limit: 2
   - { <<: *feature, queries: internal/audit, gen: { go: { <<: *go, out: internal/audit/store } } }
   - { <<: *feature, queries: internal/auth, gen: { go: { <<: *go, out: internal/auth/store } } }
+  - { <<: *feature, queries: internal/bank, gen: { go: { <<: *go, out: internal/bank/store } } }
   - { <<: *feature, queries: internal/contacts, gen: { go: { <<: *go, out: internal/contacts/store } } }
   - { <<: *feature, queries: internal/idempotency, gen: { go: { <<: *go, out: internal/idempotency/store } } }
   - { <<: *feature, queries: internal/integrator, gen: { go: { <<: *go, out: internal/integrator/store } } }
   - { <<: *feature, queries: internal/chip, gen: { go: { <<: *go, out: internal/chip/store } } }
   - { <<: *feature, queries: internal/keys, gen: { go: { <<: *go, out: internal/keys/store } } }
+  - { <<: *feature, queries: internal/kmts, gen: { go: { <<: *go, out: internal/kmts/store } } }
   - { <<: *feature, queries: internal/ratelimit, gen: { go: { <<: *go, out: internal/ratelimit/store } } }
   - { <<: *feature, queries: internal/rules, gen: { go: { <<: *go, out: internal/rules/store } } }
   - { <<: *feature, queries: internal/series, gen: { go: { <<: *go, out: internal/series/store } } }

@@ -29,6 +29,7 @@ var seedSteps = []func(seeder, context.Context) error{
 	seeder.seedStock,
 	seeder.seedSeries,
 	seeder.seedRules,
+	seeder.seedBankAccounts,
 }
 
 func (d devTools) seedShop(ctx context.Context, shop fixture.Shop) error {

@@ -17,7 +17,9 @@ import (
 
 // configurationSteps each read their own variables and set their own fields. None opens a connection.
 var configurationSteps = []func(*app.Dependencies) error{
+	configureBankFeed,
 	configureKeys,
+	configureKMTS,
 	configureMail,
 	configureObjectStore,
 	configureRedis,

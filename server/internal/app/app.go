@@ -9,11 +9,14 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"miyar.app/server/internal/auth"
+	"miyar.app/server/internal/bank"
 	"miyar.app/server/internal/clock"
 	"miyar.app/server/internal/httpserver"
 	"miyar.app/server/internal/icao"
+	"miyar.app/server/internal/integrator"
 	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/keys"
+	"miyar.app/server/internal/kmts"
 	"miyar.app/server/internal/mail"
 	"miyar.app/server/internal/mysoft"
 	"miyar.app/server/internal/objectstore"
@@ -42,6 +45,9 @@ type Dependencies struct {
 	Mail             mail.Sender
 	DefaultSMSSender sms.Sender
 	Mysoft           *mysoft.Client
+
+	KMTS        kmts.Client
+	NewBankFeed func(*integrator.Service) bank.Feed
 }
 
 // App is one server instance. The entry point serves Handler and calls Jobs.Run.

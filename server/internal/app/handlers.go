@@ -4,10 +4,12 @@ import (
 	"miyar.app/server/internal/accounts"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/auth"
+	"miyar.app/server/internal/bank"
 	"miyar.app/server/internal/chip"
 	"miyar.app/server/internal/contacts"
 	"miyar.app/server/internal/health"
 	"miyar.app/server/internal/integrator"
+	"miyar.app/server/internal/kmts"
 	"miyar.app/server/internal/kycform"
 	"miyar.app/server/internal/rules"
 	"miyar.app/server/internal/series"
@@ -19,10 +21,12 @@ import (
 type (
 	accountsHandler      = accounts.Handler
 	authHandler          = auth.Handler
+	bankHandler          = bank.Handler
 	chipHandler          = chip.Handler
 	contactsHandler      = contacts.Handler
 	healthHandler        = health.Handler
 	integratorHandler    = integrator.Handler
+	kmtsHandler          = kmts.Handler
 	kycFormHandler       = kycform.Handler
 	rulesHandler         = rules.Handler
 	seriesHandler        = series.Handler
@@ -34,10 +38,12 @@ type (
 type handlers struct {
 	accountsHandler
 	authHandler
+	bankHandler
 	chipHandler
 	contactsHandler
 	healthHandler
 	integratorHandler
+	kmtsHandler
 	kycFormHandler
 	rulesHandler
 	seriesHandler
@@ -49,10 +55,12 @@ func newHandlers(d Dependencies, s Services) api.StrictServerInterface {
 	return handlers{
 		accountsHandler{Service: s.Accounts},
 		authHandler{Service: s.Auth},
+		bankHandler{Service: s.Bank},
 		chipHandler{Service: s.Chip},
 		contactsHandler{Service: s.Contacts},
 		healthHandler{},
 		integratorHandler{Service: s.Integrator},
+		kmtsHandler{Service: s.KMTS},
 		kycFormHandler{Pool: d.Pool},
 		rulesHandler{Service: s.Rules},
 		seriesHandler{Service: s.Series},

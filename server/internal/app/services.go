@@ -3,10 +3,12 @@ package app
 import (
 	"miyar.app/server/internal/accounts"
 	"miyar.app/server/internal/auth"
+	"miyar.app/server/internal/bank"
 	"miyar.app/server/internal/chip"
 	"miyar.app/server/internal/contacts"
 	"miyar.app/server/internal/integrator"
 	"miyar.app/server/internal/jobs"
+	"miyar.app/server/internal/kmts"
 	"miyar.app/server/internal/rules"
 	"miyar.app/server/internal/series"
 	"miyar.app/server/internal/sms"
@@ -18,9 +20,11 @@ import (
 type Services struct {
 	Accounts      *accounts.Service
 	Auth          *auth.Service
+	Bank          *bank.Service
 	Chip          *chip.Service
 	Contacts      *contacts.Service
 	Integrator    *integrator.Service
+	KMTS          *kmts.Service
 	Rules         *rules.Service
 	Series        *series.Service
 	Stock         *stock.Service
@@ -40,6 +44,9 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 	s.Auth.RegisterJobs(runner)
 
 	s.Integrator = &integrator.Service{Pool: d.Pool, Clock: d.Clock, Keyring: d.Keyring, Client: d.Mysoft}
+
+	s.Bank = &bank.Service{Pool: d.Pool, Clock: d.Clock, Logger: d.Logger, Feed: d.NewBankFeed(s.Integrator)}
+	s.KMTS = &kmts.Service{Pool: d.Pool, Clock: d.Clock, Client: d.KMTS}
 
 	s.Chip = &chip.Service{Pool: d.Pool, Clock: d.Clock, TrustStore: d.TrustStore}
 	s.Chip.RegisterJobs(runner)
