@@ -7,6 +7,7 @@ import { registerRootComponent } from 'expo';
 import { AppRoot } from '@/shell/AppRoot';
 
 import { devAdapters } from './src/adapters';
+import { prefetchOnnxAssets } from './src/adapters/onnxRuntime';
 import { DevPanel } from './src/panel/DevPanel';
 
 function DevApp() {
@@ -19,3 +20,4 @@ function DevApp() {
 }
 
 registerRootComponent(DevApp);
+prefetchOnnxAssets();

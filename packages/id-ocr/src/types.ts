@@ -1,7 +1,8 @@
-/** An upright photo: four bytes per pixel, row by row, with no row padding. */
+/** An upright photo: RGBA or BGRA bytes, row by row, with no row padding. */
 export interface RgbaImage {
   width: number;
   height: number;
+  /** Must start at offset 0 of its buffer: onnxruntime-react-native ignores `byteOffset`. */
   data: Uint8Array;
 }
 

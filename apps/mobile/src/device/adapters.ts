@@ -1,7 +1,9 @@
+import type { OnnxRuntime } from '@miyar/id-ocr';
 import { createContext, use, type ComponentType, type Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import type { Network } from './network';
+import type { PhotoDecoder } from './photoDecoder';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 
@@ -10,6 +12,8 @@ export interface Adapters {
   readonly apiUrl: string;
   /** Identifies this phone in the list of signed-in devices. */
   readonly deviceName: string;
+  readonly decodePhoto: PhotoDecoder;
+  readonly loadOnnxRuntime: () => Promise<OnnxRuntime>;
   readonly network: Network;
   readonly secureStorage: SecureStorage;
   readonly sharing: Sharing;

@@ -1,16 +1,7 @@
+export { isValidNationalId } from '@miyar/id-ocr';
+
 function sumValues(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
-}
-
-/** Validates the two check digits of an 11-digit national ID (TCKN or YKN). */
-export function isValidNationalId(text: string): boolean {
-  if (!/^[1-9]\d{10}$/.test(text)) return false;
-  const digits = Array.from(text, Number);
-  // Subtracting a digit equals adding nine times that digit, modulo 10; the sum stays positive.
-  const weightedSum = sumValues(
-    digits.slice(0, 9).map((digit, index) => digit * (index % 2 === 0 ? 7 : 9))
-  );
-  return weightedSum % 10 === digits[9] && sumValues(digits.slice(0, 10)) % 10 === digits[10];
 }
 
 /** Validates the check digit of a 10-digit tax number (VKN). */

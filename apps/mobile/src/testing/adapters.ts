@@ -16,6 +16,9 @@ export function createTestAdapters(): Adapters {
   return {
     apiUrl: 'http://127.0.0.1',
     deviceName: 'Test phone',
+    decodePhoto: () => Promise.reject(new Error('the test provides no decodePhoto adapter')),
+    loadOnnxRuntime: () =>
+      Promise.reject(new Error('the test provides no loadOnnxRuntime adapter')),
     network: { subscribe: () => jest.fn() },
     secureStorage: createMemorySecureStorage(),
     sharing: {

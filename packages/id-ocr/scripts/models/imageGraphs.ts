@@ -6,7 +6,8 @@ export function buildGrayscaleModel(): Uint8Array {
   const graph = new GraphBuilder(20);
   const rgba = graph.addInput('rgba', DataType.UINT8);
   const planes = graph.addNode('Transpose', [rgba], { perm: [0, 3, 1, 2] });
-  const weightedPlanes = [0.299, 0.587, 0.114].map((weight, channel) => {
+  // Red and blue weigh the same, since phones differ in the order of these two channels.
+  const weightedPlanes = [0.25, 0.5, 0.25].map((weight, channel) => {
     const plane = graph.addNode('Gather', [planes, graph.addIntegers([channel])], { axis: 1 });
     const values = graph.addNode('Cast', [plane], { to: DataType.FLOAT });
     return graph.addNode('Mul', [values, graph.addFloats([weight / 255])]);

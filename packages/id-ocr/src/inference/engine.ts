@@ -1,8 +1,6 @@
 import type { Tensor, TypedTensor } from 'onnxruntime-common';
 
-import { MODEL_NAMES, type ModelName, type OnnxRuntime } from './models';
-
-type Session = Awaited<ReturnType<OnnxRuntime['createSession']>>;
+import { MODEL_NAMES, type ModelName, type OnnxRuntime, type OnnxSession } from './models';
 
 interface OutputNames {
   grayscale: 'full' | 'half';
@@ -18,7 +16,7 @@ export type FloatTensor = TypedTensor<'float32'>;
 
 /** The loaded models. */
 export class Engine {
-  private readonly sessions = new Map<ModelName, Session>();
+  private readonly sessions = new Map<ModelName, OnnxSession>();
 
   private constructor(readonly Tensor: OnnxRuntime['Tensor']) {}
 

@@ -15,10 +15,15 @@ export type ModelName = (typeof MODEL_NAMES)[number];
 
 export type RecognizerName = 'latinRecognizer' | 'turkishRecognizer';
 
+export interface OnnxSession {
+  run(inputs: InferenceSession.FeedsType): Promise<InferenceSession.ReturnType>;
+  release(): Promise<void>;
+}
+
 /** The part of ONNX Runtime that differs between a phone, a browser and Node.js. */
 export interface OnnxRuntime {
   Tensor: TensorConstructor;
-  createSession(modelName: ModelName): Promise<Pick<InferenceSession, 'run' | 'release'>>;
+  createSession(modelName: ModelName): Promise<OnnxSession>;
 }
 
 export const DIGITS = '0123456789';

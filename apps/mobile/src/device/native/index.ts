@@ -5,12 +5,16 @@ import { Platform } from 'react-native';
 import type { Adapters } from '../adapters';
 import { getApiUrl } from './apiUrl';
 import { network } from './network';
+import { decodePhoto } from './photoDecoder';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
 export const nativeAdapters: Adapters = {
   apiUrl: getApiUrl(),
   deviceName: modelName ?? Platform.OS,
+  decodePhoto,
+  // The import loads a native library, so it waits until a card is to be read.
+  loadOnnxRuntime: async () => (await import('./onnxRuntime')).onnxRuntime,
   network,
   secureStorage,
   sharing,
