@@ -26,28 +26,28 @@ type DocumentEntry struct {
 	Number     string
 	// Amount is the payable amount, without a sign.
 	Amount decimal.Decimal
-	// IsPaidByBank is true for a document of a bank movement, whose money has already moved.
-	IsPaidByBank bool
-	PostedAt     time.Time
+	// BankAmount is the unsigned amount of the document's bank movement, or zero if it has none.
+	BankAmount decimal.Decimal
+	PostedAt   time.Time
 }
 
 // PostDocumentEntry adds a document to its contact's account, together with the bank transfer that
 // paid it, if any. A second call for the same document changes nothing.
 func PostDocumentEntry(ctx context.Context, tx pgx.Tx, entry DocumentEntry) error {
-	if err := postDocumentRow(ctx, tx, entry, entry.Kind, nil); err != nil || !entry.IsPaidByBank {
+	if err := postDocumentRow(ctx, tx, entry, entry.Kind, entry.Amount, nil); err != nil || entry.BankAmount.IsZero() {
 		return err
 	}
 	transferKind := lo.Ternary(entry.Kind == api.AccountEntryKindInvoice, api.AccountEntryKindCollection, api.AccountEntryKindPayment)
-	return postDocumentRow(ctx, tx, entry, transferKind, new(string(api.PaymentMethodTransfer)))
+	return postDocumentRow(ctx, tx, entry, transferKind, entry.BankAmount, new(string(api.PaymentMethodTransfer)))
 }
 
-func postDocumentRow(ctx context.Context, tx pgx.Tx, entry DocumentEntry, kind api.AccountEntryKind, paymentMethod *string) error {
+func postDocumentRow(ctx context.Context, tx pgx.Tx, entry DocumentEntry, kind api.AccountEntryKind, amount decimal.Decimal, paymentMethod *string) error {
 	_, err := store.New(tx).PostEntry(ctx, store.PostEntryParams{
 		ID:             uuid.New(),
 		ContactID:      entry.ContactID,
 		BranchID:       entry.BranchID,
 		Kind:           string(kind),
-		Amount:         applySign(kind, entry.Amount),
+		Amount:         applySign(kind, amount),
 		PaymentMethod:  paymentMethod,
 		DocumentID:     &entry.DocumentID,
 		DocumentNumber: &entry.Number,

@@ -1,3 +1,4 @@
+import Layers from 'lucide-react-native/icons/layers';
 import type { ComponentType } from 'react';
 
 import type { AttentionItem, NavigationEntry } from '@/navigation';
@@ -8,6 +9,7 @@ export const homeSections: readonly ComponentType[] = [
 
 export const quickActions: readonly NavigationEntry[] = [
   // One row of tiles, from left to right.
+  { icon: Layers, labelKey: 'stock.bulk.title', href: '/bulk-stock' },
 ];
 
 export function useAttentionGroups(): (readonly AttentionItem[] | undefined)[] {

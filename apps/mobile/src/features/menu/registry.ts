@@ -1,7 +1,14 @@
+import Gem from 'lucide-react-native/icons/gem';
+import Hash from 'lucide-react-native/icons/hash';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import Users from 'lucide-react-native/icons/users';
+
 import type { NavigationEntry } from '@/navigation';
 
 const records: readonly NavigationEntry[] = [
   // Lists that the business keeps.
+  { icon: Users, labelKey: 'contacts.title', href: '/contacts' },
+  { icon: Gem, labelKey: 'stock.title', href: '/products' },
 ];
 
 const lookups: readonly NavigationEntry[] = [
@@ -10,6 +17,8 @@ const lookups: readonly NavigationEntry[] = [
 
 const management: readonly NavigationEntry[] = [
   // Settings of the business. Only managers see this section.
+  { icon: Hash, labelKey: 'series.title', href: '/series' },
+  { icon: MessageSquareWarning, labelKey: 'rules.title', href: '/rules' },
 ];
 
 const account: readonly NavigationEntry[] = [

@@ -67,6 +67,8 @@ export const en = {
     too_long: 'This is too long.',
     too_precise: 'Use fewer decimal places.',
     checksum: 'This number fails the checksum. Check the digits.',
+    duplicate: 'Another record already has this value.',
+    locked: 'This cannot change once the record has entries.',
     maxLength: 'Use at most {{max}} characters.',
     maxValue: 'Enter at most {{max}}.',
     maxDecimals: 'Use at most {{max}} decimal places.',

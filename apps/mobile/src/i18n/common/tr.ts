@@ -69,6 +69,8 @@ export const tr: typeof en = {
     too_long: 'Çok uzun.',
     too_precise: 'Virgülden sonra daha az basamak girin.',
     checksum: 'Bu numara geçerli değil. Rakamları kontrol edin.',
+    duplicate: 'Bu değer başka bir kayıtta kullanılıyor.',
+    locked: 'Hareket görmüş kayıtta bu alan değiştirilemez.',
     maxLength: 'En fazla {{max}} karakter girin.',
     maxValue: 'En fazla {{max}} girin.',
     maxDecimals: 'Virgülden sonra en fazla {{max}} basamak girin.',

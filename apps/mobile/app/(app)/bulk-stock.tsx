@@ -1,0 +1,1 @@
+export { BulkStockScreen as default } from '@/features/stock/BulkStockScreen';

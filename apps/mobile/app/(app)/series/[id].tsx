@@ -1,0 +1,1 @@
+export { EditSeriesScreen as default } from '@/features/series/EditSeriesScreen';

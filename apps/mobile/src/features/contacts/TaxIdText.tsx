@@ -1,0 +1,12 @@
+import { Text } from '@/components';
+
+const NATIONAL_ID_LENGTH = 11;
+
+/** A tax ID in a list. A national ID is masked, because customers can see the screen. */
+export function TaxIdText({ taxId }: { readonly taxId: string }) {
+  return (
+    <Text variant="caption" color="textSecondary" isMonospaced>
+      {taxId.length === NATIONAL_ID_LENGTH ? `${taxId.slice(0, 3)}•••••${taxId.slice(-3)}` : taxId}
+    </Text>
+  );
+}

@@ -1,0 +1,4 @@
+export { ContactField } from './ContactField';
+export { ContactPickerSheet } from './ContactPickerSheet';
+export { PaymentMethodField, paymentMethodSchema } from './PaymentMethodField';
+export { cacheContact, useContact } from './queries';

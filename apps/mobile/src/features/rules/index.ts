@@ -1,0 +1,1 @@
+export { confirmRuleWarnings, confirmWarnings, getUnacknowledgedWarnings } from './confirmation';

@@ -1,0 +1,53 @@
+import type { en } from './en';
+
+export const tr: typeof en = {
+  title: 'Belge serileri',
+  label: 'Seri',
+  new: 'Yeni seri',
+  editTitle: '{{prefix}} serisi',
+  add: 'Seri ekle',
+  select: 'Seri seçin',
+  otherSeries: 'Diğer seri',
+  saveAndSelect: 'Kaydet ve seç',
+  choiceRequired: 'Bir seri seçin veya ekleyin.',
+  modes: {
+    default: 'Varsayılan',
+    other: 'Diğer',
+  },
+  kind: 'Belge türü',
+  kinds: {
+    e_archive: 'e-Arşiv',
+    e_invoice: 'e-Fatura',
+    expense_voucher: 'Gider pusulası',
+    e_expense: 'e-Gider pusulası',
+    dispatch: 'e-İrsaliye',
+  },
+  prefix: 'Seri kodu',
+  prefixHint: '1–3 harf veya rakam. Kısa kod 0 ile tamamlanır.',
+  prefixError: 'Türkçe karakter olmadan yalnızca A–Z ve 0–9 kullanın.',
+  firstSequence: 'Başlangıç sırası',
+  firstSequenceHint: 'Bu seriyi bu yıl başka programda kullandıysanız sıradaki numarayı girin.',
+  firstNumber: 'İlk numara',
+  nextNumber: 'Sıradaki numara',
+  nextNumberHint: 'Sıradaki numara: {{number}}',
+  defaultByBuyer: 'Fatura türüne göre şubenin varsayılan serisi kullanılır.',
+  noDefault: 'Şubenin varsayılan serisi yok. Belge kesilirken otomatik açılır.',
+  defaultFor: 'Varsayılan olduğu şubeler',
+  defaultOf: '{{branches}} varsayılanı',
+  notDefault: 'Ek seri',
+  currentDefault: 'Şu an {{prefix}} kullanıyor',
+  replacesDefault: '{{prefix}} serisinin yerine geçer',
+  archive: 'Arşivle',
+  archiveHint: 'Bu seri yeni belgelerde kullanılamaz.',
+  archived: 'Arşivde',
+  empty: {
+    title: 'Henüz seri yok',
+    message:
+      'Kendi seri kodlarınızı ekleyin. Eklemezseniz her şubeye ilk belgesinde bir seri açılır.',
+  },
+  errors: {
+    series_kind_mismatch: 'Seçilen seri başka bir belge türüne ait. Başka bir seri seçin.',
+    series_archived: 'Seçilen seri arşivlenmiş. Başka bir seri seçin.',
+    series_is_default: 'Bir şubenin varsayılan serisi arşivlenemez.',
+  },
+};

@@ -1,0 +1,3 @@
+export { useSeriesList } from './queries';
+export { seriesChoiceSchema } from './schema';
+export { SeriesField } from './SeriesField';
