@@ -1,0 +1,3 @@
+export * from './cards';
+export * from './simulatedChip';
+export { createFailure, createSuccess } from './messages';
