@@ -20,6 +20,18 @@ paths:
           description: The process is live.
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /readyz:
+    get:
+      operationId: GetReadiness
+      summary: Report that the database answers.
+      description: Redis and the bucket are not checked, because most operations work without them.
+      x-access: public
+      security: []
+      responses:
+        "200":
+          description: The instance can take requests.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /me:
     get:
       operationId: GetProfile
@@ -658,6 +670,74 @@ paths:
                 $ref: "#/components/schemas/KycForm"
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /live:
+    get:
+      operationId: StreamLiveEvents
+      summary: Receive a `LiveEvent` for each change, over WebSocket.
+      description: The client's only message is a `SessionToken`, within 10 seconds. The server answers
+        with a `heartbeat` event and repeats it every 25 seconds. Events are not replayed, so the
+        client refetches its data at the first heartbeat. Close code 4401 means that the session has
+        ended; after any other code the client reconnects.
+      x-access: public
+      security: []
+      responses:
+        "101":
+          description: The connection is upgraded.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /auth/password:
+    post:
+      operationId: SignInWithPassword
+      summary: Exchange a phone number and password for a session token.
+      description: A wrong password is a 400, and so is a number with no account or no password. The fifth
+        failure in 15 minutes and every later attempt are a 429. Sign-in by SMS stays available.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordAttempt"
+      responses:
+        "200":
+          description: The password was correct.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SessionToken"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /me/password:
+    get:
+      operationId: GetPasswordStatus
+      summary: Report whether the user has a password, and whether a change needs it.
+      x-access: staff
+      responses:
+        "200":
+          description: The status.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PasswordStatus"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    put:
+      operationId: SetPassword
+      summary: Set or replace the user's password.
+      description: Replacing a password revokes the user's other sessions.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordChange"
+      responses:
+        "204":
+          description: The password is stored.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /rules:
     get:
       operationId: ListRules
@@ -801,6 +881,79 @@ paths:
                 $ref: "#/components/schemas/Series"
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /integrations/sms:
+    get:
+      operationId: GetSmsIntegration
+      summary: Get the organisation's SMS account. Credentials are never returned.
+      x-access: manager
+      responses:
+        "200":
+          description: The integration.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SmsIntegration"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    put:
+      operationId: ConnectSmsAccount
+      summary: Check an account with its provider and store it encrypted.
+      description: A failed check leaves the previous account connected.
+      x-access: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SmsCredentials"
+      responses:
+        "200":
+          description: The integration.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SmsIntegration"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    delete:
+      operationId: DisconnectSmsAccount
+      summary: Delete the stored credentials.
+      x-access: manager
+      responses:
+        "204":
+          description: The default account sends the organisation's messages.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /integrations/sms/test:
+    post:
+      operationId: TestSmsAccount
+      summary: Send a message to the manager's own phone through the connected account.
+      x-access: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SmsTest"
+      responses:
+        "204":
+          description: The provider accepted the message.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /integrations/sms/balance:
+    get:
+      operationId: GetSmsBalance
+      summary: Ask the provider for the connected account's balance.
+      x-access: manager
+      responses:
+        "200":
+          description: The balance.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SmsBalance"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /products:
     get:
       operationId: ListProducts
@@ -907,6 +1060,163 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/StockBatch"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /organisation:
+    put:
+      operationId: UpdateOrganisation
+      summary: Change the business details.
+      x-access: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OrganisationUpdate"
+      responses:
+        "200":
+          description: The organisation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organisation"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /organisation/finish-setup:
+    post:
+      operationId: FinishSetup
+      summary: Clear `is_setup_pending`.
+      x-access: manager
+      responses:
+        "204":
+          description: The set-up is finished.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /branches:
+    post:
+      operationId: CreateBranch
+      summary: Add a branch.
+      description: Its creator and each manager who works in every other branch get access to it.
+      x-access: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewBranch"
+      responses:
+        "201":
+          description: The branch.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Branch"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /branches/{id}:
+    put:
+      operationId: RenameBranch
+      summary: Rename a branch.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BranchUpdate"
+      responses:
+        "200":
+          description: The branch.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Branch"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /users:
+    get:
+      operationId: ListUsers
+      summary: List the users whom the manager may edit.
+      description: A manager may edit a user if they work in every branch of that user.
+      x-access: manager
+      responses:
+        "200":
+          description: The active users, then the deactivated ones.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UserList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    post:
+      operationId: CreateUser
+      summary: Add a user, who can then sign in by SMS.
+      x-access: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewUser"
+      responses:
+        "201":
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /users/{id}:
+    put:
+      operationId: UpdateUser
+      summary: Edit, deactivate or reactivate a user.
+      description: A deactivation or a new phone number removes the user's password and revokes their
+        sessions. One active manager must remain who works in every branch.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UserUpdate"
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /devices:
+    get:
+      operationId: ListDevices
+      summary: List the sessions of the users whom the manager may edit.
+      x-access: manager
+      responses:
+        "200":
+          description: The sessions, most recently used first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeviceList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /devices/{id}:
+    delete:
+      operationId: RevokeDevice
+      summary: Revoke a session.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The session is revoked.
         default:
           $ref: "#/components/responses/ProblemResponse"
   /verifications:
@@ -1266,6 +1576,8 @@ components:
         - checksum
         - duplicate
         - locked
+        - branch_name_in_use
+        - phone_in_use
     ErrorCode:
       type: string
       enum:
@@ -1314,12 +1626,26 @@ components:
         - kmts_consent_required
         - kmts_label_not_found
         - kmts_unavailable
+        - password_wrong
+        - password_locked
         - rule_warning_unacknowledged
         - series_kind_mismatch
         - series_archived
         - series_is_default
+        - sms_not_connected
+        - sms_credentials_rejected
+        - sms_ip_not_allowed
+        - sms_credit_insufficient
+        - sms_sender_rejected
+        - sms_phone_rejected
+        - sms_message_rejected
+        - sms_provider_busy
+        - sms_provider_unreachable
+        - sms_provider_failed
         - stock_negative
         - item_limit_reached
+        - last_manager
+        - team_limit_reached
         - card_expired
         - signature_outdated
         - verification_deleted
@@ -1352,14 +1678,24 @@ components:
         - integrator_connected
         - integrator_disconnected
         - kmts_disclosure_accepted
+        - password_set
         - rule_created
         - rule_updated
         - rule_deleted
         - series_created
         - series_updated
+        - sms_account_connected
+        - sms_account_disconnected
         - product_created
         - product_updated
         - stock_batch_created
+        - organisation_updated
+        - branch_created
+        - branch_renamed
+        - user_created
+        - user_updated
+        - user_deactivated
+        - device_revoked
         - verification_created
         - verification_viewed
         - verification_updated
@@ -1370,10 +1706,13 @@ components:
       enum:
         - bank_account
         - contact
+        - heartbeat
         - rule
         - series
+        - sms_account
         - product
         - stock_batch
+        - team
         - verification
     VersionedRequest:
       type: object
@@ -1452,6 +1791,7 @@ components:
       type: object
       required:
         - id
+        - version
         - name
         - tax_id
         - tax_office
@@ -1459,6 +1799,7 @@ components:
         - district
         - city
         - sector
+        - is_setup_pending
         - stores_id_images
       properties:
         id:
@@ -1466,6 +1807,8 @@ components:
           format: uuid
           x-oapi-codegen-extra-tags:
             validate: required
+        version:
+          type: integer
         name:
           type: string
           x-oapi-codegen-extra-tags:
@@ -1494,6 +1837,9 @@ components:
           $ref: "#/components/schemas/Sector"
           x-oapi-codegen-extra-tags:
             validate: required,enum
+        is_setup_pending:
+          type: boolean
+          description: True for a new organisation, until a manager closes the set-up list.
         stores_id_images:
           type: boolean
           description: False for lodging, which may not keep card images or portraits.
@@ -2791,6 +3137,78 @@ components:
           type: string
           x-oapi-codegen-extra-tags:
             validate: required
+    LiveEvent:
+      type: object
+      required:
+        - type
+        - id
+      properties:
+        type:
+          $ref: "#/components/schemas/LiveEventType"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+    PasswordAttempt:
+      type: object
+      required:
+        - phone
+        - password
+      properties:
+        phone:
+          type: string
+          maxLength: 32
+          x-oapi-codegen-extra-tags:
+            validate: required,max=32,text
+        password:
+          type: string
+          maxLength: 128
+          x-oapi-codegen-extra-tags:
+            validate: required,max=128,text
+        device_name:
+          type: string
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=100,text
+    SessionToken:
+      type: object
+      required:
+        - token
+      properties:
+        token:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+    PasswordStatus:
+      type: object
+      required:
+        - has_password
+        - needs_current_password
+      properties:
+        has_password:
+          type: boolean
+        needs_current_password:
+          type: boolean
+          description: False for 15 minutes after a sign-in, so that a forgotten password can be replaced.
+    PasswordChange:
+      type: object
+      required:
+        - new_password
+      properties:
+        current_password:
+          type: string
+          maxLength: 128
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=128,text
+        new_password:
+          type: string
+          minLength: 8
+          maxLength: 128
+          x-oapi-codegen-extra-tags:
+            validate: required,min=8,max=128,notblank,text
     NewRule:
       type: object
       description: Needs at least one of `party_name`, `party_tax_id` and `match_text`.
@@ -3079,6 +3497,92 @@ components:
             $ref: "#/components/schemas/Series"
           x-oapi-codegen-extra-tags:
             validate: required,dive
+    SmsProvider:
+      type: string
+      enum:
+        - verimor
+        - goldmesaj
+    SmsCredentials:
+      type: object
+      required:
+        - sms_provider
+        - username
+        - password
+        - sender_name
+      properties:
+        sms_provider:
+          $ref: "#/components/schemas/SmsProvider"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        username:
+          type: string
+          minLength: 1
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=200,notblank,text
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=200,notblank,text
+        sender_name:
+          type: string
+          minLength: 1
+          maxLength: 11
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=11,notblank,text
+    SmsAccount:
+      type: object
+      required:
+        - sms_provider
+        - sender_name
+        - connected_at
+      properties:
+        sms_provider:
+          $ref: "#/components/schemas/SmsProvider"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        sender_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        connected_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    SmsIntegration:
+      type: object
+      description: "`account` is absent while the default account sends the messages."
+      required:
+        - server_ip_addresses
+      properties:
+        account:
+          $ref: "#/components/schemas/SmsAccount"
+        server_ip_addresses:
+          type: array
+          description: The addresses that a provider's allow-list must contain.
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    SmsTest:
+      type: object
+      required:
+        - language
+      properties:
+        language:
+          $ref: "#/components/schemas/Language"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+    SmsBalance:
+      type: object
+      required:
+        - credit_count
+      properties:
+        credit_count:
+          type: integer
     ProductUnit:
       type: string
       enum:
@@ -3405,6 +3909,233 @@ components:
           nullable: true
           x-oapi-codegen-extra-tags:
             validate: required
+    OrganisationUpdate:
+      type: object
+      required:
+        - expected_version
+        - name
+        - tax_id
+        - tax_office
+        - address
+        - district
+        - city
+        - sector
+      properties:
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=200,notblank,text
+        tax_id:
+          type: string
+          maxLength: 11
+          x-validate: tax_id
+          x-oapi-codegen-extra-tags:
+            validate: required,max=11,text,tax_id
+        tax_office:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,notblank,text
+        address:
+          type: string
+          minLength: 1
+          maxLength: 300
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=300,notblank,text
+        district:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,notblank,text
+        city:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,notblank,text
+        sector:
+          $ref: "#/components/schemas/Sector"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+    NewBranch:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=60,notblank,text
+    BranchUpdate:
+      type: object
+      required:
+        - name
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=60,notblank,text
+    UserFields:
+      type: object
+      required:
+        - name
+        - phone
+        - role
+        - branch_ids
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,notblank,text
+        phone:
+          type: string
+          maxLength: 32
+          description: Responses hold it in E.164 format.
+          x-oapi-codegen-extra-tags:
+            validate: required,max=32,text
+        role:
+          $ref: "#/components/schemas/Role"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        branch_ids:
+          type: array
+          minItems: 1
+          maxItems: 100
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,unique,dive
+    NewUser:
+      type: object
+      required:
+        - id
+        - fields
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        fields:
+          $ref: "#/components/schemas/UserFields"
+    UserUpdate:
+      type: object
+      required:
+        - expected_version
+        - fields
+      properties:
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        fields:
+          $ref: "#/components/schemas/UserFields"
+        is_active:
+          type: boolean
+          description: Unchanged when absent.
+    User:
+      type: object
+      required:
+        - id
+        - version
+        - fields
+        - is_active
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        version:
+          type: integer
+        fields:
+          $ref: "#/components/schemas/UserFields"
+        is_active:
+          type: boolean
+    UserList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/User"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    Device:
+      type: object
+      required:
+        - id
+        - device_name
+        - user_name
+        - signed_in_at
+        - last_seen_at
+        - is_current
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        device_name:
+          type: string
+          description: Empty if the app sent none.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        user_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        signed_in_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        last_seen_at:
+          type: string
+          format: date-time
+          description: Accurate to 5 minutes.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        is_current:
+          type: boolean
+          description: True for the session of this request.
+    DeviceList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Device"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
     VerificationStatus:
       type: string
       enum:

@@ -26,6 +26,7 @@ sql:
   - { <<: *feature, queries: internal/rules, gen: { go: { <<: *go, out: internal/rules/store } } }
   - { <<: *feature, queries: internal/series, gen: { go: { <<: *go, out: internal/series/store } } }
   - { <<: *feature, queries: internal/stock, gen: { go: { <<: *go, out: internal/stock/store } } }
+  - { <<: *feature, queries: internal/sms, gen: { go: { <<: *go, out: internal/sms/store } } }
   - { <<: *feature, queries: internal/verifications, gen: { go: { <<: *go, out: internal/verifications/store } } }
 overrides:
   go:

@@ -32,9 +32,21 @@ components:
           items: { $ref: '#/components/schemas/Branch' }
     Organisation:
       type: object
-      required: [id, name, tax_id, tax_office, address, district, city, sector, stores_id_images]
+      required:
+        - id
+        - version
+        - name
+        - tax_id
+        - tax_office
+        - address
+        - district
+        - city
+        - sector
+        - is_setup_pending
+        - stores_id_images
       properties:
         id: { type: string, format: uuid }
+        version: { type: integer }
         name: { type: string }
         tax_id: { type: string }
         tax_office: { type: string }
@@ -42,6 +54,9 @@ components:
         district: { type: string }
         city: { type: string }
         sector: { $ref: '#/components/schemas/Sector' }
+        is_setup_pending:
+          type: boolean
+          description: True for a new organisation, until a manager closes the set-up list.
         stores_id_images:
           type: boolean
           description: False for lodging, which may not keep card images or portraits.

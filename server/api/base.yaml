@@ -17,6 +17,15 @@ paths:
       security: []
       responses:
         '200': { description: The process is live. }
+  /readyz:
+    get:
+      operationId: GetReadiness
+      summary: Report that the database answers.
+      description: Redis and the bucket are not checked, because most operations work without them.
+      x-access: public
+      security: []
+      responses:
+        '200': { description: The instance can take requests. }
 components:
   securitySchemes:
     session: { type: http, scheme: bearer, bearerFormat: JWT }

@@ -71,7 +71,7 @@ func runServer(ctx context.Context) error {
 
 	server := &http.Server{Addr: settings.HTTPAddress, Handler: tools.newRouter(instance.Handler), ReadHeaderTimeout: 10 * time.Second}
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return instance.Jobs.Run(ctx) })
+	group.Go(func() error { return instance.Run(ctx) })
 	group.Go(server.ListenAndServe)
 	group.Go(func() error {
 		<-ctx.Done()

@@ -1,4 +1,6 @@
-ALTER TABLE organisations ADD COLUMN version integer NOT NULL DEFAULT 1;
+ALTER TABLE organisations
+    ADD COLUMN version integer NOT NULL DEFAULT 1,
+    ADD COLUMN is_setup_pending boolean NOT NULL DEFAULT false;
 
 ALTER TABLE users
     ADD COLUMN version integer NOT NULL DEFAULT 1,
@@ -12,9 +14,7 @@ CREATE TABLE sms_accounts (
     sender_name        text NOT NULL,
     encrypted_username bytea NOT NULL,
     encrypted_password bytea NOT NULL,
-    -- The number of credits at checked_at.
-    balance            integer NOT NULL,
-    checked_at         timestamptz NOT NULL
+    connected_at       timestamptz NOT NULL
 );
 
 -- Key rotation selects the rows of the previous master keys.

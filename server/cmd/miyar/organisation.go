@@ -11,7 +11,6 @@ import (
 	"miyar.app/server/internal/accounts"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/clock"
-	"miyar.app/server/internal/phone"
 	"miyar.app/server/internal/problem"
 	"miyar.app/server/internal/validation"
 )
@@ -46,8 +45,8 @@ func newCreateOrganisationCommand() *cobra.Command {
 }
 
 func createOrganisation(command *cobra.Command, values organisationFlags) error {
-	if err := checkOrganisationFlags(values); err != nil {
-		return err
+	if err := validation.CheckStruct(values); err != nil {
+		return convertFieldError(err)
 	}
 	pool, err := openDatabase(command.Context())
 	if err != nil {
@@ -55,26 +54,26 @@ func createOrganisation(command *cobra.Command, values organisationFlags) error 
 	}
 	defer pool.Close()
 
-	organisation := api.Organisation{ID: uuid.New(), Name: values.Name, Sector: values.Sector}
+	organisation := api.Organisation{ID: uuid.New(), Name: values.Name, Sector: values.Sector, IsSetupPending: true}
 	branch := api.Branch{ID: uuid.New(), Name: values.BranchName}
 	manager := accounts.InitialUser{
 		ID: uuid.New(), Name: values.ManagerName, Phone: values.ManagerPhone, Role: api.RoleManager, BranchIDs: []uuid.UUID{branch.ID},
 	}
 	service := accounts.Service{Pool: pool, Clock: clock.System{}}
 	if err := service.CreateOrganisation(command.Context(), organisation, []api.Branch{branch}, []accounts.InitialUser{manager}); err != nil {
-		return err
+		return convertFieldError(err)
 	}
 	fmt.Fprintf(command.OutOrStdout(), "Created organisation %s. Its manager can now sign in by SMS.\n", organisation.ID)
 	return nil
 }
 
-func checkOrganisationFlags(values organisationFlags) error {
-	err := validation.CheckStruct(values)
-	if err == nil {
-		_, err = phone.ParseMobile("manager-phone", values.ManagerPhone)
+// convertFieldError names the flag that holds an invalid field.
+func convertFieldError(err error) error {
+	invalid, ok := errors.AsType[*problem.Error](err)
+	if !ok || len(invalid.Fields) == 0 {
+		return err
 	}
-	if invalid, ok := errors.AsType[*problem.Error](err); ok {
-		return fmt.Errorf("flag --%s: %s", invalid.Fields[0].Field, invalid.Fields[0].Code)
-	}
-	return err
+	field := invalid.Fields[0]
+	flagName := lo.Ternary(field.Field == "fields.phone", "manager-phone", field.Field)
+	return fmt.Errorf("flag --%s is rejected: %s", flagName, field.Code)
 }

@@ -6,10 +6,10 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/samber/lo"
 
 	"miyar.app/server/internal/accounts/store"
 	"miyar.app/server/internal/api"
-	"miyar.app/server/internal/phone"
 	"miyar.app/server/internal/turkish"
 )
 
@@ -28,15 +28,16 @@ func (s *Service) CreateOrganisation(ctx context.Context, organisation api.Organ
 	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
 		queries := store.New(tx)
 		err := queries.InsertOrganisation(ctx, store.InsertOrganisationParams{
-			ID:        organisation.ID,
-			Name:      turkish.NormalizeText(organisation.Name),
-			TaxID:     organisation.TaxID,
-			TaxOffice: organisation.TaxOffice,
-			Address:   organisation.Address,
-			District:  organisation.District,
-			City:      organisation.City,
-			Sector:    string(organisation.Sector),
-			CreatedAt: s.Clock.Now(),
+			ID:             organisation.ID,
+			Name:           turkish.NormalizeText(organisation.Name),
+			TaxID:          organisation.TaxID,
+			TaxOffice:      organisation.TaxOffice,
+			Address:        organisation.Address,
+			District:       organisation.District,
+			City:           organisation.City,
+			Sector:         string(organisation.Sector),
+			IsSetupPending: organisation.IsSetupPending,
+			CreatedAt:      s.Clock.Now(),
 		})
 		if err != nil {
 			return fmt.Errorf("insert organisation %s: %w", organisation.ID, err)
@@ -47,30 +48,16 @@ func (s *Service) CreateOrganisation(ctx context.Context, organisation api.Organ
 				return fmt.Errorf("insert branch %s: %w", branch.ID, err)
 			}
 		}
+		branchIDs := lo.Map(branches, func(branch api.Branch, _ int) uuid.UUID { return branch.ID })
 		for _, user := range users {
-			if err := s.insertUser(ctx, queries, organisation.ID, user); err != nil {
+			fields, err := normalizeUserFields(api.UserFields{Name: user.Name, Phone: user.Phone, Role: user.Role, BranchIds: user.BranchIDs}, branchIDs)
+			if err != nil {
+				return err
+			}
+			if err := s.insertUser(ctx, queries, organisation.ID, user.ID, fields); err != nil {
 				return err
 			}
 		}
 		return nil
 	})
-}
-
-func (s *Service) insertUser(ctx context.Context, queries *store.Queries, orgID uuid.UUID, user InitialUser) error {
-	number, err := phone.ParseMobile("phone", user.Phone)
-	if err != nil {
-		return err
-	}
-	err = queries.InsertUser(ctx, store.InsertUserParams{
-		ID:        user.ID,
-		OrgID:     orgID,
-		Name:      turkish.NormalizeText(user.Name),
-		Phone:     number.E164,
-		Role:      string(user.Role),
-		CreatedAt: s.Clock.Now(),
-	})
-	if err != nil {
-		return fmt.Errorf("insert user %s: %w", user.ID, err)
-	}
-	return queries.InsertUserBranches(ctx, user.ID, user.BranchIDs)
 }

@@ -5,7 +5,6 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/samber/lo"
 
@@ -13,7 +12,6 @@ import (
 	"miyar.app/server/internal/accounts/store"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/clock"
-	"miyar.app/server/internal/database"
 )
 
 // Service implements the account operations.
@@ -46,26 +44,5 @@ func (s *Service) GetProfile(ctx context.Context, actor access.Actor) (api.Profi
 		Branches: lo.Map(branches, func(branch store.ListUserBranchesRow, _ int) api.Branch {
 			return api.Branch{ID: branch.ID, Name: branch.Name}
 		}),
-	}, nil
-}
-
-// GetOrganisation returns an organisation's business details.
-func GetOrganisation(ctx context.Context, db database.Querier, orgID uuid.UUID) (api.Organisation, error) {
-	row, err := store.New(db).GetOrganisation(ctx, orgID)
-	if err != nil {
-		return api.Organisation{}, fmt.Errorf("get organisation %s: %w", orgID, err)
-	}
-	sector := api.Sector(row.Sector)
-	return api.Organisation{
-		ID:        row.ID,
-		Name:      row.Name,
-		TaxID:     row.TaxID,
-		TaxOffice: row.TaxOffice,
-		Address:   row.Address,
-		District:  row.District,
-		City:      row.City,
-		Sector:    sector,
-		// KVKK Board decision 2025/2120 forbids lodging businesses to keep copies of identity documents.
-		StoresIDImages: sector != api.SectorLodging,
 	}, nil
 }

@@ -9,3 +9,5 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   skip-prune: true
+  # A strict handler cannot upgrade a connection, so the router mounts this operation itself.
+  exclude-operation-ids: [StreamLiveEvents]

@@ -2,11 +2,13 @@
 package app
 
 import (
+	"context"
 	"log/slog"
 	"net/http"
 
 	"github.com/hibiken/asynq"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/errgroup"
 
 	"miyar.app/server/internal/auth"
 	"miyar.app/server/internal/bank"
@@ -17,6 +19,7 @@ import (
 	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/keys"
 	"miyar.app/server/internal/kmts"
+	"miyar.app/server/internal/live"
 	"miyar.app/server/internal/mail"
 	"miyar.app/server/internal/mysoft"
 	"miyar.app/server/internal/objectstore"
@@ -42,27 +45,37 @@ type Dependencies struct {
 	SessionKey keys.Key
 	TrustStore icao.TrustStore
 
-	Mail             mail.Sender
-	DefaultSMSSender sms.Sender
-	Mysoft           *mysoft.Client
+	Mail   mail.Sender
+	Mysoft *mysoft.Client
+	SMS    sms.Gateway
 
 	KMTS        kmts.Client
 	NewBankFeed func(*integrator.Service) bank.Feed
 }
 
-// App is one server instance. The entry point serves Handler and calls Jobs.Run.
+// App is one server instance. The entry point serves Handler and calls Run.
 type App struct {
 	Services
 	Handler http.Handler
 	Jobs    *jobs.Runner
+	Live    *live.Hub
 }
 
 // New wires an instance. It starts no goroutine and opens no connection.
 func New(dependencies Dependencies) *App {
 	runner := jobs.NewRunner(dependencies.Redis, dependencies.Logger)
 	services := newServices(dependencies, runner)
-	handler := httpserver.NewRouter(newHandlers(dependencies, services), services.Auth, dependencies.Settings.HTTP, dependencies.Logger)
-	return &App{Services: services, Handler: handler, Jobs: runner}
+	hub := &live.Hub{Pool: dependencies.Pool, Authenticator: services.Auth, Logger: dependencies.Logger}
+	handler := httpserver.NewRouter(newHandlers(dependencies, services), hub, services.Auth, dependencies.Settings.HTTP, dependencies.Logger)
+	return &App{Services: services, Handler: handler, Jobs: runner, Live: hub}
+}
+
+// Run processes background tasks and live events until ctx is cancelled.
+func (a *App) Run(ctx context.Context) error {
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return a.Jobs.Run(ctx) })
+	a.Live.Run(ctx)
+	return group.Wait()
 }
 
 // Close releases what the instance opened. The caller owns the dependencies.

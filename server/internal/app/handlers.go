@@ -13,6 +13,7 @@ import (
 	"miyar.app/server/internal/kycform"
 	"miyar.app/server/internal/rules"
 	"miyar.app/server/internal/series"
+	"miyar.app/server/internal/sms"
 	"miyar.app/server/internal/stock"
 	"miyar.app/server/internal/verifications"
 )
@@ -31,6 +32,7 @@ type (
 	rulesHandler         = rules.Handler
 	seriesHandler        = series.Handler
 	stockHandler         = stock.Handler
+	smsHandler           = sms.Handler
 	verificationsHandler = verifications.Handler
 )
 
@@ -48,6 +50,7 @@ type handlers struct {
 	rulesHandler
 	seriesHandler
 	stockHandler
+	smsHandler
 	verificationsHandler
 }
 
@@ -58,13 +61,14 @@ func newHandlers(d Dependencies, s Services) api.StrictServerInterface {
 		bankHandler{Service: s.Bank},
 		chipHandler{Service: s.Chip},
 		contactsHandler{Service: s.Contacts},
-		healthHandler{},
+		healthHandler{Pool: d.Pool},
 		integratorHandler{Service: s.Integrator},
 		kmtsHandler{Service: s.KMTS},
 		kycFormHandler{Pool: d.Pool},
 		rulesHandler{Service: s.Rules},
 		seriesHandler{Service: s.Series},
 		stockHandler{Service: s.Stock},
+		smsHandler{Service: s.SMS},
 		verificationsHandler{Service: s.Verifications},
 	}
 }

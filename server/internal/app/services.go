@@ -28,6 +28,7 @@ type Services struct {
 	Rules         *rules.Service
 	Series        *series.Service
 	Stock         *stock.Service
+	SMS           *sms.Service
 	Verifications *verifications.Service
 }
 
@@ -37,9 +38,10 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 
 	s.Accounts = &accounts.Service{Pool: d.Pool, Clock: d.Clock}
 
+	s.SMS = &sms.Service{Gateway: d.SMS, Pool: d.Pool, Clock: d.Clock, Keyring: d.Keyring, Logger: d.Logger}
+
 	s.Auth = &auth.Service{
-		Pool: d.Pool, Clock: d.Clock, SessionKey: d.SessionKey, Limits: d.Settings.CodeLimits,
-		SMS: &sms.Dispatcher{DefaultSender: d.DefaultSMSSender},
+		Pool: d.Pool, Clock: d.Clock, SessionKey: d.SessionKey, Limits: d.Settings.CodeLimits, SMS: s.SMS,
 	}
 	s.Auth.RegisterJobs(runner)
 

@@ -35,7 +35,7 @@ type Limits struct {
 type Service struct {
 	Pool       *pgxpool.Pool
 	Clock      clock.Clock
-	SMS        *sms.Dispatcher
+	SMS        *sms.Service
 	SessionKey keys.Key
 	Limits     Limits
 }
@@ -60,6 +60,10 @@ func (s *Service) RequestCode(ctx context.Context, actor access.Actor, request a
 // VerifyCode exchanges a sign-in code for a session token, and a customer's code for a phone proof.
 func (s *Service) VerifyCode(ctx context.Context, actor access.Actor, attempt api.CodeAttempt) (api.CodeResult, error) {
 	purpose := lo.FromPtrOr(attempt.Purpose, api.CodePurposeLogin)
+	if purpose != api.CodePurposeLogin && purpose != api.CodePurposeVerification {
+		// The feature that requested any other code consumes it.
+		return api.CodeResult{}, problem.NewInvalidField("purpose", api.FieldErrorCodeInvalid)
+	}
 	user, recipient, err := s.resolveRecipient(ctx, actor, attempt.Phone, purpose)
 	if problem.HasCode(err, api.ErrorCodeAccountNotFound) {
 		// This operation has no per-IP limit, so it must not reveal which numbers are registered.

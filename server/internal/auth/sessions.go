@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"miyar.app/server/internal/access"
+	"miyar.app/server/internal/accounts"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/audit"
 	"miyar.app/server/internal/auth/store"
@@ -43,7 +44,7 @@ func (s *Service) CreateSession(ctx context.Context, user access.Actor, deviceNa
 		if err := store.New(tx).InsertSession(ctx, session); err != nil {
 			return fmt.Errorf("insert session of user %s: %w", user.UserID, err)
 		}
-		return audit.RecordEvent(ctx, tx, user, audit.Event{Action: api.AuditActionSignedIn, SubjectID: session.ID, OccurredAt: now})
+		return accounts.RecordTeamEvent(ctx, tx, user, audit.Event{Action: api.AuditActionSignedIn, SubjectID: session.ID, OccurredAt: now})
 	})
 	if err != nil {
 		return "", err
@@ -96,6 +97,6 @@ func (s *Service) SignOut(ctx context.Context, actor access.Actor) error {
 		if err := store.New(tx).RevokeSession(ctx, now, actor.SessionID); err != nil {
 			return fmt.Errorf("revoke session %s: %w", actor.SessionID, err)
 		}
-		return audit.RecordEvent(ctx, tx, actor, audit.Event{Action: api.AuditActionSignedOut, SubjectID: actor.SessionID, OccurredAt: now})
+		return accounts.RecordTeamEvent(ctx, tx, actor, audit.Event{Action: api.AuditActionSignedOut, SubjectID: actor.SessionID, OccurredAt: now})
 	})
 }

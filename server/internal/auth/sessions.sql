@@ -1,5 +1,5 @@
 -- name: GetActiveUserByPhone :one
-SELECT id, org_id FROM users WHERE phone = @phone AND deactivated_at IS NULL;
+SELECT id, org_id, password_hash FROM users WHERE phone = @phone AND deactivated_at IS NULL;
 
 -- name: InsertSession :exec
 INSERT INTO sessions (id, user_id, device_name, created_at, last_seen_at, expires_at)

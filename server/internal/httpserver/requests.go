@@ -4,11 +4,25 @@ import (
 	"context"
 	"io"
 	"net/http"
+	"slices"
+	"strings"
 
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/problem"
 	"miyar.app/server/internal/validation"
 )
+
+// dropEmptyQueryValues treats a parameter with no value, as in `?account=`, as absent.
+func dropEmptyQueryValues(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		parameters := slices.DeleteFunc(strings.Split(r.URL.RawQuery, "&"), func(parameter string) bool {
+			_, value, _ := strings.Cut(parameter, "=")
+			return value == ""
+		})
+		r.URL.RawQuery = strings.Join(parameters, "&")
+		next.ServeHTTP(w, r)
+	})
+}
 
 // validateRequests checks the parameters and the body of every request against their tags.
 func validateRequests(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {

@@ -23,7 +23,7 @@ type Authenticator interface {
 }
 
 // NewRouter serves every operation of the OpenAPI document.
-func NewRouter(handlers api.StrictServerInterface, authenticator Authenticator, settings Settings, logger *slog.Logger) http.Handler {
+func NewRouter(handlers api.StrictServerInterface, liveHandler http.Handler, authenticator Authenticator, settings Settings, logger *slog.Logger) http.Handler {
 	problems := problemWriter{logger: logger}
 	router := chi.NewRouter()
 	router.Use(
@@ -31,6 +31,7 @@ func NewRouter(handlers api.StrictServerInterface, authenticator Authenticator, 
 		logRequests(logger),
 		problems.recoverPanics,
 		resolveClientIP(settings.TrustedProxies),
+		dropEmptyQueryValues,
 		middleware.SetHeader("Cache-Control", "no-store"),
 		middleware.SetHeader("Strict-Transport-Security", "max-age=31536000"),
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
@@ -45,6 +46,7 @@ func NewRouter(handlers api.StrictServerInterface, authenticator Authenticator, 
 		problems.writeError(w, r, problem.New(problem.MethodNotAllowed, api.ErrorCodeMethodNotAllowed,
 			"this path has no %s operation", r.Method))
 	})
+	router.Method(http.MethodGet, "/live", liveHandler)
 
 	strictHandlers := api.NewStrictHandlerWithOptions(handlers,
 		[]api.StrictMiddlewareFunc{validateRequests},

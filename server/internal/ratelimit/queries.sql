@@ -8,3 +8,6 @@ RETURNING request_count, resets_at;
 
 -- name: DeleteExpiredCounters :exec
 DELETE FROM rate_limits WHERE resets_at <= @now;
+
+-- name: DeleteCounter :exec
+DELETE FROM rate_limits WHERE name = @name AND subject = @subject;

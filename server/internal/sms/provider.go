@@ -1,21 +1,6 @@
 package sms
 
-import (
-	"context"
-	"errors"
-)
-
-// The causes of failure that a provider's client can identify.
-var (
-	ErrCredentialsRejected = errors.New("provider rejected the username or password")
-	ErrIPNotAllowed        = errors.New("account does not allow the server's IP address")
-	ErrInsufficientCredit  = errors.New("account has too few credits")
-	ErrSenderNameRejected  = errors.New("sender name is not approved for the account")
-	ErrPhoneRejected       = errors.New("provider rejected the destination number")
-	ErrMessageRejected     = errors.New("provider rejected the message text")
-	ErrRateLimited         = errors.New("account exceeded the provider's rate limit")
-	ErrUnreachable         = errors.New("provider is unreachable")
-)
+import "context"
 
 // Credentials identifies an account at a provider, with the sender name that recipients see.
 type Credentials struct {

@@ -22,6 +22,17 @@ import (
 // TEST_DATABASE_URL names the PostgreSQL server.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
+	return createDatabase(t, migrator{})
+}
+
+// CreateEmptyDatabase is CreateDatabase without the migrations.
+func CreateEmptyDatabase(t testing.TB) string {
+	t.Helper()
+	return createDatabase(t, pgtestdb.NoopMigrator{})
+}
+
+func createDatabase(t testing.TB, templateMigrator pgtestdb.Migrator) string {
+	t.Helper()
 	serverURL, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), fixture.FormatLocalDatabaseURL("postgres")))
 	require.NoError(t, err)
 	password, _ := serverURL.User.Password()
@@ -34,7 +45,7 @@ func CreateDatabase(t testing.TB) string {
 		Database:                  strings.TrimPrefix(serverURL.Path, "/"),
 		Options:                   serverURL.RawQuery,
 		ForceTerminateConnections: true,
-	}, migrator{}).URL()
+	}, templateMigrator).URL()
 }
 
 // migrator lets pgtestdb build one template database per set of migrations.

@@ -19,6 +19,8 @@ type SentMessage struct {
 	Code   string    `json:"code"`
 	Text   string    `json:"text"`
 	SentAt time.Time `json:"sent_at"`
+	// Username names the provider account. It is empty for a message that SMSSender itself sent.
+	Username string `json:"-"`
 }
 
 // SMSSender records messages in memory.
@@ -33,12 +35,16 @@ func (s *SMSSender) SendMessage(_ context.Context, message sms.Message) error {
 	if err := s.GetError(); err != nil {
 		return err
 	}
+	s.recordMessage(message, "")
+	return nil
+}
+
+func (s *SMSSender) recordMessage(message sms.Message, username string) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	s.messages = append(s.messages, SentMessage{
-		Phone: message.Phone, Code: codePattern.FindString(message.Text), Text: message.Text, SentAt: time.Now(),
+		Phone: message.Phone, Code: codePattern.FindString(message.Text), Text: message.Text, SentAt: time.Now(), Username: username,
 	})
-	return nil
 }
 
 // FindLatestMessage returns the last message to an E.164 number, or to any number if it is empty.

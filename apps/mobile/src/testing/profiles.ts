@@ -12,6 +12,7 @@ export const managerProfile: Profile = {
   branches: [mainBranch, secondBranch],
   organisation: {
     id: 'organisation-1',
+    version: 1,
     name: 'Örnek Kuyumculuk',
     tax_id: '1234567890',
     tax_office: 'Beyazıt',
@@ -19,6 +20,7 @@ export const managerProfile: Profile = {
     district: 'Fatih',
     city: 'İstanbul',
     sector: 'jewellery',
+    is_setup_pending: false,
     stores_id_images: true,
   },
 };
