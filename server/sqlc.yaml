@@ -27,6 +27,8 @@ sql:
   - { <<: *feature, queries: internal/series, gen: { go: { <<: *go, out: internal/series/store } } }
   - { <<: *feature, queries: internal/stock, gen: { go: { <<: *go, out: internal/stock/store } } }
   - { <<: *feature, queries: internal/sms, gen: { go: { <<: *go, out: internal/sms/store } } }
+  - { <<: *feature, queries: internal/sanctions, gen: { go: { <<: *go, out: internal/sanctions/store } } }
+  - { <<: *feature, queries: internal/screening, gen: { go: { <<: *go, out: internal/screening/store } } }
   - { <<: *feature, queries: internal/verifications, gen: { go: { <<: *go, out: internal/verifications/store } } }
 overrides:
   go:

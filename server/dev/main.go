@@ -65,6 +65,9 @@ func runServer(ctx context.Context) error {
 	defer instance.Close()
 
 	tools := devTools{dependencies: dependencies, services: instance.Services, fakes: fakes}
+	if err := tools.importSampleLists(ctx); err != nil {
+		return fmt.Errorf("import sample sanctions lists: %w", err)
+	}
 	if err := tools.ensureSampleShop(ctx); err != nil {
 		return fmt.Errorf("seed sample shop: %w", err)
 	}

@@ -30,6 +30,7 @@ var seedSteps = []func(seeder, context.Context) error{
 	seeder.seedSeries,
 	seeder.seedRules,
 	seeder.seedBankAccounts,
+	seeder.seedPossibleMatch,
 }
 
 func (d devTools) seedShop(ctx context.Context, shop fixture.Shop) error {

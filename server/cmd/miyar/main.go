@@ -21,6 +21,7 @@ func newRootCommand() *cobra.Command {
 		newCreateOrganisationCommand(),
 		newKeysCommand(),
 		newMigrateCommand(),
+		newSanctionsCommand(),
 		newServeCommand(),
 	)
 	return root

@@ -23,6 +23,7 @@ import (
 	"miyar.app/server/internal/mail"
 	"miyar.app/server/internal/mysoft"
 	"miyar.app/server/internal/objectstore"
+	"miyar.app/server/internal/sanctions"
 	"miyar.app/server/internal/sms"
 )
 
@@ -30,6 +31,7 @@ import (
 type Settings struct {
 	HTTP       httpserver.Settings
 	CodeLimits auth.Limits
+	Sanctions  sanctions.Settings
 }
 
 // Dependencies is everything that differs between production, development and tests.

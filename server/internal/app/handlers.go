@@ -12,6 +12,8 @@ import (
 	"miyar.app/server/internal/kmts"
 	"miyar.app/server/internal/kycform"
 	"miyar.app/server/internal/rules"
+	"miyar.app/server/internal/sanctions"
+	"miyar.app/server/internal/screening"
 	"miyar.app/server/internal/series"
 	"miyar.app/server/internal/sms"
 	"miyar.app/server/internal/stock"
@@ -33,6 +35,8 @@ type (
 	seriesHandler        = series.Handler
 	stockHandler         = stock.Handler
 	smsHandler           = sms.Handler
+	sanctionsHandler     = sanctions.Handler
+	screeningHandler     = screening.Handler
 	verificationsHandler = verifications.Handler
 )
 
@@ -51,6 +55,8 @@ type handlers struct {
 	seriesHandler
 	stockHandler
 	smsHandler
+	sanctionsHandler
+	screeningHandler
 	verificationsHandler
 }
 
@@ -69,6 +75,8 @@ func newHandlers(d Dependencies, s Services) api.StrictServerInterface {
 		seriesHandler{Service: s.Series},
 		stockHandler{Service: s.Stock},
 		smsHandler{Service: s.SMS},
+		sanctionsHandler{Service: s.Sanctions},
+		screeningHandler{Service: s.Screening},
 		verificationsHandler{Service: s.Verifications},
 	}
 }

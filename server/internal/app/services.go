@@ -10,6 +10,8 @@ import (
 	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/kmts"
 	"miyar.app/server/internal/rules"
+	"miyar.app/server/internal/sanctions"
+	"miyar.app/server/internal/screening"
 	"miyar.app/server/internal/series"
 	"miyar.app/server/internal/sms"
 	"miyar.app/server/internal/stock"
@@ -29,6 +31,8 @@ type Services struct {
 	Series        *series.Service
 	Stock         *stock.Service
 	SMS           *sms.Service
+	Sanctions     *sanctions.Service
+	Screening     *screening.Service
 	Verifications *verifications.Service
 }
 
@@ -62,6 +66,12 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 	s.Rules = &rules.Service{Pool: d.Pool, Clock: d.Clock}
 	s.Series = &series.Service{Pool: d.Pool, Clock: d.Clock}
 	s.Stock = &stock.Service{Pool: d.Pool, Clock: d.Clock}
+	s.Sanctions = &sanctions.Service{Pool: d.Pool, Clock: d.Clock, Keyring: d.Keyring, Settings: d.Settings.Sanctions}
+	s.Sanctions.RegisterJobs(runner)
+
+	s.Screening = &screening.Service{Pool: d.Pool, Clock: d.Clock, Sanctions: s.Sanctions, Verifications: s.Verifications}
+	s.Screening.RegisterHooks(&s.Verifications.Hooks)
+	s.Screening.RegisterJobs(runner)
 
 	return s
 }
