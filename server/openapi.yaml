@@ -825,6 +825,116 @@ paths:
           description: The rule is deleted.
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /sanctions/search:
+    post:
+      operationId: SearchSanctions
+      summary: Search the imported sanctions lists. The query is logged with its result.
+      description: With no list loaded, or on any failure, the response is a 503.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SanctionsSearch"
+      responses:
+        "200":
+          description: The logged query.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SanctionsQuery"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /sanctions/queries:
+    get:
+      operationId: ListSanctionsQueries
+      summary: List logged queries, newest first. Staff see their own, managers the organisation's.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SanctionsQueryPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /sanctions/queries/{id}:
+    get:
+      operationId: GetSanctionsQuery
+      summary: Get a logged query with the result that it had at the time.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The logged query.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SanctionsQuery"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /verifications/{id}/screening:
+    get:
+      operationId: GetScreening
+      summary: Get a record's sanctions screening against the current lists.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The screening.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Screening"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /verifications/{id}/screening/decisions:
+    post:
+      operationId: DecideScreeningMatch
+      summary: Confirm or dismiss a match. A later decision supersedes an earlier one.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewScreeningDecision"
+      responses:
+        "200":
+          description: The screening with the decision.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Screening"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /screenings/pending:
+    get:
+      operationId: ListPendingScreenings
+      summary: List the records that have an undecided match, newest first.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/VerificationPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /series:
     get:
       operationId: ListSeries
@@ -1629,6 +1739,8 @@ components:
         - password_wrong
         - password_locked
         - rule_warning_unacknowledged
+        - sanctions_unavailable
+        - screening_decision_required
         - series_kind_mismatch
         - series_archived
         - series_is_default
@@ -1682,6 +1794,9 @@ components:
         - rule_created
         - rule_updated
         - rule_deleted
+        - screening_match_found
+        - screening_match_confirmed
+        - screening_match_dismissed
         - series_created
         - series_updated
         - sms_account_connected
@@ -2461,6 +2576,10 @@ components:
       properties:
         chip:
           $ref: "#/components/schemas/ChipCheck"
+        screening_status:
+          $ref: "#/components/schemas/ScreeningStatus"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
         id:
           type: string
           format: uuid
@@ -3368,6 +3487,504 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/RuleWarning"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    SanctionsList:
+      type: string
+      enum:
+        - masak
+        - un
+        - ofac
+        - eu
+        - uk
+    SanctionsSearchKind:
+      type: string
+      enum:
+        - person
+        - company
+        - address
+    SanctionsTerms:
+      type: object
+      description: A person needs `name` or `id_number`, a company `trade_name` or `registry_number`, and
+        an address `address`. A text has at least two letters or digits, a number at least three.
+      properties:
+        name:
+          type: string
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+        id_number:
+          type: string
+          maxLength: 200
+          description: A national ID or passport number.
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+        trade_name:
+          type: string
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+        registry_number:
+          type: string
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+        address:
+          type: string
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+        country:
+          type: string
+          maxLength: 200
+          description: An ISO 3166-1 code, or a Turkish or English name. It excludes the registry numbers and
+            addresses of other countries, never a name.
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+    SanctionsSearch:
+      type: object
+      required:
+        - kind
+        - terms
+      properties:
+        kind:
+          $ref: "#/components/schemas/SanctionsSearchKind"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        terms:
+          $ref: "#/components/schemas/SanctionsTerms"
+    SanctionsEntityType:
+      type: string
+      enum:
+        - person
+        - company
+        - vessel
+        - aircraft
+        - unknown
+    SanctionsIdentifier:
+      type: object
+      required:
+        - value
+        - country
+      properties:
+        value:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        country:
+          type: string
+          description: An ISO 3166-1 alpha-2 code, or empty.
+          x-oapi-codegen-extra-tags:
+            validate: required
+    SanctionsAddress:
+      type: object
+      required:
+        - text
+        - country
+      properties:
+        text:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        country:
+          type: string
+          description: An ISO 3166-1 alpha-2 code, or empty.
+          x-oapi-codegen-extra-tags:
+            validate: required
+    SanctionsEntity:
+      type: object
+      description: One entry of a list.
+      required:
+        - id
+        - type
+        - name
+        - aliases
+        - weak_aliases
+        - birth_dates
+        - nationalities
+        - identifiers
+        - addresses
+        - programs
+        - remarks
+      properties:
+        id:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        type:
+          $ref: "#/components/schemas/SanctionsEntityType"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        name:
+          type: string
+          description: A known surname comes first, followed by a comma.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        aliases:
+          type: array
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        weak_aliases:
+          type: array
+          description: Aliases that the publisher marks as low quality.
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        birth_dates:
+          type: array
+          description: Each is a date (`1976-07-19`), a year (`1976`) or a range of years (`1972/1974`).
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        nationalities:
+          type: array
+          description: ISO 3166-1 alpha-2 codes.
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        identifiers:
+          type: array
+          items:
+            $ref: "#/components/schemas/SanctionsIdentifier"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        addresses:
+          type: array
+          items:
+            $ref: "#/components/schemas/SanctionsAddress"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        programs:
+          type: array
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        remarks:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+    SanctionsMatchReason:
+      type: string
+      enum:
+        - identifier
+        - exact_name
+        - spelling_variant
+        - similar_name
+        - partial_name
+        - address
+    SanctionsHit:
+      type: object
+      required:
+        - list
+        - entity_id
+        - score
+        - reason
+        - matched_text
+        - entity
+      properties:
+        list:
+          $ref: "#/components/schemas/SanctionsList"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        entity_id:
+          type: string
+          description: The publisher's ID of the entry.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        score:
+          type: number
+          format: double
+          description: From 0.8 to 1.
+        reason:
+          $ref: "#/components/schemas/SanctionsMatchReason"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        matched_text:
+          type: string
+          description: The listed name, alias, number or address that matched.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        entity:
+          $ref: "#/components/schemas/SanctionsEntity"
+    SanctionsListStatus:
+      type: object
+      required:
+        - list
+        - version
+        - sha256
+        - entity_count
+        - refreshed_at
+        - is_stale
+      properties:
+        list:
+          $ref: "#/components/schemas/SanctionsList"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        version:
+          type: integer
+          description: Increases when the entries change.
+        sha256:
+          type: string
+          description: The hash of the stored entries.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        entity_count:
+          type: integer
+        refreshed_at:
+          type: string
+          format: date-time
+          description: The last successful import.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        is_stale:
+          type: boolean
+          description: That import was over three days before the query.
+    SanctionsQuery:
+      type: object
+      required:
+        - id
+        - kind
+        - terms
+        - queried_at
+        - queried_by_name
+        - hit_count
+        - hits
+        - lists
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        kind:
+          $ref: "#/components/schemas/SanctionsSearchKind"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        terms:
+          $ref: "#/components/schemas/SanctionsTerms"
+        queried_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        queried_by_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        hit_count:
+          type: integer
+        hits:
+          type: array
+          description: The best 25 of `hit_count` hits, best first.
+          items:
+            $ref: "#/components/schemas/SanctionsHit"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        lists:
+          type: array
+          description: The lists that were searched.
+          items:
+            $ref: "#/components/schemas/SanctionsListStatus"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    SanctionsQueryListItem:
+      type: object
+      required:
+        - id
+        - kind
+        - terms
+        - queried_at
+        - queried_by_name
+        - hit_count
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        kind:
+          $ref: "#/components/schemas/SanctionsSearchKind"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        terms:
+          $ref: "#/components/schemas/SanctionsTerms"
+        queried_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        queried_by_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        hit_count:
+          type: integer
+    SanctionsQueryPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SanctionsQueryListItem"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        next_cursor:
+          type: string
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: required
+    ScreeningStatus:
+      type: string
+      enum:
+        - not_screened
+        - clear
+        - possible_match
+        - confirmed_match
+        - dismissed
+    ScreeningOutcome:
+      type: string
+      enum:
+        - confirmed
+        - dismissed
+    BirthDateComparison:
+      type: string
+      enum:
+        - same
+        - near
+        - different
+        - unknown
+    ScreeningDecision:
+      type: object
+      required:
+        - outcome
+        - note
+        - decided_by_name
+        - decided_at
+      properties:
+        outcome:
+          $ref: "#/components/schemas/ScreeningOutcome"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        note:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        decided_by_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        decided_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    NewScreeningDecision:
+      type: object
+      required:
+        - expected_version
+        - match_id
+        - outcome
+        - note
+      properties:
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        match_id:
+          type: string
+          maxLength: 64
+          x-oapi-codegen-extra-tags:
+            validate: required,max=64,text
+        outcome:
+          $ref: "#/components/schemas/ScreeningOutcome"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        note:
+          type: string
+          minLength: 1
+          maxLength: 1000
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=1000,notblank,text
+    ScreeningMatch:
+      type: object
+      required:
+        - id
+        - hit
+        - birth_date
+        - is_active
+        - decisions
+      properties:
+        id:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        hit:
+          $ref: "#/components/schemas/SanctionsHit"
+        birth_date:
+          $ref: "#/components/schemas/BirthDateComparison"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        is_active:
+          type: boolean
+          description: False for a decided match that the current lists and fields no longer produce.
+        decisions:
+          type: array
+          description: Oldest first. The last one applies.
+          items:
+            $ref: "#/components/schemas/ScreeningDecision"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    ScreenedList:
+      type: object
+      required:
+        - list
+        - version
+      properties:
+        list:
+          $ref: "#/components/schemas/SanctionsList"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        version:
+          type: integer
+    Screening:
+      type: object
+      required:
+        - version
+        - status
+        - lists
+        - matches
+      properties:
+        version:
+          type: integer
+          description: Increases when the matches or decisions change.
+        status:
+          $ref: "#/components/schemas/ScreeningStatus"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        screened_at:
+          type: string
+          format: date-time
+        lists:
+          type: array
+          items:
+            $ref: "#/components/schemas/ScreenedList"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        matches:
+          type: array
+          description: Empty for staff.
+          items:
+            $ref: "#/components/schemas/ScreeningMatch"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     SeriesKind:

@@ -2,6 +2,7 @@ export { tr as auth } from '@/features/auth/i18n/tr';
 export { tr as contacts } from '@/features/contacts/i18n/tr';
 export { tr as home } from '@/features/home/i18n/tr';
 export { tr as menu } from '@/features/menu/i18n/tr';
+export { tr as sanctions } from '@/features/sanctions/i18n/tr';
 export { tr as rules } from '@/features/rules/i18n/tr';
 export { tr as series } from '@/features/series/i18n/tr';
 export { tr as stock } from '@/features/stock/i18n/tr';
