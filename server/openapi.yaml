@@ -348,6 +348,44 @@ paths:
           description: Every movement is updated.
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /bulk-invoices:
+    post:
+      operationId: CreateBulkInvoice
+      summary: Store one invoice per row and issue them in the background.
+      description: Each invoice has the automatic type and its branch's default series. A failed row is
+        retried like any other document.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewBulkInvoice"
+      responses:
+        "201":
+          description: The batch.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BulkInvoice"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /bulk-invoices/{id}:
+    get:
+      operationId: GetBulkInvoice
+      summary: Get the rows of a batch that are in the user's branches.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The batch.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BulkInvoice"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /chip/challenges:
     post:
       operationId: CreateChipChallenges
@@ -546,6 +584,123 @@ paths:
           description: The entry is reversed.
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /documents:
+    get:
+      operationId: ListDocuments
+      summary: List documents by last edit, newest first.
+      description: "`search` matches the party's name and tax ID, the number, and its sequence without zeros."
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+        - name: doc_type
+          in: query
+          schema:
+            $ref: "#/components/schemas/DocumentType"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/DocumentStatus"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DocumentPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    post:
+      operationId: CreateDocument
+      summary: Store a draft.
+      description: Nothing is stored while a matching rule warning is unacknowledged.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewDocument"
+      responses:
+        "201":
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /documents/summary:
+    get:
+      operationId: GetDocumentSummary
+      summary: Count the failed documents.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+      responses:
+        "200":
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DocumentSummary"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /documents/{id}:
+    get:
+      operationId: GetDocument
+      summary: Get a document.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    put:
+      operationId: UpdateDocument
+      summary: Replace the fields of a document that has no number.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DocumentUpdate"
+      responses:
+        "200":
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    delete:
+      operationId: DeleteDocument
+      summary: Delete a document that has no number.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/ExpectedVersion"
+      responses:
+        "204":
+          description: The document is deleted.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /integrations/einvoice:
     get:
       operationId: GetIntegrator
@@ -587,6 +742,127 @@ paths:
       responses:
         "204":
           description: The organisation has no integrator.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /contacts/{id}/einvoice-check:
+    post:
+      operationId: CheckEinvoiceRegistration
+      summary: Ask the integrator whether a contact is registered for e-Invoice.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The contact with the result.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contact"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /documents/{id}/seller-confirmation:
+    post:
+      operationId: ConfirmSeller
+      summary: Attach the seller's SMS code to an e-expense voucher.
+      description: "`POST /auth/otp` sends the code, with the purpose `e_expense`. Changing the seller or
+        the amount discards the confirmation."
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SellerCode"
+      responses:
+        "200":
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /documents/{id}/issue:
+    post:
+      operationId: IssueDocument
+      summary: Number a document and send it, or retry a failed one.
+      description: A failure of the integrator is a 200 with the status `failed`. An error response means
+        that this request sent nothing. Repeating the request never issues a second document.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/IssueRequest"
+      responses:
+        "200":
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /documents/{id}/cancel:
+    post:
+      operationId: CancelDocument
+      summary: Cancel an e-Archive invoice or a voucher, and reverse its stock and account entries.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DocumentCancellation"
+      responses:
+        "200":
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /documents/{id}/pdf:
+    get:
+      operationId: DownloadDocumentPdf
+      summary: Download the PDF of an issued or cancelled document.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The file.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /documents/{id}/email:
+    post:
+      operationId: EmailDocument
+      summary: Send the PDF by e-mail.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DocumentEmail"
+      responses:
+        "204":
+          description: The mail server accepted the message.
         default:
           $ref: "#/components/responses/ProblemResponse"
   /kmts/consent:
@@ -736,6 +1012,42 @@ paths:
       responses:
         "204":
           description: The password is stored.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /rates:
+    get:
+      operationId: GetDayRates
+      summary: Get the rates and recent products that today's documents start from.
+      x-access: staff
+      responses:
+        "200":
+          description: The rates.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DayRates"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /rates/reference:
+    put:
+      operationId: SetReferenceRate
+      summary: Set today's exchange closing price of a metal.
+      description: Anyone sets the day's first value. Only a manager changes it, and issued invoices keep
+        theirs.
+      x-access: staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReferenceRate"
+      responses:
+        "200":
+          description: The rates.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DayRates"
         default:
           $ref: "#/components/responses/ProblemResponse"
   /rules:
@@ -1728,16 +2040,27 @@ components:
         - chip_data_invalid
         - chip_fields_read_only
         - contact_in_use
+        - document_not_editable
+        - mixed_tax_treatments
+        - bank_movement_already_documented
         - integrator_not_connected
         - integrator_credentials_rejected
         - integrator_company_mismatch
         - integrator_rejected
         - integrator_unreachable
+        - buyer_not_registered
+        - buyer_registered
+        - seller_confirmation_required
+        - series_busy
+        - document_not_issued
+        - document_not_cancellable
         - kmts_consent_required
         - kmts_label_not_found
         - kmts_unavailable
         - password_wrong
         - password_locked
+        - reference_rate_required
+        - reference_rate_already_set
         - rule_warning_unacknowledged
         - sanctions_unavailable
         - screening_decision_required
@@ -1787,10 +2110,18 @@ components:
         - contact_deleted
         - customer_transaction_created
         - customer_transaction_reversed
+        - document_created
+        - document_updated
+        - document_deleted
         - integrator_connected
         - integrator_disconnected
+        - document_issued
+        - document_cancelled
+        - document_downloaded
+        - document_emailed
         - kmts_disclosure_accepted
         - password_set
+        - reference_rate_set
         - rule_created
         - rule_updated
         - rule_deleted
@@ -1821,7 +2152,9 @@ components:
       enum:
         - bank_account
         - contact
+        - document
         - heartbeat
+        - rates
         - rule
         - series
         - sms_account
@@ -1979,6 +2312,7 @@ components:
       enum:
         - login
         - verification
+        - e_expense
     CodeRequest:
       type: object
       required:
@@ -2430,6 +2764,93 @@ components:
             validate: required,min=1,max=500,unique,dive
         is_exempt:
           type: boolean
+    BulkInvoiceRow:
+      type: object
+      required:
+        - contact_id
+        - branch_id
+        - amount
+      properties:
+        contact_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        amount:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=2
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=2
+        bank_movement_id:
+          type: string
+          format: uuid
+    NewBulkInvoice:
+      type: object
+      description: The product is sold by the gram. Each row's grams follow from its amount.
+      required:
+        - id
+        - product_id
+        - pure_rate
+        - payment_method
+        - rows
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        product_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        pure_rate:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=4
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=4
+        payment_method:
+          $ref: "#/components/schemas/PaymentMethod"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        rows:
+          type: array
+          minItems: 1
+          maxItems: 500
+          items:
+            $ref: "#/components/schemas/BulkInvoiceRow"
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=500,dive
+        acknowledged_rule_ids:
+          type: array
+          maxItems: 1000
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=1000,dive
+    BulkInvoice:
+      type: object
+      required:
+        - id
+        - rows
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        rows:
+          type: array
+          items:
+            $ref: "#/components/schemas/DocumentListItem"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
     ChipChallengeRequest:
       type: object
       required:
@@ -3014,6 +3435,628 @@ components:
           nullable: true
           x-oapi-codegen-extra-tags:
             validate: required
+    DocumentType:
+      type: string
+      enum:
+        - invoice
+        - expense_voucher
+        - e_expense
+        - dispatch
+    DocumentStatus:
+      type: string
+      enum:
+        - draft
+        - issued
+        - failed
+        - cancelled
+    SendState:
+      type: string
+      description: A document has a number while it is `sending`, `accepted` or `unknown`.
+      enum:
+        - unsent
+        - queued
+        - sending
+        - accepted
+        - rejected
+        - unknown
+    DeliveryStatus:
+      type: string
+      description: What became of an electronic document after the integrator accepted it.
+      enum:
+        - pending
+        - delivered
+        - rejected
+        - failed
+        - cancelled
+    InvoiceType:
+      type: string
+      enum:
+        - auto
+        - e_invoice
+        - e_archive
+    GramMode:
+      type: string
+      description: Whether a change of quantity alters the pure rate or the line's amount.
+      enum:
+        - rate
+        - price
+    WithholdingKind:
+      type: string
+      description: "`none` is a private seller. The others are what a tax-exempt tradesperson sells."
+      enum:
+        - none
+        - scrap
+        - goods
+    DocumentLineFields:
+      type: object
+      description: A product sold by the gram needs `grams`, and one sold by the piece `piece_count`.
+        `unit_price` is per that unit and includes VAT. A dispatch note has no prices.
+      required:
+        - product_id
+        - purity
+      properties:
+        product_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        grams:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_above=0,decimal_max=1000000,decimal_scale=3
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal,decimal_above=0,decimal_max=1000000,decimal_scale=3
+        piece_count:
+          type: integer
+          minimum: 1
+          maximum: 1000000
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,min=1,max=1000000
+        purity:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_min=0,decimal_max=1,decimal_scale=4
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal,decimal_min=0,decimal_max=1,decimal_scale=4
+        pure_rate:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=4
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=4
+        unit_price:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=8
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=8
+        gram_mode:
+          $ref: "#/components/schemas/GramMode"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+    ShipmentDriver:
+      type: object
+      required:
+        - first_name
+        - last_name
+        - national_id
+        - plate
+      properties:
+        first_name:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,notblank,text
+        last_name:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,notblank,text
+        national_id:
+          type: string
+          maxLength: 11
+          x-validate: national_id
+          x-oapi-codegen-extra-tags:
+            validate: required,max=11,text,national_id
+        plate:
+          type: string
+          maxLength: 20
+          example: 34 ABC 123
+          x-oapi-codegen-extra-tags:
+            validate: required,max=20,text
+    ShipmentCarrier:
+      type: object
+      required:
+        - name
+        - tax_id
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=200,notblank,text
+        tax_id:
+          type: string
+          maxLength: 11
+          x-validate: tax_id
+          x-oapi-codegen-extra-tags:
+            validate: required,max=11,text,tax_id
+    Shipment:
+      type: object
+      description: The delivery address, and a driver or a carrier.
+      required:
+        - address
+        - district
+        - city
+        - postal_code
+      properties:
+        address:
+          type: string
+          minLength: 1
+          maxLength: 500
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=500,notblank,text
+        district:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,notblank,text
+        city:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,notblank,text
+        postal_code:
+          type: string
+          minLength: 5
+          maxLength: 5
+          x-validate: number
+          x-oapi-codegen-extra-tags:
+            validate: required,min=5,max=5,notblank,text,number
+        driver:
+          $ref: "#/components/schemas/ShipmentDriver"
+        carrier:
+          $ref: "#/components/schemas/ShipmentCarrier"
+    DocumentFields:
+      type: object
+      description: Without `series_id`, which only a manager sets, the branch's default series is used. A
+        dispatch note needs `shipment`, and every other type `payment_method`. A field that does not
+        apply to the type is dropped.
+      required:
+        - branch_id
+        - contact_id
+        - lines
+      properties:
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        contact_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        invoice_type:
+          $ref: "#/components/schemas/InvoiceType"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        series_id:
+          type: string
+          format: uuid
+        payment_method:
+          $ref: "#/components/schemas/PaymentMethod"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        withholding_kind:
+          $ref: "#/components/schemas/WithholdingKind"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        note:
+          type: string
+          maxLength: 500
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=500,text
+        shipment:
+          $ref: "#/components/schemas/Shipment"
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/DocumentLineFields"
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=100,dive
+    NewDocument:
+      type: object
+      required:
+        - id
+        - doc_type
+        - fields
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        doc_type:
+          $ref: "#/components/schemas/DocumentType"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        bank_movement_id:
+          type: string
+          format: uuid
+        fields:
+          $ref: "#/components/schemas/DocumentFields"
+        acknowledged_rule_ids:
+          type: array
+          maxItems: 1000
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=1000,dive
+    DocumentUpdate:
+      type: object
+      required:
+        - expected_version
+        - fields
+      properties:
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        fields:
+          $ref: "#/components/schemas/DocumentFields"
+        acknowledged_rule_ids:
+          type: array
+          maxItems: 1000
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=1000,dive
+    DocumentParty:
+      type: object
+      required:
+        - name
+        - tax_id
+      properties:
+        name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        tax_id:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        tax_office:
+          type: string
+        address:
+          type: string
+        district:
+          type: string
+        city:
+          type: string
+        phone:
+          type: string
+        email:
+          type: string
+    DocumentLine:
+      type: object
+      description: A special-base line has no VAT until it has a `reference_rate`.
+      required:
+        - product_id
+        - product_name
+        - metal
+        - tax_treatment
+        - grams
+        - purity
+        - gram_mode
+        - amount
+        - vat_rate
+        - withholding_rate
+      properties:
+        product_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        product_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        metal:
+          $ref: "#/components/schemas/Metal"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        tax_treatment:
+          $ref: "#/components/schemas/TaxTreatment"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        piece_count:
+          type: integer
+        grams:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        purity:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        pure_rate:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal
+        unit_price:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal
+        gram_mode:
+          $ref: "#/components/schemas/GramMode"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        amount:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        reference_rate:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal
+        vat_rate:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        withholding_rate:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+    DocumentTotals:
+      type: object
+      required:
+        - pure_grams
+        - amount
+        - metal_value
+        - tax_base
+        - vat_amount
+        - withholding_amount
+        - payable_amount
+      properties:
+        pure_grams:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        amount:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        metal_value:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        tax_base:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        vat_amount:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        withholding_amount:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        payable_amount:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+    Document:
+      type: object
+      required:
+        - id
+        - version
+        - doc_type
+        - status
+        - send_state
+        - branch_id
+        - contact_id
+        - party
+        - lines
+        - totals
+        - edited_at
+        - is_editable
+        - is_cancellable
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        version:
+          type: integer
+        doc_type:
+          $ref: "#/components/schemas/DocumentType"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        status:
+          $ref: "#/components/schemas/DocumentStatus"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        send_state:
+          $ref: "#/components/schemas/SendState"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        contact_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        party:
+          $ref: "#/components/schemas/DocumentParty"
+        bank_movement_id:
+          type: string
+          format: uuid
+        invoice_type:
+          $ref: "#/components/schemas/InvoiceType"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        series_id:
+          type: string
+          format: uuid
+          description: The series of the number, or before that the chosen one.
+        series_kind:
+          $ref: "#/components/schemas/SeriesKind"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        number:
+          type: string
+        payment_method:
+          $ref: "#/components/schemas/PaymentMethod"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        withholding_kind:
+          $ref: "#/components/schemas/WithholdingKind"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        note:
+          type: string
+        shipment:
+          $ref: "#/components/schemas/Shipment"
+        seller_phone:
+          type: string
+          description: The number that confirmed an e-expense voucher.
+        lines:
+          type: array
+          items:
+            $ref: "#/components/schemas/DocumentLine"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        totals:
+          $ref: "#/components/schemas/DocumentTotals"
+        integrator_ref:
+          type: string
+          description: The ETTN of an accepted electronic document.
+        delivery_status:
+          $ref: "#/components/schemas/DeliveryStatus"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        failure_code:
+          $ref: "#/components/schemas/ErrorCode"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        integrator_message:
+          type: string
+          description: The integrator's reason, in Turkish.
+        edited_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        issued_at:
+          type: string
+          format: date-time
+        cancelled_at:
+          type: string
+          format: date-time
+        cancellation_reason:
+          type: string
+        is_editable:
+          type: boolean
+        is_cancellable:
+          type: boolean
+    DocumentListItem:
+      type: object
+      required:
+        - id
+        - version
+        - doc_type
+        - status
+        - send_state
+        - branch_id
+        - party_name
+        - total_amount
+        - edited_at
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        version:
+          type: integer
+        doc_type:
+          $ref: "#/components/schemas/DocumentType"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        status:
+          $ref: "#/components/schemas/DocumentStatus"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        send_state:
+          $ref: "#/components/schemas/SendState"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        party_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        series_kind:
+          $ref: "#/components/schemas/SeriesKind"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        number:
+          type: string
+        total_amount:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        delivery_status:
+          $ref: "#/components/schemas/DeliveryStatus"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        failure_code:
+          $ref: "#/components/schemas/ErrorCode"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        edited_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    DocumentPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/DocumentListItem"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        next_cursor:
+          type: string
+    DocumentSummary:
+      type: object
+      required:
+        - failed_count
+      properties:
+        failed_count:
+          type: integer
+          description: Counting stops at 100.
     IntegratorName:
       type: string
       enum:
@@ -3052,6 +4095,64 @@ components:
           maxLength: 500
           x-oapi-codegen-extra-tags:
             validate: required,min=1,max=500,notblank,text
+    IssueRequest:
+      type: object
+      required:
+        - expected_version
+      properties:
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        acknowledged_rule_ids:
+          type: array
+          maxItems: 1000
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=1000,dive
+    SellerCode:
+      type: object
+      required:
+        - phone
+        - code
+      properties:
+        phone:
+          type: string
+          maxLength: 32
+          x-oapi-codegen-extra-tags:
+            validate: required,max=32,text
+        code:
+          type: string
+          minLength: 6
+          maxLength: 6
+          x-validate: number
+          x-oapi-codegen-extra-tags:
+            validate: required,min=6,max=6,notblank,text,number
+    DocumentCancellation:
+      type: object
+      required:
+        - reason
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=200,notblank,text
+    DocumentEmail:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          type: string
+          maxLength: 254
+          x-validate: email
+          x-oapi-codegen-extra-tags:
+            validate: required,max=254,text,email
     KmtsConsent:
       type: object
       properties:
@@ -3328,6 +4429,85 @@ components:
           maxLength: 128
           x-oapi-codegen-extra-tags:
             validate: required,min=8,max=128,notblank,text
+    TradeSide:
+      type: string
+      enum:
+        - sale
+        - purchase
+    ReferenceRate:
+      type: object
+      description: The Borsa İstanbul close of the last trading day, in TRY per fine gram.
+      required:
+        - metal
+        - rate
+      properties:
+        metal:
+          $ref: "#/components/schemas/Metal"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        rate:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=4
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=4
+    RecentTrade:
+      type: object
+      description: "`product_id` is the last product sold by the gram. `pure_rate` is absent unless it was
+        used today."
+      required:
+        - side
+        - metal
+      properties:
+        side:
+          $ref: "#/components/schemas/TradeSide"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        metal:
+          $ref: "#/components/schemas/Metal"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        product_id:
+          type: string
+          format: uuid
+        pure_rate:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal
+    DayRates:
+      type: object
+      description: Tax rates are fractions, such as 0.2.
+      required:
+        - vat_rate
+        - scrap_withholding_rate
+        - goods_withholding_rate
+        - reference_rates
+        - recent_trades
+      properties:
+        vat_rate:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        scrap_withholding_rate:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        goods_withholding_rate:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        reference_rates:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReferenceRate"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        recent_trades:
+          type: array
+          description: Newest first.
+          items:
+            $ref: "#/components/schemas/RecentTrade"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
     NewRule:
       type: object
       description: Needs at least one of `party_name`, `party_tax_id` and `match_text`.

@@ -18,11 +18,37 @@ sql:
   - { <<: *feature, queries: internal/bank, gen: { go: { <<: *go, out: internal/bank/store } } }
   - { <<: *feature, queries: internal/contacts, gen: { go: { <<: *go, out: internal/contacts/store } } }
   - { <<: *feature, queries: internal/idempotency, gen: { go: { <<: *go, out: internal/idempotency/store } } }
+  - { <<: *feature, queries: internal/bulkinvoices, gen: { go: { <<: *go, out: internal/bulkinvoices/store } } }
+  - <<: *feature
+    queries: internal/documents
+    gen:
+      go:
+        <<: *go
+        out: internal/documents/store
+        overrides:
+          - { column: documents.doc_type, go_type: &api { import: miyar.app/server/internal/api, type: DocumentType } }
+          - { column: documents.status, go_type: { <<: *api, type: DocumentStatus } }
+          - { column: documents.send_state, go_type: { <<: *api, type: SendState } }
+          - { column: documents.party, go_type: { <<: *api, type: DocumentParty } }
+          - { column: documents.issuer, go_type: { <<: *api, type: DocumentParty, pointer: true } }
+          - { column: documents.invoice_type, go_type: { <<: *api, type: InvoiceType, pointer: true } }
+          - { column: documents.payment_method, go_type: { <<: *api, type: PaymentMethod, pointer: true } }
+          - { column: documents.withholding_kind, go_type: { <<: *api, type: WithholdingKind, pointer: true } }
+          - { column: documents.shipment, go_type: { <<: *api, type: Shipment, pointer: true } }
+          - { column: documents.failure_code, go_type: { <<: *api, type: ErrorCode, pointer: true } }
+          - { column: documents.series_kind, go_type: { <<: *api, type: SeriesKind, pointer: true } }
+          - { column: documents.delivery_status, go_type: { <<: *api, type: DeliveryStatus, pointer: true } }
+          - { column: document_lines.metal, go_type: { <<: *api, type: Metal } }
+          - { column: document_lines.tax_treatment, go_type: { <<: *api, type: TaxTreatment } }
+          - { column: document_lines.gram_mode, go_type: { <<: *api, type: GramMode } }
   - { <<: *feature, queries: internal/integrator, gen: { go: { <<: *go, out: internal/integrator/store } } }
   - { <<: *feature, queries: internal/chip, gen: { go: { <<: *go, out: internal/chip/store } } }
+  - { <<: *feature, queries: internal/issuing, gen: { go: { <<: *go, out: internal/issuing/store } } }
   - { <<: *feature, queries: internal/keys, gen: { go: { <<: *go, out: internal/keys/store } } }
   - { <<: *feature, queries: internal/kmts, gen: { go: { <<: *go, out: internal/kmts/store } } }
+  - { <<: *feature, queries: internal/legalsettings, gen: { go: { <<: *go, out: internal/legalsettings/store } } }
   - { <<: *feature, queries: internal/ratelimit, gen: { go: { <<: *go, out: internal/ratelimit/store } } }
+  - { <<: *feature, queries: internal/rates, gen: { go: { <<: *go, out: internal/rates/store } } }
   - { <<: *feature, queries: internal/rules, gen: { go: { <<: *go, out: internal/rules/store } } }
   - { <<: *feature, queries: internal/series, gen: { go: { <<: *go, out: internal/series/store } } }
   - { <<: *feature, queries: internal/stock, gen: { go: { <<: *go, out: internal/stock/store } } }

@@ -31,6 +31,7 @@ var seedSteps = []func(seeder, context.Context) error{
 	seeder.seedRules,
 	seeder.seedBankAccounts,
 	seeder.seedPossibleMatch,
+	seeder.seedDocuments,
 }
 
 func (d devTools) seedShop(ctx context.Context, shop fixture.Shop) error {

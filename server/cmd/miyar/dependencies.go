@@ -21,6 +21,7 @@ var configurationSteps = []func(*app.Dependencies) error{
 	configureKeys,
 	configureKMTS,
 	configureMail,
+	configureMysoft,
 	configureObjectStore,
 	configureRedis,
 	configureSettings,

@@ -16,6 +16,7 @@ import (
 	"miyar.app/server/internal/httpserver"
 	"miyar.app/server/internal/icao"
 	"miyar.app/server/internal/integrator"
+	"miyar.app/server/internal/issuing"
 	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/keys"
 	"miyar.app/server/internal/kmts"
@@ -32,6 +33,7 @@ type Settings struct {
 	HTTP       httpserver.Settings
 	CodeLimits auth.Limits
 	Sanctions  sanctions.Settings
+	Issuing    issuing.Settings
 }
 
 // Dependencies is everything that differs between production, development and tests.

@@ -5,12 +5,16 @@ import (
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/auth"
 	"miyar.app/server/internal/bank"
+	"miyar.app/server/internal/bulkinvoices"
 	"miyar.app/server/internal/chip"
 	"miyar.app/server/internal/contacts"
+	"miyar.app/server/internal/documents"
 	"miyar.app/server/internal/health"
 	"miyar.app/server/internal/integrator"
+	"miyar.app/server/internal/issuing"
 	"miyar.app/server/internal/kmts"
 	"miyar.app/server/internal/kycform"
+	"miyar.app/server/internal/rates"
 	"miyar.app/server/internal/rules"
 	"miyar.app/server/internal/sanctions"
 	"miyar.app/server/internal/screening"
@@ -25,12 +29,16 @@ type (
 	accountsHandler      = accounts.Handler
 	authHandler          = auth.Handler
 	bankHandler          = bank.Handler
+	bulkInvoicesHandler  = bulkinvoices.Handler
 	chipHandler          = chip.Handler
 	contactsHandler      = contacts.Handler
+	documentsHandler     = documents.Handler
 	healthHandler        = health.Handler
 	integratorHandler    = integrator.Handler
 	kmtsHandler          = kmts.Handler
+	issuingHandler       = issuing.Handler
 	kycFormHandler       = kycform.Handler
+	ratesHandler         = rates.Handler
 	rulesHandler         = rules.Handler
 	seriesHandler        = series.Handler
 	stockHandler         = stock.Handler
@@ -45,12 +53,16 @@ type handlers struct {
 	accountsHandler
 	authHandler
 	bankHandler
+	bulkInvoicesHandler
 	chipHandler
 	contactsHandler
+	documentsHandler
 	healthHandler
 	integratorHandler
 	kmtsHandler
+	issuingHandler
 	kycFormHandler
+	ratesHandler
 	rulesHandler
 	seriesHandler
 	stockHandler
@@ -65,12 +77,16 @@ func newHandlers(d Dependencies, s Services) api.StrictServerInterface {
 		accountsHandler{Service: s.Accounts},
 		authHandler{Service: s.Auth},
 		bankHandler{Service: s.Bank},
+		bulkInvoicesHandler{Service: s.BulkInvoices},
 		chipHandler{Service: s.Chip},
 		contactsHandler{Service: s.Contacts},
+		documentsHandler{Service: s.Documents},
 		healthHandler{Pool: d.Pool},
 		integratorHandler{Service: s.Integrator},
 		kmtsHandler{Service: s.KMTS},
+		issuingHandler{Service: s.Issuing},
 		kycFormHandler{Pool: d.Pool},
+		ratesHandler{Service: s.Rates},
 		rulesHandler{Service: s.Rules},
 		seriesHandler{Service: s.Series},
 		stockHandler{Service: s.Stock},

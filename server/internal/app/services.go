@@ -4,11 +4,15 @@ import (
 	"miyar.app/server/internal/accounts"
 	"miyar.app/server/internal/auth"
 	"miyar.app/server/internal/bank"
+	"miyar.app/server/internal/bulkinvoices"
 	"miyar.app/server/internal/chip"
 	"miyar.app/server/internal/contacts"
+	"miyar.app/server/internal/documents"
 	"miyar.app/server/internal/integrator"
+	"miyar.app/server/internal/issuing"
 	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/kmts"
+	"miyar.app/server/internal/rates"
 	"miyar.app/server/internal/rules"
 	"miyar.app/server/internal/sanctions"
 	"miyar.app/server/internal/screening"
@@ -23,10 +27,14 @@ type Services struct {
 	Accounts      *accounts.Service
 	Auth          *auth.Service
 	Bank          *bank.Service
+	BulkInvoices  *bulkinvoices.Service
 	Chip          *chip.Service
 	Contacts      *contacts.Service
+	Documents     *documents.Service
 	Integrator    *integrator.Service
 	KMTS          *kmts.Service
+	Issuing       *issuing.Service
+	Rates         *rates.Service
 	Rules         *rules.Service
 	Series        *series.Service
 	Stock         *stock.Service
@@ -72,6 +80,16 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 	s.Screening = &screening.Service{Pool: d.Pool, Clock: d.Clock, Sanctions: s.Sanctions, Verifications: s.Verifications}
 	s.Screening.RegisterHooks(&s.Verifications.Hooks)
 	s.Screening.RegisterJobs(runner)
+
+	s.Rates = &rates.Service{Pool: d.Pool, Clock: d.Clock}
+	s.Documents = &documents.Service{Pool: d.Pool, Clock: d.Clock}
+	s.Issuing = &issuing.Service{
+		Pool: d.Pool, Clock: d.Clock, Auth: s.Auth, Documents: s.Documents, Integrator: s.Integrator,
+		Mail: d.Mail, Settings: d.Settings.Issuing,
+	}
+	s.Issuing.RegisterJobs(runner)
+	s.BulkInvoices = &bulkinvoices.Service{Pool: d.Pool, Clock: d.Clock, Jobs: runner, Documents: s.Documents, Issuing: s.Issuing}
+	s.BulkInvoices.RegisterJobs()
 
 	return s
 }

@@ -9,6 +9,10 @@ import (
 // A customer's message names the business and the code's single purpose, as KVKK Board decision
 // 2025/1072 requires.
 var messageTemplates = map[api.CodePurpose]map[api.Language]string{
+	api.CodePurposeEExpense: {
+		api.LanguageTr: "Onay kodunuz: {code}. {organisation} bu kodu yalnızca satışınızın e-Gider Pusulasına yazar.",
+		api.LanguageEn: "Your confirmation code: {code}. {organisation} uses it only on the expense voucher for your sale.",
+	},
 	api.CodePurposeLogin: {
 		api.LanguageTr: "Miyar giriş kodunuz: {code}. 5 dakika geçerlidir. Kimseyle paylaşmayın.",
 		api.LanguageEn: "Your Miyar sign-in code: {code}. Valid for 5 minutes. Do not share it.",

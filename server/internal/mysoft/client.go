@@ -33,6 +33,12 @@ func (e *RejectionError) Error() string {
 	return fmt.Sprintf("mysoft rejected the request with errorCode %q", e.Code)
 }
 
+// IsRejection reports whether err is a RejectionError.
+func IsRejection(err error) bool {
+	_, ok := errors.AsType[*RejectionError](err)
+	return ok
+}
+
 // Settings holds the options that all accounts share. Its tags name their environment variables.
 type Settings struct {
 	BaseURL string `env:"MYSOFT_URL" envDefault:"https://edocumentapi.mysoft.com.tr"`

@@ -42,12 +42,17 @@ type Mysoft struct {
 	tokens     map[string]bool
 	callCounts map[string]int
 	observer   func(MysoftExchange)
+	documents  map[string]*MysoftDocument
+	prefixes   []string
 }
 
 func NewMysoft() *Mysoft {
-	m := &Mysoft{router: http.NewServeMux(), tokens: map[string]bool{}, callCounts: map[string]int{}}
+	m := &Mysoft{
+		router: http.NewServeMux(), tokens: map[string]bool{}, callCounts: map[string]int{}, documents: map[string]*MysoftDocument{},
+	}
 	m.router.HandleFunc("POST /oauth/token", m.serveToken)
 	m.registerCompanyOperations()
+	m.registerOutboxOperations()
 	return m
 }
 

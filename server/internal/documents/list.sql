@@ -1,0 +1,40 @@
+-- name: ListDocumentIDs :many
+-- Reads at most one page from the index of each branch and type, and merges them.
+SELECT page.id
+FROM branches b, unnest(@doc_types::text[]) AS listed_type, LATERAL (
+    SELECT d.id, d.edited_at FROM documents d
+    WHERE d.branch_id = b.id AND d.doc_type = listed_type
+        AND (sqlc.narg(status)::text IS NULL OR d.status = sqlc.narg(status))
+        AND (d.edited_at, d.id) < (@after_time::timestamptz, @after_id::uuid)
+    ORDER BY d.edited_at DESC, d.id DESC
+    LIMIT @row_limit::integer
+) page
+WHERE b.id = ANY(@branch_ids::uuid[])
+ORDER BY page.edited_at DESC, page.id DESC
+LIMIT @row_limit::integer;
+
+-- name: SearchDocumentIDs :many
+SELECT page.id
+FROM branches b, unnest(@doc_types::text[]) AS listed_type, LATERAL (
+    SELECT p.document_id AS id, p.edited_at FROM document_search_prefixes p
+    WHERE p.branch_id = b.id AND p.doc_type = listed_type AND p.prefix = @prefix
+        AND ' ' || p.search_text LIKE ALL(@patterns::text[])
+        AND (sqlc.narg(status)::text IS NULL
+            OR sqlc.narg(status) = (SELECT d.status FROM documents d WHERE d.id = p.document_id))
+        AND (p.edited_at, p.document_id) < (@after_time::timestamptz, @after_id::uuid)
+    ORDER BY p.edited_at DESC, p.document_id DESC
+    LIMIT @row_limit::integer
+) page
+WHERE b.id = ANY(@branch_ids::uuid[])
+ORDER BY page.edited_at DESC, page.id DESC
+LIMIT @row_limit::integer;
+
+-- name: ListDocumentsByID :many
+SELECT * FROM documents WHERE id = ANY(@ids::uuid[]) ORDER BY array_position(@ids::uuid[], id);
+
+-- name: DeleteSearchPrefixes :exec
+DELETE FROM document_search_prefixes WHERE document_id = @document_id;
+
+-- name: InsertSearchPrefixes :exec
+INSERT INTO document_search_prefixes (branch_id, doc_type, prefix, edited_at, document_id, search_text)
+SELECT @branch_id, @doc_type, unnest(@prefixes::text[]), @edited_at, @document_id, @search_text;

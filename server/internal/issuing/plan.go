@@ -1,0 +1,126 @@
+package issuing
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"miyar.app/server/internal/access"
+	"miyar.app/server/internal/api"
+	"miyar.app/server/internal/contacts"
+	"miyar.app/server/internal/database"
+	"miyar.app/server/internal/documents"
+	"miyar.app/server/internal/integrator"
+	"miyar.app/server/internal/issuing/store"
+	"miyar.app/server/internal/mysoft"
+	"miyar.app/server/internal/problem"
+	"miyar.app/server/internal/series"
+)
+
+// issuePlan is what an issue determines before it waits for its series.
+type issuePlan struct {
+	actor      access.Actor
+	request    api.IssueRequest
+	documentID uuid.UUID
+	account    mysoft.Account
+	// partyTaxID is the tax ID for which hasMailbox holds.
+	partyTaxID string
+	hasMailbox bool
+	series     series.Series
+}
+
+// CheckRegistration asks the integrator whether a contact receives e-Invoices, and stores the answer.
+func (s *Service) CheckRegistration(ctx context.Context, actor access.Actor, contactID uuid.UUID) (api.Contact, error) {
+	contact, err := contacts.GetContact(ctx, s.Pool, actor.OrgID, contactID)
+	if err != nil {
+		return api.Contact{}, err
+	}
+	account, err := s.Integrator.GetAccount(ctx, actor.OrgID)
+	if err != nil {
+		return api.Contact{}, err
+	}
+	if _, err := s.lookUpContact(ctx, actor.OrgID, account, contact); err != nil {
+		return api.Contact{}, err
+	}
+	return contacts.GetContact(ctx, s.Pool, actor.OrgID, contactID)
+}
+
+func (s *Service) lookUpContact(ctx context.Context, orgID uuid.UUID, account mysoft.Account, contact api.Contact) (registration mysoft.Registration, err error) {
+	if contact.TaxID != contacts.ForeignTaxID {
+		if registration, err = s.Integrator.Client.LookUpTaxpayer(ctx, account, contact.TaxID); err != nil {
+			return registration, integrator.ConvertError(err)
+		}
+	}
+	_, err = contacts.SaveRegistration(ctx, s.Pool, orgID, contact.ID, registration.HasInvoiceMailbox, s.Clock.Now())
+	return registration, err
+}
+
+func (s *Service) planIssue(ctx context.Context, actor access.Actor, draft documents.Record, request api.IssueRequest) (issuePlan, error) {
+	contact, err := contacts.GetContact(ctx, s.Pool, draft.OrgID, draft.ContactID)
+	if err != nil {
+		return issuePlan{}, err
+	}
+	plan := issuePlan{actor: actor, request: request, documentID: draft.ID, partyTaxID: contact.TaxID}
+	if draft.IsElectronic() {
+		if plan.account, err = s.Integrator.GetAccount(ctx, draft.OrgID); err != nil {
+			return plan, err
+		}
+	}
+	if !draft.IsPurchase() {
+		registration, err := s.lookUpContact(ctx, draft.OrgID, plan.account, contact)
+		if err != nil {
+			return plan, err
+		}
+		plan.hasMailbox = registration.HasInvoiceMailbox
+		if draft.DocType == api.DocumentTypeDispatch {
+			plan.hasMailbox = registration.HasDespatchMailbox
+		}
+	}
+	kind, err := resolveSeriesKind(draft, plan.hasMailbox)
+	if err != nil {
+		return plan, err
+	}
+	plan.series, err = database.Transact(ctx, s.Pool, func(tx pgx.Tx) (series.Series, error) {
+		return series.ResolveSeries(ctx, tx, draft.OrgID, draft.BranchID, kind, draft.ChosenSeriesID)
+	})
+	return plan, err
+}
+
+// resolveSeriesKind applies the law: a registered buyer gets an e-Invoice, and any other an e-Archive invoice.
+func resolveSeriesKind(draft documents.Record, hasMailbox bool) (api.SeriesKind, error) {
+	switch {
+	case draft.DocType != api.DocumentTypeInvoice:
+		return api.SeriesKind(draft.DocType), nil
+	case hasMailbox && *draft.InvoiceType == api.InvoiceTypeEArchive:
+		return "", problem.New(problem.Conflict, api.ErrorCodeBuyerRegistered, "invoice_type is e_archive, but the buyer is registered")
+	case !hasMailbox && *draft.InvoiceType == api.InvoiceTypeEInvoice:
+		return "", problem.New(problem.Conflict, api.ErrorCodeBuyerNotRegistered, "invoice_type is e_invoice, but the buyer is not registered")
+	case hasMailbox:
+		return api.SeriesKindEInvoice, nil
+	default:
+		return api.SeriesKindEArchive, nil
+	}
+}
+
+// registerSeries adds the prefix at the integrator before the series' first send.
+func (s *Service) registerSeries(ctx context.Context, plan issuePlan) error {
+	queries := store.New(s.Pool)
+	isRegistered, err := queries.IsSeriesRegistered(ctx, plan.series.ID)
+	if err != nil {
+		return fmt.Errorf("check registration of series %s: %w", plan.series.ID, err)
+	}
+	if isRegistered {
+		return nil
+	}
+	err = s.Integrator.Client.RegisterSeries(ctx, plan.account, plan.series.Kind, plan.series.Prefix)
+	if mysoft.IsRejection(err) {
+		// The access key may lack this permission while the prefix exists. The send then decides.
+		return nil
+	}
+	if err != nil {
+		return integrator.ConvertError(err)
+	}
+	return queries.InsertRegisteredSeries(ctx, plan.series.ID)
+}
