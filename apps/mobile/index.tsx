@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { nativeAdapters } from '@/device/native';
+import { deleteTemporaryPhotos } from '@/device/native/CardCamera';
 import { deleteSharedFiles } from '@/device/native/sharing';
 import { AppRoot } from '@/shell/AppRoot';
 
@@ -11,4 +12,5 @@ function App() {
 }
 
 deleteSharedFiles();
+deleteTemporaryPhotos();
 registerRootComponent(App);

@@ -82,3 +82,27 @@ button.dev-sms {
 #root div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+
+.dev-camera {
+  position: absolute;
+  inset: 0;
+  background: center / cover;
+}
+.dev-camera menu {
+  position: absolute;
+  inset: auto 0 6px;
+  display: flex;
+  justify-content: center;
+  gap: 4px;
+  margin: 0;
+  padding: 0;
+}
+.dev-camera menu > * {
+  padding: 6px 8px;
+  border: 1px solid #777;
+  border-radius: 4px;
+  background: #000c;
+  color: #fff;
+  font: 11px system-ui;
+  cursor: pointer;
+}

@@ -6,6 +6,7 @@ export * from './content/LabeledValue';
 export * from './content/Notice';
 export * from './content/ProgressBar';
 export * from './content/Spinner';
+export * from './content/StepHeading';
 export * from './content/Tag';
 export * from './content/Text';
 export * from './controls/ActionCard';

@@ -2,23 +2,30 @@ import type { OnnxRuntime } from '@miyar/id-ocr';
 import { createContext, use, type ComponentType, type Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
+import type { CameraPermission, CardCameraProps } from './camera';
 import type { Network } from './network';
 import type { PhotoDecoder } from './photoDecoder';
+import type { PrivateFiles } from './privateFiles';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
+import type { SignaturePadProps } from './signaturePad';
 
 /** What the app needs from the device. Each entry point passes its own implementations. */
 export interface Adapters {
   readonly apiUrl: string;
+  readonly cameraPermission: CameraPermission;
+  readonly CardCamera: ComponentType<CardCameraProps>;
   /** Identifies this phone in the list of signed-in devices. */
   readonly deviceName: string;
   readonly decodePhoto: PhotoDecoder;
   readonly loadOnnxRuntime: () => Promise<OnnxRuntime>;
   readonly network: Network;
+  readonly privateFiles: PrivateFiles;
   readonly secureStorage: SecureStorage;
   readonly sharing: Sharing;
   /** The text input that keeps a bottom sheet above the keyboard. */
   readonly SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+  readonly SignaturePad: ComponentType<SignaturePadProps>;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

@@ -3,6 +3,8 @@ import { TextInput } from 'react-native';
 import type { Adapters } from '@/device/adapters';
 import type { SecureStorage } from '@/device/secureStorage';
 
+import { createMemoryFiles, TestCamera, TestSignaturePad } from './captureAdapters';
+
 export function createMemorySecureStorage(): SecureStorage {
   const values = new Map<string, string>();
   return {
@@ -15,16 +17,23 @@ export function createMemorySecureStorage(): SecureStorage {
 export function createTestAdapters(): Adapters {
   return {
     apiUrl: 'http://127.0.0.1',
+    cameraPermission: {
+      request: () => Promise.resolve(true),
+      isGranted: () => Promise.resolve(true),
+    },
+    CardCamera: TestCamera,
     deviceName: 'Test phone',
     decodePhoto: () => Promise.reject(new Error('the test provides no decodePhoto adapter')),
     loadOnnxRuntime: () =>
       Promise.reject(new Error('the test provides no loadOnnxRuntime adapter')),
     network: { subscribe: () => jest.fn() },
+    privateFiles: createMemoryFiles(),
     secureStorage: createMemorySecureStorage(),
     sharing: {
       shareFile: jest.fn(() => Promise.resolve()),
       shareText: jest.fn(() => Promise.resolve()),
     },
     SheetTextInput: TextInput,
+    SignaturePad: TestSignaturePad,
   };
 }

@@ -1,4 +1,6 @@
 export * from './adapters';
+export * from './captureAdapters';
 export * from './mockApi';
 export * from './profiles';
 export * from './render';
+export * from './verifications';

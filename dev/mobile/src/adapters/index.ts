@@ -3,19 +3,26 @@ import { TextInput } from 'react-native';
 import type { Adapters } from '@/device/adapters';
 
 import { apiUrl } from '../apiUrl';
+import { cameraPermission, CardCamera } from './CardCamera';
 import { network } from './network';
 import { loadOnnxRuntime } from './onnxRuntime';
 import { decodePhoto } from './photoDecoder';
+import { privateFiles } from './privateFiles';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { SignaturePad } from './SignaturePad';
 
 export const devAdapters: Adapters = {
   apiUrl,
+  cameraPermission,
+  CardCamera,
   deviceName: 'Browser preview',
   decodePhoto,
   loadOnnxRuntime,
   network,
+  privateFiles,
   secureStorage,
   sharing,
+  SignaturePad,
   SheetTextInput: TextInput,
 };

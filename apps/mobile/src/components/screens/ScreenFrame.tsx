@@ -22,6 +22,8 @@ export interface ScreenFrameProps extends PropsWithChildren {
    * does not scroll: it is for a `PagedList` or a camera.
    */
   readonly layout?: 'scroll' | 'scrollWide' | 'fill';
+  /** Pass false while a child, such as the signature box, needs vertical drags. */
+  readonly isScrollEnabled?: boolean;
   /** Enables pull to refresh in a scrolling layout. */
   readonly onRefresh?: () => Promise<unknown>;
 }
@@ -32,6 +34,7 @@ export function ScreenFrame({
   toolbar,
   footer,
   layout = 'scroll',
+  isScrollEnabled = true,
   onRefresh,
   children,
 }: ScreenFrameProps & { readonly header?: ReactNode }) {
@@ -59,6 +62,7 @@ export function ScreenFrame({
           contentContainerStyle={{ flexGrow: 1 }}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          scrollEnabled={isScrollEnabled}
           style={{ flex: 1 }}>
           <View
             className={`grow gap-4 pt-1.5 ${marginClassName}`}

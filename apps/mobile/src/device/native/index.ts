@@ -4,20 +4,27 @@ import { Platform } from 'react-native';
 
 import type { Adapters } from '../adapters';
 import { getApiUrl } from './apiUrl';
+import { cameraPermission, CardCamera } from './CardCamera';
 import { network } from './network';
 import { decodePhoto } from './photoDecoder';
+import { privateFiles } from './privateFiles';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { SignaturePad } from './SignaturePad';
 
 export const nativeAdapters: Adapters = {
   apiUrl: getApiUrl(),
+  cameraPermission,
+  CardCamera,
   deviceName: modelName ?? Platform.OS,
   decodePhoto,
   // The import loads a native library, so it waits until a card is to be read.
   loadOnnxRuntime: async () => (await import('./onnxRuntime')).onnxRuntime,
   network,
+  privateFiles,
   secureStorage,
   sharing,
+  SignaturePad,
   // The library types its ref as gesture-handler's wrapper, which forwards to TextInput.
   SheetTextInput: BottomSheetTextInput as Adapters['SheetTextInput'],
 };
