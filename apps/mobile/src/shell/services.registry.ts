@@ -1,2 +1,4 @@
 // Each component exported here is mounted, above all screens, while a user is signed in.
+export { KycFormPrefetch } from '@/features/kycForm';
+export { QueueSync } from '@/features/sync';
 export { ProfileRefresh } from '@/session/ProfileRefresh';

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
+import IdCard from 'lucide-react-native/icons/id-card';
 import Menu from 'lucide-react-native/icons/menu';
 
 import type { TranslationKey } from '@/i18n';
@@ -13,5 +14,6 @@ interface TabDefinition {
 
 export const tabs: readonly TabDefinition[] = [
   { routeName: 'index', icon: House, labelKey: 'home.tab' },
+  { routeName: 'verifications', icon: IdCard, labelKey: 'verifications.title' },
   { routeName: 'menu', icon: Menu, labelKey: 'menu.title' },
 ];

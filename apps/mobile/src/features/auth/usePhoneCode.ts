@@ -10,6 +10,7 @@ import {
   type CodePurpose,
   type CodeRequest,
   type CodeResult,
+  type Language,
 } from '@/api';
 import { useAdapters } from '@/device/adapters';
 import { playHaptic } from '@/feedback';
@@ -30,6 +31,8 @@ export interface VerifiedCode extends CodeResult {
 interface PhoneCodeOptions {
   readonly purpose: CodePurpose;
   readonly initialPhone?: string;
+  /** The language of the SMS. The default is the app's. */
+  readonly messageLanguage?: Language;
   readonly onVerified: (verifiedCode: VerifiedCode) => unknown;
 }
 
@@ -48,7 +51,12 @@ async function requestCode(body: CodeRequest): Promise<number> {
 }
 
 /** The state of proving a phone number by SMS code, for `PhoneCodeFields` and `PhoneCodeButton`. */
-export function usePhoneCode({ purpose, initialPhone = '', onVerified }: PhoneCodeOptions) {
+export function usePhoneCode({
+  purpose,
+  initialPhone = '',
+  messageLanguage,
+  onVerified,
+}: PhoneCodeOptions) {
   const { deviceName } = useAdapters();
   const { language } = useTranslation();
   const phoneForm = useSchemaForm(phoneFormSchema, { phone: formatPhoneInput(initialPhone) });
@@ -72,7 +80,7 @@ export function usePhoneCode({ purpose, initialPhone = '', onVerified }: PhoneCo
   const sending = useSubmit(
     phoneForm,
     async ({ phone }) => {
-      startCountdown(await requestCode({ phone, purpose, language }));
+      startCountdown(await requestCode({ phone, purpose, language: messageLanguage ?? language }));
       phoneForm.setValue('phone', formatPhoneInput(phone));
       verification.reset();
       setCode('');

@@ -1,10 +1,12 @@
 import Layers from 'lucide-react-native/icons/layers';
 import type { ComponentType } from 'react';
 
+import { NewVerificationCard, useVerificationAttention } from '@/features/verifications';
 import type { AttentionItem, NavigationEntry } from '@/navigation';
 
 export const homeSections: readonly ComponentType[] = [
   // Full-width blocks above the quick actions, from top to bottom. A block may render null.
+  NewVerificationCard,
 ];
 
 export const quickActions: readonly NavigationEntry[] = [
@@ -15,5 +17,6 @@ export const quickActions: readonly NavigationEntry[] = [
 export function useAttentionGroups(): (readonly AttentionItem[] | undefined)[] {
   return [
     // One hook call per feature. A hook returns undefined until its data has loaded.
+    useVerificationAttention(),
   ];
 }

@@ -1,0 +1,1 @@
+export { VerificationListScreen as default } from '@/features/verifications/VerificationListScreen';

@@ -1,0 +1,1 @@
+export { CorrectQueuedScreen as default } from '@/features/wizard/CorrectQueuedScreen';

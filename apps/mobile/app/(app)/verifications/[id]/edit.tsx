@@ -1,0 +1,1 @@
+export { EditVerificationScreen as default } from '@/features/wizard/EditVerificationScreen';

@@ -1,0 +1,1 @@
+export { NewVerificationScreen as default } from '@/features/wizard/NewVerificationScreen';

@@ -1,0 +1,4 @@
+export { DocumentScanner } from './DocumentScanner';
+export { FieldCrop } from './FieldCrop';
+export type { DocumentScan, SideCapture } from './scan';
+export { SideScanner } from './SideScanner';

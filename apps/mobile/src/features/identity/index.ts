@@ -1,0 +1,6 @@
+export * from './countries';
+export * from './FieldRows';
+export * from './labels';
+export * from './names';
+export * from './PrivateImage';
+export * from './rules';

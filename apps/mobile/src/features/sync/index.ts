@@ -1,0 +1,5 @@
+export { createLocalFile, uploadFiles, type LocalFile } from './localFiles';
+export { QueueSync } from './QueueSync';
+export { useQueue, useQueueItems } from './useQueue';
+export type { QueueItem } from './VerificationQueue';
+export { waitUntilSent } from './waitUntilSent';

@@ -1,0 +1,73 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { api, type Verification } from '@/api';
+import { ActionSheet, IconButton, useDisclosure, type SheetAction } from '@/components';
+import { formatFullName } from '@/features/identity';
+import { requestConfirmation, showToast } from '@/feedback';
+import { useTranslation } from '@/i18n';
+import { goBack } from '@/navigation';
+import { useIsManager } from '@/session';
+
+import { invalidateVerificationLists } from './queries';
+import { openVerificationEditor } from './routes';
+
+export function DetailMenu({ verification }: { readonly verification: Verification }) {
+  const { t } = useTranslation();
+  const isManager = useIsManager();
+  const sheet = useDisclosure();
+  const { id, version, status, fields } = verification;
+  const isEditable = status !== 'sealed';
+
+  async function deleteRecord() {
+    const isConfirmed = await requestConfirmation({
+      title: t('verifications.deletion.title'),
+      message: t('verifications.deletion.message'),
+      confirmLabel: t('common.delete'),
+      kind: 'destructive',
+    });
+    if (!isConfirmed) return;
+    await api.delete('/verifications/{id}', { path: { id }, query: { expected_version: version } });
+    invalidateVerificationLists();
+    showToast(t('verifications.deletion.done'));
+    goBack();
+  }
+
+  // An action that does not apply to this record or user is false.
+  const candidates: (SheetAction | false)[] = [
+    isEditable && {
+      label: t('common.edit'),
+      icon: Pencil,
+      requiresConnection: true,
+      onPress: () => openVerificationEditor(id),
+    },
+    isEditable &&
+      isManager && {
+        label: t('verifications.deletion.action'),
+        icon: Trash,
+        isDestructive: true,
+        requiresConnection: true,
+        onPress: deleteRecord,
+      },
+  ];
+  const actions = candidates.filter((action) => action !== false);
+  if (actions.length === 0) return null;
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.more')}
+        onPress={sheet.open}
+        className="-mr-2.5"
+      />
+      <ActionSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={formatFullName(fields.identity)}
+        actions={actions}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { Button, IconTile, Notice, Sheet } from '@/components';
+import { formatFullName, formatMissingItems } from '@/features/identity';
+import { useTranslation } from '@/i18n';
+
+import { ItemChecklist } from './ItemChecklist';
+import type { ListRow } from './listRows';
+import { sealSheetActions } from './registry';
+import { openVerification } from './routes';
+import { SealCheckView } from './SealCheckView';
+import { statusTiles } from './status';
+
+interface SealSheetProps {
+  /** The sheet is open while this is defined. */
+  readonly row: ListRow | undefined;
+  readonly onClose: () => void;
+}
+
+/** Shows who sealed a record and whether the seal holds, or what an unsealed record lacks. */
+export function SealSheet({ row, onClose }: SealSheetProps) {
+  const { t } = useTranslation();
+  if (!row) return <Sheet isOpen={false} onClose={onClose} title="" />;
+
+  const { id, status, missing } = row;
+
+  function openRecord() {
+    onClose();
+    openVerification(id);
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t(`verifications.seal.titles.${status}`)}
+      subtitle={formatFullName(row)}
+      leading={<IconTile {...statusTiles[status]} size="large" />}>
+      {status === 'sealed' ? (
+        <>
+          <SealCheckView id={id} />
+          {sealSheetActions.map((Action, index) => (
+            <Action key={index} verificationId={id} />
+          ))}
+        </>
+      ) : (
+        <>
+          <Notice
+            tone={missing.length > 0 ? 'warning' : 'success'}
+            title={formatMissingItems(missing, t)}
+            message={t(`verifications.seal.hints.${status}`)}
+          />
+          <ItemChecklist missing={missing} />
+          <Button label={t('verifications.openRecord')} onPress={openRecord} />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+
+import type { Verification } from '@/api';
+
+type DetailComponent = ComponentType<{ readonly verification: Verification }>;
+
+export const detailTags: readonly DetailComponent[] = [
+  // Tags below the customer's name. A component may render null.
+];
+
+export const detailNotices: readonly DetailComponent[] = [
+  // Blocks above the fields, for what the user must see first.
+];
+
+export const detailSections: readonly DetailComponent[] = [
+  // Blocks below the seal.
+];
+
+export const sealSheetActions: readonly ComponentType<{ readonly verificationId: string }>[] = [
+  // Buttons at the end of a sealed record's sheet.
+];

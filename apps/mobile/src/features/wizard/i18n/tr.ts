@@ -1,0 +1,76 @@
+import type { en } from './en';
+
+export const tr: typeof en = {
+  progress: 'Adım {{stepNumber}}/{{stepCount}}',
+  steps: {
+    identity: 'Kimlik',
+    details: 'Adres ve meslek',
+    phone: 'Telefon',
+    form: 'Müşteri tanıma formu',
+    review: 'Özet',
+  },
+  later: 'Daha sonra',
+  saved: 'Doğrulama kaydedildi',
+  savedOffline: 'Telefona kaydedildi. Bağlantı gelince gönderilecek.',
+  discard: {
+    title: 'Doğrulama iptal edilsin mi?',
+    message: 'Şimdiye kadar alınan bilgiler ve fotoğraflar silinir.',
+  },
+  discardSignature: {
+    title: 'İmza silinsin mi?',
+    message: 'İmzalı formdaki bir bilgiyi değiştirdiniz. Müşterinin yeniden imzalaması gerekir.',
+    action: 'Değiştir, imzayı sil',
+  },
+  start: {
+    title: 'Kimliği okutun',
+    message: 'Kimlik kartı, nüfus cüzdanı, pasaport ya da ikamet izni. Belge bu telefonda okunur.',
+    useCamera: 'Kartın fotoğrafını çek',
+    noticeHint: 'Önce müşteriye gösterin',
+  },
+  confirm: {
+    title: 'Bilgileri kontrol edin',
+    message: 'Kartla karşılaştırın, yanlış varsa düzeltin.',
+    typingTitle: 'Kimlik bilgileri',
+    typingMessage: 'Kartta yazdığı gibi girin.',
+    uncertain: 'Bu alanı kartla karşılaştırın',
+    unread: 'Okunamadı, lütfen yazın',
+    readAgain: 'Kartı yeniden okut',
+    searchCountry: 'Ülke ara',
+    birthDateOutOfRange: '1900 ile bugün arasında bir tarih girin.',
+  },
+  expired: {
+    title: 'Bu kartın süresi dolmuş',
+    managerMessage: 'Yönetici olarak kaydedebilirsiniz. Kayıtta belirtilir.',
+    staffMessage: 'Bu kartla doğrulamayı yalnızca yönetici kaydedebilir.',
+  },
+  details: {
+    title: 'Müşteri bilgileri',
+    message: 'Müşteriye sorun; bu bilgiler kartta yazmaz.',
+    addressPlaceholder: 'Mahalle, sokak, no, ilçe, il',
+  },
+  returning: { title: 'Kayıtlı müşteri', action: 'Bu bilgileri kullan' },
+  phone: {
+    title: 'Telefonu doğrulayın',
+    message: 'Müşteriye SMS ile kod gider. Yabancı numarayı + ile başlayarak yazın.',
+    verify: 'Doğrula',
+    verifiedTitle: 'Telefon doğrulandı',
+    verifiedMessage: 'Müşteri bu numarayı kodla onayladı.',
+    useAnother: 'Başka numara kullan',
+  },
+  form: {
+    instruction: 'Lütfen bilgilerinizi okuyup kutuyu imzalayın.',
+    otherLanguage: 'English',
+    answersRequired: 'Lütfen kırmızıyla işaretli alanları doldurun.',
+    signatureRequired: 'Lütfen formun sonundaki kutuyu imzalayın.',
+    submit: 'İmzaladım, devam et',
+  },
+  review: {
+    title: 'Kontrol edip kaydedin',
+    message: 'Değiştirmek için satıra dokunun.',
+    notEntered: 'Girilmedi',
+    signed: 'İmzalandı',
+    notSigned: 'İmzalanmadı',
+    neededForSeal: 'Şimdi kaydedip mühürden önce tamamlayabilirsiniz.',
+    addLater: 'Kayıt mühürlenene kadar ekleyebilirsiniz.',
+  },
+};

@@ -1,0 +1,45 @@
+import { test } from '../support/screenshotFixtures';
+import { generateCustomerPhone, Wizard } from '../support/Wizard';
+
+test('wizard', async ({ app, page, t, saveScreenshot }) => {
+  const wizard = new Wizard(page, t);
+  await app.open('/verifications/new');
+  await app.setDevSetting('specimen', '03-hard');
+  await page.addStyleTag({ content: '.dev-camera menu { opacity: 0 }' });
+  await saveScreenshot('wizard-start');
+  await wizard.openCamera();
+  await page.getByRole('button', { name: 'Specimen back' }).click();
+  await page.getByText(t('cardScan.problems.wrong_side')).waitFor();
+  await saveScreenshot('wizard-camera');
+  await page.getByRole('button', { name: 'Specimen front' }).click();
+  await page.getByRole('heading', { name: t('cardScan.back.title') }).waitFor();
+  await wizard.getButton('cardScan.typeInstead').click();
+  await saveScreenshot('wizard-confirm');
+  await wizard.pressNext();
+  await saveScreenshot('wizard-details');
+  await wizard.enterDetails();
+  const phone = generateCustomerPhone();
+  await wizard.getField('auth.phoneLabel').fill(phone);
+  await saveScreenshot('wizard-phone');
+  await wizard.confirmPhone(phone);
+  await page.getByRole('checkbox').waitFor();
+  await saveScreenshot('wizard-form');
+  await wizard.fillForm();
+  await saveScreenshot('wizard-form-signed');
+  await wizard.getButton('wizard.form.submit').click();
+  await saveScreenshot('wizard-review');
+});
+
+test('wizard problems', async ({ app, page, organisation, t, saveScreenshot }) => {
+  const wizard = new Wizard(page, t);
+  await app.open('/verifications/new', organisation.staff);
+  await page.getByRole('button', { name: t('kycForm.privacyNotice') }).click();
+  await saveScreenshot('wizard-privacy-notice');
+  await page.reload();
+  await app.setDevSetting('camera', 'denied');
+  await wizard.openCamera();
+  await saveScreenshot('wizard-camera-denied');
+  await page.reload();
+  await wizard.typeIdentity({ national_id: '12345678901', doc_expiry: '01012026' });
+  await saveScreenshot('wizard-expired');
+});
