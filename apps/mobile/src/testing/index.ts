@@ -2,5 +2,6 @@ export * from './adapters';
 export * from './captureAdapters';
 export * from './mockApi';
 export * from './profiles';
+export * from './records';
 export * from './render';
 export * from './verifications';

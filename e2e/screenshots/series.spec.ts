@@ -1,0 +1,25 @@
+import { test } from '../support/screenshotFixtures';
+
+test('Series', async ({ app, page, t, saveScreenshot }) => {
+  await app.open('/series');
+  await page.getByRole('button', { name: 'KPC' }).waitFor();
+  await saveScreenshot('series-list');
+
+  await page.getByRole('button', { name: 'KPC' }).click();
+  await saveScreenshot('series-editor');
+
+  await app.open('/series/new');
+  await page.getByLabel(t('series.prefix')).fill('b');
+  await page.getByRole('checkbox', { name: 'Kapalıçarşı' }).click();
+  await saveScreenshot('series-new');
+});
+
+test.describe('A new shop', () => {
+  test.use({ organisationOptions: {} });
+
+  test('No series', async ({ app, page, t, saveScreenshot }) => {
+    await app.open('/series');
+    await page.getByText(t('series.empty.title')).waitFor();
+    await saveScreenshot('series-empty');
+  });
+});

@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from '../support/fixtures';
+
+test('a new contact is found by a search without Turkish letters', async ({
+  app,
+  page,
+  organisation,
+}) => {
+  await app.open('/contacts', organisation.staff);
+
+  await page.getByRole('button', { name: 'New contact' }).first().click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Burak Işık');
+  await page.getByRole('textbox', { name: 'Tax ID' }).fill('10000000146');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('heading', { name: 'Burak Işık' }).waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+  const searchResponse = page.waitForResponse(/search=isik/);
+  await page.getByRole('searchbox').fill('isik');
+  await searchResponse;
+
+  await expect(page.getByRole('button', { name: 'Burak Işık' })).toBeVisible();
+});
+
+test('a collection appears in the account and its balance', async ({ app, api, page }) => {
+  const { id } = await api.post('/contacts', {
+    body: { id: randomUUID(), name: 'Burak Işık', tax_id: '10000000146' },
+  });
+  await app.open(`/contacts/${id}`);
+
+  await page.getByRole('button', { name: 'Collect' }).click();
+  await page.getByLabel('Amount').fill('1.234,56');
+  await page.getByLabel('Payment method').selectOption({ label: 'Cash' });
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: 'Collection' })).toContainText('₺1,234.56');
+  await expect(page.getByText('You owe', { exact: true })).toBeVisible();
+});

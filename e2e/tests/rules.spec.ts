@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from '../support/fixtures';
+
+test('a rule for a picked contact applies to that contact', async ({ app, api, page }) => {
+  const contact = await api.post('/contacts', {
+    body: { id: randomUUID(), name: 'Burak Işık', tax_id: '10000000146' },
+  });
+  await app.open('/rules');
+
+  await page.getByRole('button', { name: 'New rule' }).first().click();
+  await page.getByLabel('Warning message').fill('Ask the manager.');
+  await page.getByRole('button', { name: 'Select a contact' }).click();
+  await page.getByRole('radio', { name: contact.name }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Ask the manager.' }).waitFor();
+
+  const { items } = await api.post('/rules/match', {
+    body: { subjects: [{ contact_id: contact.id }] },
+  });
+  expect(items).toMatchObject([{ warning: 'Ask the manager.' }]);
+});
+
+test('a deleted rule leaves the list', async ({ app, api, page }) => {
+  await api.post('/rules', {
+    body: { id: randomUUID(), match_text: 'kapora', warning: 'Deposit' },
+  });
+  await app.open('/rules');
+
+  await page.getByRole('button', { name: 'kapora' }).click();
+  await page.getByRole('button', { name: 'Delete rule' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(page.getByRole('heading', { name: 'No rules yet' })).toBeVisible();
+});
