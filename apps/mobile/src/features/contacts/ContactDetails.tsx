@@ -4,12 +4,14 @@ import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 
 import { api, invalidateResources, type Contact } from '@/api';
-import { Button, Icon, RowGroup, ValueRow } from '@/components';
+import { Button, Icon, RowGroup, Section, ValueRow } from '@/components';
 import { copyText, requestConfirmation, showToast } from '@/feedback';
 import { formatPhone } from '@/format';
 import { useTranslation } from '@/i18n';
 import { goBack } from '@/navigation';
 import { useIsManager } from '@/session';
+
+import { RegistrationCheck } from './RegistrationCheck';
 
 export function ContactDetails({ contact }: { readonly contact: Contact }) {
   const { t } = useTranslation();
@@ -67,6 +69,9 @@ export function ContactDetails({ contact }: { readonly contact: Contact }) {
           value={[contact.address, contact.district, contact.city].filter(Boolean).join(', ')}
         />
       </RowGroup>
+      <Section label={t('contacts.registration.title')}>
+        <RegistrationCheck contact={contact} />
+      </Section>
       {isManager && (
         <Button
           label={t('contacts.deletion.action')}

@@ -2,3 +2,4 @@ export { ContactField } from './ContactField';
 export { ContactPickerSheet } from './ContactPickerSheet';
 export { PaymentMethodField, paymentMethodSchema } from './PaymentMethodField';
 export { cacheContact, useContact } from './queries';
+export { checkRegistration, RegistrationCheck } from './RegistrationCheck';
