@@ -1,11 +1,9 @@
 /* A wide window shows the app in a column as wide as a phone. */
-body {
-  background: #d9d5ca;
-}
 #root {
   position: relative;
   max-width: 430px;
   margin: 0 auto;
+  box-shadow: 0 0 0 100vmax #8b857433;
   overflow: hidden;
 }
 

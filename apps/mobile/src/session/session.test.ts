@@ -29,7 +29,7 @@ async function restartOffline(): Promise<void> {
 }
 
 function fetchPersistedList(): Promise<string[]> {
-  return queryClient.fetchQuery({
+  return queryClient.query({
     queryKey: ['list'],
     queryFn: () => ['row'],
     ...persistedQueryOptions,
@@ -57,7 +57,7 @@ test('restores a query that opted in to persistence', async () => {
 });
 
 test('does not persist other queries', async () => {
-  await queryClient.fetchQuery({ queryKey: ['detail'], queryFn: () => '10000000146' });
+  await queryClient.query({ queryKey: ['detail'], queryFn: () => '10000000146' });
 
   await restartOffline();
 
@@ -65,7 +65,7 @@ test('does not persist other queries', async () => {
 });
 
 test('persists only the first page of a paged query', async () => {
-  await queryClient.fetchInfiniteQuery({
+  await queryClient.infiniteQuery({
     queryKey: ['pages'],
     queryFn: ({ pageParam }) => `page ${pageParam}`,
     initialPageParam: 1,
