@@ -2698,6 +2698,10 @@ components:
         document_id:
           type: string
           format: uuid
+        document_status:
+          $ref: "#/components/schemas/DocumentStatus"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
         document_due_date:
           type: string
           format: date

@@ -329,6 +329,7 @@ components:
         is_transfer: { type: boolean, description: Between the organisation's own accounts. }
         is_exempt: { type: boolean, description: The movement needs no document. }
         document_id: { type: string, format: uuid }
+        document_status: { $ref: '#/components/schemas/DocumentStatus' }
         document_due_date:
           type: string
           format: date

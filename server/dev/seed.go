@@ -32,6 +32,7 @@ var seedSteps = []func(seeder, context.Context) error{
 	seeder.seedBankAccounts,
 	seeder.seedPossibleMatch,
 	seeder.seedDocuments,
+	seeder.seedMovementInvoice,
 }
 
 func (d devTools) seedShop(ctx context.Context, shop fixture.Shop) error {

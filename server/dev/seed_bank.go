@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/shopspring/decimal"
 
 	"miyar.app/server/internal/api"
@@ -80,5 +81,29 @@ func (s seeder) seedBankAccount(ctx context.Context, sample sampleBankAccount) e
 		balance = balance.Sub(decimal.RequireFromString(movement.amount))
 	}
 	_, err = s.services.Bank.ImportStatement(ctx, manager, account.ID, content)
+	return err
+}
+
+// seedMovementInvoice invoices one of the payments, so that the list shows both states.
+func (s seeder) seedMovementInvoice(ctx context.Context) error {
+	manager := s.shop.Manager.Actor
+	fields, err := s.buildDocumentFields(ctx, sampleDocument{
+		contactName: "Zeynep Ağaoğlu", productName: "14 ayar takı", quantity: "4", unitPrice: "4687.5", method: api.PaymentMethodTransfer,
+	})
+	if err != nil {
+		return err
+	}
+	page, err := s.services.Bank.ListMovements(ctx, manager, api.ListBankMovementsParams{})
+	if err != nil {
+		return err
+	}
+	payment, _ := lo.Find(page.Items, func(movement api.BankMovement) bool { return lo.FromPtr(movement.Contact).ID == fields.ContactID })
+	draft, err := s.services.Documents.CreateDocument(ctx, manager, api.NewDocument{
+		ID: uuid.New(), DocType: api.DocumentTypeInvoice, BankMovementID: &payment.ID, Fields: fields,
+	})
+	if err != nil {
+		return fmt.Errorf("seed invoice of a bank movement: %w", err)
+	}
+	_, err = s.services.Issuing.IssueDocument(ctx, manager, draft.ID, api.IssueRequest{ExpectedVersion: draft.Version})
 	return err
 }

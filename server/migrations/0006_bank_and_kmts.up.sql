@@ -41,15 +41,20 @@ CREATE TABLE bank_movements (
     counterparty_tax_id text NOT NULL DEFAULT '',
     is_transfer         boolean NOT NULL DEFAULT false,
     is_exempt           boolean NOT NULL DEFAULT false,
+    -- Copied from the movement's document, so that an index can hold the uninvoiced payments.
     document_id         uuid,
+    document_status     text,
     needs_document      boolean NOT NULL
-        GENERATED ALWAYS AS (NOT is_transfer AND NOT is_exempt AND document_id IS NULL) STORED
+        GENERATED ALWAYS AS (NOT is_transfer AND NOT is_exempt AND document_status IS DISTINCT FROM 'issued') STORED
 );
 CREATE INDEX ON bank_movements (account_id, date, sort_order);
 CREATE INDEX ON bank_movements (account_id, date, sort_order) WHERE is_transfer;
 CREATE INDEX ON bank_movements (account_id, date, sort_order) WHERE needs_document AND amount > 0;
 CREATE INDEX ON bank_movements (counterparty_iban) WHERE counterparty_iban <> '';
-CREATE UNIQUE INDEX ON bank_movements (document_id) WHERE document_id IS NOT NULL;
+
+ALTER TABLE documents ADD CONSTRAINT documents_bank_movement_exists
+    FOREIGN KEY (bank_movement_id) REFERENCES bank_movements;
+CREATE INDEX ON documents (bank_movement_id) WHERE bank_movement_id IS NOT NULL;
 
 CREATE TABLE kmts_consents (
     org_id      uuid PRIMARY KEY REFERENCES organisations,

@@ -83,6 +83,7 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 
 	s.Rates = &rates.Service{Pool: d.Pool, Clock: d.Clock}
 	s.Documents = &documents.Service{Pool: d.Pool, Clock: d.Clock}
+	s.Bank.RegisterHooks(s.Documents)
 	s.Issuing = &issuing.Service{
 		Pool: d.Pool, Clock: d.Clock, Auth: s.Auth, Documents: s.Documents, Integrator: s.Integrator,
 		Mail: d.Mail, Settings: d.Settings.Issuing,

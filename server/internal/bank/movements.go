@@ -119,6 +119,7 @@ func convertMovement(row store.BankMovement, account store.BankAccount) api.Bank
 		IsTransfer:        row.IsTransfer,
 		IsExempt:          row.IsExempt,
 		DocumentID:        row.DocumentID,
+		DocumentStatus:    (*api.DocumentStatus)(row.DocumentStatus),
 	}
 	if row.NeedsDocument {
 		movement.DocumentDueDate = new(convertDate(row.Date.AddDate(0, 0, documentDeadlineDays)))

@@ -42,3 +42,15 @@ FOR NO KEY UPDATE OF m;
 
 -- name: DeleteMovements :exec
 DELETE FROM bank_movements WHERE account_id = $1;
+
+-- name: LinkDocument :one
+UPDATE bank_movements m SET document_id = @document_id::uuid, document_status = @document_status::text
+FROM bank_accounts a
+WHERE m.id = @id AND a.id = m.account_id AND m.document_status IS DISTINCT FROM @document_status::text
+RETURNING a.*;
+
+-- name: UnlinkDocument :one
+UPDATE bank_movements m SET document_id = NULL, document_status = NULL
+FROM bank_accounts a
+WHERE m.id = @id AND a.id = m.account_id AND m.document_id = @document_id::uuid
+RETURNING a.*;

@@ -13,8 +13,8 @@ import (
 	"miyar.app/server/internal/statement"
 )
 
-// importSlots bounds the memory of imports, since each holds a whole workbook.
-var importSlots = semaphore.NewWeighted(2)
+// importSlots lets an instance run one import at a time, since the largest takes about 250 MB.
+var importSlots = semaphore.NewWeighted(1)
 
 // ImportStatement adds the new movements of a statement file in one transaction.
 func (s *Service) ImportStatement(ctx context.Context, actor access.Actor, accountID uuid.UUID, content []byte) (api.StatementImport, error) {

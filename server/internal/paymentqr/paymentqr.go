@@ -108,13 +108,14 @@ func findField(template string, path ...string) string {
 	if len(path) == 0 {
 		return template
 	}
+	tag, nestedPath := path[0], path[1:]
 	for rest := []rune(template); len(rest) >= 4; {
 		length, err := strconv.Atoi(string(rest[2:4]))
 		if err != nil || length < 0 || 4+length > len(rest) {
 			break
 		}
-		if string(rest[:2]) == path[0] {
-			return findField(string(rest[4:4+length]), path[1:]...)
+		if string(rest[:2]) == tag {
+			return findField(string(rest[4:4+length]), nestedPath...)
 		}
 		rest = rest[4+length:]
 	}

@@ -3,9 +3,8 @@ package spreadsheet
 import (
 	"bytes"
 	"encoding/csv"
-	"errors"
-	"io"
 	"math"
+	"strings"
 )
 
 const delimiters = ";,\t|"
@@ -16,7 +15,7 @@ func readDelimited(text []byte, hasHeader func([]Row) bool) ([]Sheet, error) {
 		text = bytes.ReplaceAll(text, []byte("\r"), []byte("\n"))
 	}
 	for _, delimiter := range delimiters {
-		// Checked before splitting, because encoding/csv holds every field of a record in memory.
+		// Checked before splitting, because every field of a record is held in memory.
 		if bytes.Count(text, []byte(string(delimiter))) > maxCellCount {
 			return nil, ErrTooLarge
 		}
@@ -32,28 +31,39 @@ func readDelimited(text []byte, hasHeader func([]Row) bool) ([]Sheet, error) {
 }
 
 func splitRows(text []byte, delimiter rune, rowLimit int) ([]Sheet, error) {
-	reader := csv.NewReader(bytes.NewReader(text))
-	reader.Comma = delimiter
-	reader.FieldsPerRecord = -1
-	reader.LazyQuotes = true
-	reader.ReuseRecord = true
-	// With a tab as the delimiter, trimming would also consume empty fields.
-	reader.TrimLeadingSpace = delimiter != '\t'
-
 	cells := newBuilder()
-	for cells.rowCount < rowLimit {
-		record, err := reader.Read()
-		if errors.Is(err, io.EOF) {
-			break
-		}
-		if err != nil {
-			return nil, newUnreadableError(err)
-		}
-		lineNumber, _ := reader.FieldPos(0)
-		if err := cells.setRow(lineNumber-1, record); err != nil {
+	for lineIndex := 0; len(text) > 0 && cells.rowCount < rowLimit; {
+		fields, length := splitFirstRecord(text, delimiter)
+		if err := cells.setRow(lineIndex, fields); err != nil {
 			return nil, err
 		}
+		lineIndex += bytes.Count(text[:length], []byte("\n"))
+		text = text[length:]
 	}
 	cells.finishSheet(epoch1900)
 	return cells.sheets, nil
+}
+
+// splitFirstRecord returns the fields of the first record and its length in bytes.
+//
+// Banks do not always escape the quotes in a payer's note, so a line that is not valid CSV is split
+// at every delimiter. LazyQuotes would instead absorb the following rows into that note.
+func splitFirstRecord(text []byte, delimiter rune) (fields []string, length int) {
+	line, rest, _ := bytes.Cut(text, []byte("\n"))
+	if bytes.ContainsRune(line, '"') {
+		reader := csv.NewReader(bytes.NewReader(text))
+		reader.Comma = delimiter
+		// With a tab as the delimiter, trimming would also consume empty fields.
+		reader.TrimLeadingSpace = delimiter != '\t'
+		if fields, err := reader.Read(); err == nil {
+			return fields, int(reader.InputOffset())
+		}
+	}
+	fields = strings.Split(string(line), string(delimiter))
+	for index, field := range fields {
+		if field = strings.TrimSpace(field); len(field) > 1 && field[0] == '"' && field[len(field)-1] == '"' {
+			fields[index] = field[1 : len(field)-1]
+		}
+	}
+	return fields, len(text) - len(rest)
 }

@@ -67,6 +67,12 @@ func TestEveryTextFormatGivesTheSameCells(t *testing.T) {
 	}
 }
 
+func TestUnescapedQuoteDoesNotAbsorbTheNextRow(t *testing.T) {
+	actual := readCells(t, []byte("a;b\n1;\"has\" altın\n2;kolye"))
+
+	assert.Equal(t, [][]string{{"a", "b"}, {"1", `"has" altın`}, {"2", "kolye"}}, actual)
+}
+
 func TestXLSStringsSpanContinueRecords(t *testing.T) {
 	rows := readCells(t, lo.Must(os.ReadFile(continuedStringsPath)))
 

@@ -37,10 +37,10 @@ const (
 const (
 	maxHeaderLength = 80
 
-	debitWords  = `(borc|cikis|cikan|cekilen|giden|gider|debits?|withdrawals?|out)`
-	creditWords = `(alacak|giris|giren|yatan|yatirilan|gelen|gelir|credits?|deposits?|in)`
-	partyWords  = `\b(karsi|gonderen|gonderici|alici|lehdar|lehtar|muhatap|counterparty|sender|recipient|beneficiary|payee|payer)`
-	bothSides   = `(` + debitWords + ` ` + creditWords + `|` + creditWords + ` ` + debitWords + `)`
+	outflowWords = `(borc|cikis|cikan|cekilen|giden|gider|debits?|withdrawals?|out)`
+	inflowWords  = `(alacak|giris|giren|yatan|yatirilan|gelen|gelir|credits?|deposits?|in)`
+	partyWords   = `\b(karsi|gonderen|gonderici|alici|lehdar|lehtar|muhatap|counterparty|sender|recipient|beneficiary|payee|payer)`
+	bothSides    = `(` + outflowWords + ` ` + inflowWords + `|` + inflowWords + ` ` + outflowWords + `)`
 )
 
 type headerRule struct {
@@ -62,8 +62,8 @@ var headerRules = []headerRule{
 	{fieldBalance, regexp.MustCompile(`\b(bakiye|balance|kalan tutar)`)},
 	{fieldAmount, regexp.MustCompile(`^((islem|isl|hareket|transaction|` + bothSides + `) )?(tutar|tutari|miktar|miktari|meblag|amount)$`)},
 	{fieldDirection, regexp.MustCompile(`^(b ?a|a b|d ?c|c d|dr cr|cr dr|g c|` + bothSides + `)\b|\b(yon|yonu|direction)$`)},
-	{fieldDebit, regexp.MustCompile(`^((tutar|tutari|islem tutari|amount|para|hesaptan|money|paid) )?` + debitWords + `i?( (tutar|tutari|miktar|para|amount))?$`)},
-	{fieldCredit, regexp.MustCompile(`^((tutar|tutari|islem tutari|amount|para|hesaba|money|paid) )?` + creditWords + `i?( (tutar|tutari|miktar|para|amount))?$`)},
+	{fieldDebit, regexp.MustCompile(`^((tutar|tutari|islem tutari|amount|para|hesaptan|money|paid) )?` + outflowWords + `i?( (tutar|tutari|miktar|para|amount))?$`)},
+	{fieldCredit, regexp.MustCompile(`^((tutar|tutari|islem tutari|amount|para|hesaba|money|paid) )?` + inflowWords + `i?( (tutar|tutari|miktar|para|amount))?$`)},
 	{fieldAmount, regexp.MustCompile(`\b(tutar|tutari|amount)\b`)},
 	{fieldCurrency, regexp.MustCompile(`^(doviz|dvz|pb|para birimi|(doviz|para) (cinsi|kodu|turu|tipi)|currency( code)?)$`)},
 	{fieldDescription, regexp.MustCompile(`^((islem|hareket|transaction) )?(aciklama|aciklamasi|aciklamalar|description|narrative)$`)},

@@ -17,14 +17,16 @@ import (
 
 const maxLabelLength = 40
 
+var kurusPattern = regexp.MustCompile(`^\d{1,2}$`)
+
 // These patterns match folded text.
 var (
 	summaryWordPattern  = regexp.MustCompile(`\b(toplam|total|subtotal|sum\b|devir|devreden|bakiye|balance)`)
 	summaryLabelPattern = regexp.MustCompile(`^((onceki (donemden|gunden) )?(devir|devreden)( bakiye\w*| tutar\w*)?` +
 		`|(onceki|acilis|kapanis|baslangic|(donem|gun) (basi|sonu)|opening|closing) (bakiye\w*|balance)` +
 		`|((genel|ara|grand) )?(toplam|total))$`)
-	debitMarkerPattern  = regexp.MustCompile(`^(b|d|dr|` + debitWords + `)$`)
-	creditMarkerPattern = regexp.MustCompile(`^(a|c|g|cr|` + creditWords + `)$`)
+	debitMarkerPattern  = regexp.MustCompile(`^(b|d|dr|` + outflowWords + `)$`)
+	creditMarkerPattern = regexp.MustCompile(`^(a|c|g|cr|` + inflowWords + `)$`)
 )
 
 func parseTable(t table) (Statement, error) {
@@ -39,7 +41,7 @@ func parseTable(t table) (Statement, error) {
 	if err != nil {
 		return Statement{}, err
 	}
-	reader := rowReader{columns: t.columns, decimalSeparators: t.findDecimalSeparators(rows)}
+	reader := newRowReader(t, rows)
 	movements := make([]Movement, 0, len(rows))
 	for index, row := range rows {
 		movement, err := reader.readMovement(row)
@@ -74,11 +76,17 @@ func (t table) isMovementRow(row spreadsheet.Row) bool {
 		return false
 	}
 	dateText := t.getCell(row, fieldDate)
-	if parseDate(dateText, t.epoch).isValid() {
-		return description != "" || t.getAmountText(row) != "" || t.getCell(row, fieldBalance) != ""
+	hasDate := parseDate(dateText, t.epoch).isValid()
+	switch {
+	case hasDate && t.getAmountText(row) != "":
+		return true
+	case summaryWordPattern.MatchString(turkish.FoldText(strings.Join(row.Cells, " "))):
+		return false
+	case hasDate:
+		return description != "" || t.getCell(row, fieldBalance) != ""
+	default:
+		return t.hasAmount(row) && dateText+description != ""
 	}
-	return t.hasAmount(row) && dateText+description != "" &&
-		!summaryWordPattern.MatchString(turkish.FoldText(strings.Join(row.Cells, " ")))
 }
 
 func (c columns) getAmountText(row spreadsheet.Row) string {
@@ -108,10 +116,29 @@ func (c columns) findDecimalSeparators(rows []spreadsheet.Row) string {
 // rowReader reads everything of a movement except its date.
 type rowReader struct {
 	columns
+	headerWidth       int
 	decimalSeparators string
+	// hasPositiveDebits is false where the bank writes the debit column with minus signs.
+	hasPositiveDebits bool
+}
+
+func newRowReader(t table, rows []spreadsheet.Row) rowReader {
+	return rowReader{
+		columns:           t.columns,
+		headerWidth:       lo.Max(lo.Map(t.titleRows, func(row spreadsheet.Row, _ int) int { return len(row.Cells) })),
+		decimalSeparators: t.findDecimalSeparators(rows),
+		hasPositiveDebits: t.hasDebitAndCredit() && slices.ContainsFunc(rows, func(row spreadsheet.Row) bool {
+			debit, _ := parseAmount(t.getCell(row, fieldDebit), "")
+			return debit.IsPositive()
+		}),
+	}
 }
 
 func (r rowReader) readMovement(row spreadsheet.Row) (Movement, error) {
+	// An unquoted decimal comma in a comma-separated file leaves the kuruş in a cell of their own.
+	if lastCell := row.Cells[len(row.Cells)-1]; len(row.Cells) > r.headerWidth && kurusPattern.MatchString(lastCell) {
+		return Movement{}, newAmountError(row, strings.Join(row.Cells[len(row.Cells)-2:], ","))
+	}
 	amount, err := r.readSignedAmount(row)
 	if err != nil {
 		return Movement{}, err
@@ -169,8 +196,10 @@ func (r rowReader) readDebitAndCredit(row spreadsheet.Row) (decimal.Decimal, err
 	if debit == nil && credit == nil {
 		return decimal.Zero, newAmountError(row, "")
 	}
-	// Some banks write the debit column with a minus sign and some without.
-	return lo.FromPtr(credit).Sub(lo.FromPtr(debit).Abs()), nil
+	if r.hasPositiveDebits {
+		return lo.FromPtr(credit).Sub(lo.FromPtr(debit)), nil
+	}
+	return lo.FromPtr(credit).Add(lo.FromPtr(debit)), nil
 }
 
 func (r rowReader) readOptionalAmount(row spreadsheet.Row, meaning field) (*decimal.Decimal, error) {

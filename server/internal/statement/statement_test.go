@@ -89,10 +89,12 @@ func TestEveryLayoutGivesTheSameMovements(t *testing.T) {
 		"direction beside an unsigned amount": "TRANSACTION DATE,AMOUNT,BALANCE,D/C,NARRATIVE\n01.12.2026 10:21,\"1,250.50\",\"2,250.50\",C,kolye\n02.12.2026 09:00,40.00,\"2,210.50\",D,ücret",
 		"direction as the type":               "Tarih;İşlem Türü;Açıklama;Tutar\n01.12.2026;Alacak;kolye;1250,5\n02.12.2026;Borç;ücret;40",
 		"direction after the amount":          "Tarih;Açıklama;Tutar\n01.12.2026;kolye;1.250,50 (A)\n02.12.2026;ücret;40,00 B",
-		"debit and credit columns":            "Hesaba Giriş Tarihi;İşlem Tarihi;Açıklama;Borç;Alacak;Bakiye\n05.12.2026;01.12.2026;kolye;;1.250,50;2.250,50\n05.12.2026;02.12.2026;ücret;40,00;-;2.210,50",
+		"a column for each direction":         "Hesaba Giriş Tarihi;İşlem Tarihi;Açıklama;Borç;Alacak;Bakiye\n05.12.2026;01.12.2026;kolye;;1.250,50;2.250,50\n05.12.2026;02.12.2026;ücret;40,00;-;2.210,50",
 		"negative withdrawals column":         "Tarih;Açıklama;Yatan (TL);Çekilen (TL)\n01.12.2026;kolye;1.250,50;0,00\n02.12.2026;ücret;0,00;-40,00",
 		"value date first":                    "Valör;Tarih;İşlem Açıklaması;Tutar (₺);Yeni Bakiye\n03.12.2026;01.12.2026;kolye;+1.250,50 TL;2.250,50 TL\n03.12.2026;02.12.2026;ücret;-40,00 TL;2.210,50 TL",
 		"fee column":                          "Tarih;Komisyon Tutarı;Açıklama;Net Tutar\n01.12.2026;1;kolye;1250,5\n02.12.2026;1;ücret;-40",
+		"reversal in the debit column":        "Tarih;Açıklama;Borç;Alacak\n01.12.2026;kolye;-1250,5;\n02.12.2026;ücret;40;",
+		"dated balance rows":                  "Tarih;Açıklama;Tutar;Bakiye\n30.11.2026;Önceki Dönem Hesap Bakiyesi;;1000\n01.12.2026;kolye;1250,5;2250,5\n02.12.2026;ücret;-40;2210,5",
 		"newest first":                        "Tarih;Açıklama;Tutar\n02.12.2026;ücret;-40\n01.12.2026;kolye;1250,5",
 		"header in two rows":                  "Tarih;Açıklama;Tutar;\n;;Borç;Alacak\n01.12.2026;kolye;;1250,5\n02.12.2026;ücret;40;",
 		"header on each page":                 "Tarih;Açıklama;Tutar\n01.12.2026;kolye;1250,5\nSayfa 1/2\nTarih;Açıklama;Tutar\n02.12.2026;ücret;-40",
@@ -152,6 +154,7 @@ func TestRejectedFileNamesItsCause(t *testing.T) {
 		"Tarih;Açıklama;Tutar\n;kolye;100":                                api.ErrorCodeStatementDateInvalid,
 		"Tarih;Tutar\n12/1/2026;100\n12/2/2026;100":                       api.ErrorCodeStatementDateAmbiguous,
 		"Tarih;Açıklama;Tutar\n01.12.2026;kolye;":                         api.ErrorCodeStatementAmountInvalid,
+		"Tarih,Tutar\n01.12.2026,1250,50":                                 api.ErrorCodeStatementAmountInvalid,
 		"Tarih;Tutar\n01.12.2026;12.50\n02.12.2026;1.234":                 api.ErrorCodeStatementAmountInvalid,
 	} {
 		assert.NotEmpty(t, requireProblem(t, content, expectedCode).Detail)

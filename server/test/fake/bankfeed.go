@@ -2,6 +2,8 @@ package fake
 
 import (
 	"context"
+	"errors"
+	"strings"
 	"sync"
 	"time"
 
@@ -10,6 +12,9 @@ import (
 	"miyar.app/server/internal/bank"
 	"miyar.app/server/internal/statement"
 )
+
+// unavailableIBANSuffix marks the accounts for which BankFeed always fails.
+const unavailableIBANSuffix = "000000000503"
 
 // BankFeed gives every account the same two movements on the last day of a query: a customer's
 // payment and its fee. The balances continue from FeedOpeningBalance.
@@ -28,6 +33,9 @@ func (f *BankFeed) FetchMovements(_ context.Context, query bank.FeedQuery) ([]st
 	stored, _ := f.errorsByIBAN.Load(query.IBAN)
 	if err, ok := stored.(error); ok {
 		return nil, err
+	}
+	if strings.HasSuffix(query.IBAN, unavailableIBANSuffix) {
+		return nil, errors.New("simulated bank outage")
 	}
 	balance := FeedOpeningBalance
 	buildMovement := func(amountText, description string) statement.Movement {
