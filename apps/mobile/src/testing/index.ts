@@ -4,4 +4,5 @@ export * from './mockApi';
 export * from './profiles';
 export * from './records';
 export * from './render';
+export * from './sanctions';
 export * from './verifications';

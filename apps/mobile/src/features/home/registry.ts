@@ -1,6 +1,8 @@
 import Layers from 'lucide-react-native/icons/layers';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ComponentType } from 'react';
 
+import { useScreeningAttention } from '@/features/sanctions';
 import { NewVerificationCard, useVerificationAttention } from '@/features/verifications';
 import type { AttentionItem, NavigationEntry } from '@/navigation';
 
@@ -12,11 +14,13 @@ export const homeSections: readonly ComponentType[] = [
 export const quickActions: readonly NavigationEntry[] = [
   // One row of tiles, from left to right.
   { icon: Layers, labelKey: 'stock.bulk.title', href: '/bulk-stock' },
+  { icon: ShieldAlert, labelKey: 'sanctions.shortTitle', href: '/sanctions' },
 ];
 
 export function useAttentionGroups(): (readonly AttentionItem[] | undefined)[] {
   return [
     // One hook call per feature. A hook returns undefined until its data has loaded.
+    useScreeningAttention(),
     useVerificationAttention(),
   ];
 }

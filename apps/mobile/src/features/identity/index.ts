@@ -1,4 +1,5 @@
 export * from './countries';
+export * from './CountryField';
 export * from './FieldRows';
 export * from './labels';
 export * from './names';

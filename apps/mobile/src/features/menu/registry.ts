@@ -1,6 +1,7 @@
 import Gem from 'lucide-react-native/icons/gem';
 import Hash from 'lucide-react-native/icons/hash';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Users from 'lucide-react-native/icons/users';
 
 import type { NavigationEntry } from '@/navigation';
@@ -13,6 +14,7 @@ const records: readonly NavigationEntry[] = [
 
 const lookups: readonly NavigationEntry[] = [
   // Searches in outside registries.
+  { icon: ShieldAlert, labelKey: 'sanctions.title', href: '/sanctions' },
 ];
 
 const management: readonly NavigationEntry[] = [

@@ -4,13 +4,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import { api, invalidateResources, type Verification } from '@/api';
 import { Button, ErrorNotice } from '@/components';
 import { formatMissingItems } from '@/features/identity';
+import { ReviewMatchButton } from '@/features/sanctions';
 import { requestConfirmation, showToast } from '@/feedback';
 import { useTranslation } from '@/i18n';
 
 import { storeVerification } from './queries';
 
 export function SealButton({
-  verification: { id, version, missing },
+  verification: { id, version, missing, screening_status },
 }: {
   readonly verification: Verification;
 }) {
@@ -41,6 +42,7 @@ export function SealButton({
     if (isConfirmed) sealing.mutate(version);
   }
 
+  if (screening_status === 'possible_match') return <ReviewMatchButton verificationId={id} />;
   return (
     <>
       <ErrorNotice error={sealing.error} />

@@ -1,19 +1,23 @@
 import type { ComponentType } from 'react';
 
 import type { Verification } from '@/api';
+import { ScreeningNotice, ScreeningSection, ScreeningTag } from '@/features/sanctions';
 
 type DetailComponent = ComponentType<{ readonly verification: Verification }>;
 
 export const detailTags: readonly DetailComponent[] = [
   // Tags below the customer's name. A component may render null.
+  ScreeningTag,
 ];
 
 export const detailNotices: readonly DetailComponent[] = [
   // Blocks above the fields, for what the user must see first.
+  ScreeningNotice,
 ];
 
 export const detailSections: readonly DetailComponent[] = [
   // Blocks below the seal.
+  ScreeningSection,
 ];
 
 export const sealSheetActions: readonly ComponentType<{ readonly verificationId: string }>[] = [

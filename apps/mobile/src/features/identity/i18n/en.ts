@@ -6,6 +6,7 @@ export const en = {
     passport: 'Passport',
     residence_permit: 'Residence permit',
   },
+  searchCountry: 'Search for a country',
   fields: {
     national_id: 'National ID',
     first_name: 'First name',

@@ -8,6 +8,7 @@ export const tr: typeof en = {
     passport: 'Pasaport',
     residence_permit: 'İkamet izni',
   },
+  searchCountry: 'Ülke ara',
   fields: {
     national_id: 'T.C. kimlik no',
     first_name: 'Ad',

@@ -1,0 +1,1 @@
+export { MatchReviewScreen as default } from '@/features/sanctions/MatchReviewScreen';

@@ -1,0 +1,1 @@
+export { PendingScreeningsScreen as default } from '@/features/sanctions/PendingScreeningsScreen';

@@ -1,0 +1,81 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { ApiError } from '@/api';
+import { mockApi, renderScreen, sampleSanctionsQuery } from '@/testing';
+
+import { HistoryScreen } from './HistoryScreen';
+import { SearchScreen } from './SearchScreen';
+
+async function searchName(name: string) {
+  const view = await renderScreen(<SearchScreen />);
+  await view.user.paste(screen.getByLabelText('Full name'), name);
+  await view.user.press(screen.getByRole('button', { name: 'Search' }));
+  return view;
+}
+
+test('a search opens its result', async () => {
+  mockApi('post', '/sanctions/search', sampleSanctionsQuery);
+
+  const { getUrl } = await searchName('Hüseyin Misali');
+
+  await waitFor(() => expect(getUrl()).toContain('/sanctions/queries/query-1'));
+});
+
+test('only the terms of the selected segment are validated and sent', async () => {
+  const requests = mockApi('post', '/sanctions/search', sampleSanctionsQuery);
+  const { user } = await renderScreen(<SearchScreen />);
+  await user.paste(screen.getByLabelText('Full name'), 'H');
+  await user.press(screen.getByRole('radio', { name: 'Company' }));
+  await user.paste(screen.getByLabelText('Registry or tax number'), ' 999001-5 ');
+
+  await user.press(screen.getByRole('button', { name: 'Search' }));
+
+  await waitFor(() =>
+    expect(requests[0]?.body).toEqual({ kind: 'company', terms: { registry_number: '999001-5' } })
+  );
+});
+
+test('typed text survives a change of segment', async () => {
+  const { user } = await renderScreen(<SearchScreen />);
+  await user.paste(screen.getByLabelText('Full name'), 'Hüseyin');
+
+  await user.press(screen.getByRole('radio', { name: 'Address' }));
+  await user.press(screen.getByRole('radio', { name: 'Person' }));
+
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Hüseyin');
+});
+
+test.each([
+  ['an empty', ' ', 'Enter a name or a number.'],
+  ['a one-letter', 'Ş.', 'Enter at least two letters.'],
+  ['an oversized', 'a'.repeat(201), 'Use at most 200 characters.'],
+])('%s name gets a field error', async (_description, name, expected) => {
+  await searchName(name);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('a failed search shows an error and opens no result', async () => {
+  mockApi('post', '/sanctions/search', new ApiError('sanctions_unavailable', { status: 503 }));
+
+  const { getUrl } = await searchName('Derya Bulut');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/nothing was searched/);
+  expect(getUrl()).toBe('/subject');
+});
+
+test('searching needs a connection', async () => {
+  await renderScreen(<SearchScreen />, { isOnline: false });
+
+  expect(screen.getByRole('button', { name: 'Search' })).toBeDisabled();
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+});
+
+test('a row of the history opens the logged result', async () => {
+  mockApi('get', '/sanctions/queries', { items: [sampleSanctionsQuery], next_cursor: null });
+  const { user, getUrl } = await renderScreen(<HistoryScreen />);
+
+  await user.press(await screen.findByRole('button', { name: /Hüseyin Misali/ }));
+
+  expect(getUrl()).toContain('/sanctions/queries/query-1');
+});

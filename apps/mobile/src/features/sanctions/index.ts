@@ -1,0 +1,3 @@
+export { ReviewMatchButton, ScreeningNotice, ScreeningTag } from './recordStatus';
+export { ScreeningSection } from './ScreeningSection';
+export { useScreeningAttention } from './useScreeningAttention';

@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import { mockApi, renderScreen, sampleVerification, staffProfile } from '@/testing';
+
+import { ScreeningNotice } from './recordStatus';
+import { ScreeningSection } from './ScreeningSection';
+
+test('staff are told of a possible match but cannot review it', async () => {
+  await renderScreen(
+    <ScreeningNotice
+      verification={{ ...sampleVerification, screening_status: 'possible_match' }}
+    />,
+    { profile: staffProfile }
+  );
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Tell your manager/);
+  expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
+});
+
+test('a confirmed match says not to proceed', async () => {
+  await renderScreen(
+    <ScreeningNotice
+      verification={{ ...sampleVerification, screening_status: 'confirmed_match' }}
+    />
+  );
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Do not proceed/);
+});
+
+test('an unscreened record is not shown as having no match', async () => {
+  mockApi('get', '/verifications/{id}/screening', {
+    version: 1,
+    status: 'not_screened',
+    lists: [],
+    matches: [],
+  });
+
+  await renderScreen(<ScreeningSection verification={sampleVerification} />);
+
+  expect(await screen.findByText('Not screened')).toBeOnTheScreen();
+  expect(screen.queryByText('No match')).toBeNull();
+});
