@@ -3001,6 +3001,10 @@ components:
       properties:
         chip:
           $ref: "#/components/schemas/ChipCheck"
+        contact_id:
+          type: string
+          format: uuid
+          description: The customer's contact.
         screening_status:
           $ref: "#/components/schemas/ScreeningStatus"
           x-oapi-codegen-extra-tags:

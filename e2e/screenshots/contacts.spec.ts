@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { test } from '../support/screenshotFixtures';
 
 test('Contacts', async ({ app, page, t, saveScreenshot }) => {
@@ -29,6 +31,21 @@ test('Contacts', async ({ app, page, t, saveScreenshot }) => {
 
 test.describe('A new shop', () => {
   test.use({ organisationOptions: {} });
+
+  test('A long name and no entries', async ({ app, api, page, t, saveScreenshot }) => {
+    const name = 'Anadolu Kuyumculuk Mücevherat Sanayi ve Dış Ticaret Ltd. Şti.';
+    const { id } = await api.post('/contacts', {
+      body: { id: randomUUID(), name, tax_id: '4540536920' },
+    });
+    await app.open(`/contacts/${id}`);
+    await page.getByText(t('contacts.account.emptyTitle')).waitFor();
+    await saveScreenshot('contacts-account-empty');
+
+    await page.getByRole('radio', { name: t('contacts.tabs.details') }).click();
+    await page.getByRole('button', { name: t('contacts.registration.check') }).click();
+    await page.getByRole('alert').waitFor();
+    await saveScreenshot('contacts-registration-failed');
+  });
 
   test('Contacts without data', async ({ app, page, t, saveScreenshot }) => {
     await app.open('/contacts');

@@ -36,3 +36,29 @@ test('a collection appears in the account and its balance', async ({ app, api, p
   await expect(page.getByRole('button', { name: 'Collection' })).toContainText('₺1,234.56');
   await expect(page.getByText('You owe', { exact: true })).toBeVisible();
 });
+
+test.describe('in the sample shop', () => {
+  test.use({ organisationOptions: { seed: true } });
+
+  test('one tap creates a contact from a verification', async ({ app, api, page }) => {
+    const { items } = await api.get('/verifications', { query: { search: 'derya' } });
+    await app.open(`/verifications/${items[0]?.id}`);
+
+    await page.getByRole('button', { name: 'Create contact' }).click();
+
+    await expect(page).toHaveURL(/\/contacts\//);
+    await expect(page.getByRole('heading', { name: 'Derya Karagöz' })).toBeVisible();
+  });
+
+  test('the registration check reports a registered company', async ({ app, api, page }) => {
+    const { id } = await api.post('/contacts', {
+      body: { id: randomUUID(), name: 'Ege Altın A.Ş.', tax_id: '6271036106' },
+    });
+    await app.open(`/contacts/${id}`);
+
+    await page.getByRole('radio', { name: 'Details' }).click();
+    await page.getByRole('button', { name: 'Query e-invoice registration' }).click();
+
+    await expect(page.getByText('Registered for e-invoice', { exact: true })).toBeVisible();
+  });
+});

@@ -141,6 +141,9 @@ components:
         - customer_transaction_reversed
     LiveEventType:
       enum: [contact]
+    Verification:
+      properties:
+        contact_id: { type: string, format: uuid, description: The customer's contact. }
     PaymentMethod:
       type: string
       enum: [cash, card, transfer]

@@ -181,3 +181,11 @@ func TestAVerificationOfAKnownCustomerReturnsTheirContact(t *testing.T) {
 
 	assert.Equal(t, expected, ensureContact(server, verification))
 }
+
+func TestAVerificationNamesItsContact(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	contact := ensureContact(server, server.CreateVerification())
+
+	assert.Equal(t, &contact.ID, server.CreateVerification().ContactID)
+}

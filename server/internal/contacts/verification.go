@@ -28,22 +28,43 @@ func (s *Service) EnsureVerificationContact(ctx context.Context, actor access.Ac
 		if err != nil {
 			return api.Contact{}, err
 		}
-		queries, contact := store.New(tx), buildContact(record)
-		existing, err := queries.FindVerificationContact(ctx, store.FindVerificationContactParams{
-			OrgID: actor.OrgID, VerificationID: &verificationID, TaxID: contact.TaxID,
-		})
-		if err == nil {
-			return convertContact(existing), nil
-		}
-		if !database.IsNoRows(err) {
-			return api.Contact{}, fmt.Errorf("find the contact of verification %s: %w", verificationID, err)
+		existing, err := findVerificationContact(ctx, tx, record)
+		if err != nil || existing != nil {
+			return lo.FromPtr(existing), err
 		}
 		// The record's national ID may have been corrected after another contact was created from it.
-		if err := queries.UnlinkVerification(ctx, &verificationID); err != nil {
+		if err := store.New(tx).UnlinkVerification(ctx, &verificationID); err != nil {
 			return api.Contact{}, fmt.Errorf("unlink verification %s: %w", verificationID, err)
 		}
-		return s.insertContact(ctx, tx, actor, contact)
+		return s.insertContact(ctx, tx, actor, buildContact(record))
 	})
+}
+
+// DescribeVerification is the verifications.DescribeHook that sets contact_id.
+func DescribeVerification(ctx context.Context, db database.Querier, record verifications.Record, verification *api.Verification) error {
+	contact, err := findVerificationContact(ctx, db, record)
+	if contact != nil {
+		verification.ContactID = &contact.ID
+	}
+	return err
+}
+
+// findVerificationContact matches by national ID, or by the record itself if it has none.
+func findVerificationContact(ctx context.Context, db database.Querier, record verifications.Record) (*api.Contact, error) {
+	row, err := store.New(db).FindVerificationContact(ctx, store.FindVerificationContactParams{
+		OrgID: record.OrgID, VerificationID: &record.ID, TaxID: getTaxID(record),
+	})
+	if database.IsNoRows(err) {
+		return nil, nil
+	}
+	if err != nil {
+		return nil, fmt.Errorf("find the contact of verification %s: %w", record.ID, err)
+	}
+	return new(convertContact(row)), nil
+}
+
+func getTaxID(record verifications.Record) string {
+	return lo.FromPtrOr(record.Content.Fields.Identity.NationalID, ForeignTaxID)
 }
 
 func buildContact(record verifications.Record) api.Contact {
@@ -53,7 +74,7 @@ func buildContact(record verifications.Record) api.Contact {
 	return api.Contact{
 		ID:             uuid.New(),
 		Name:           cases.Title(nameLanguage).String(fields.Identity.FirstName + " " + fields.Identity.LastName),
-		TaxID:          lo.FromPtrOr(fields.Identity.NationalID, ForeignTaxID),
+		TaxID:          getTaxID(record),
 		Phone:          fields.Phone,
 		Address:        fields.Address,
 		VerificationID: &record.ID,

@@ -14,3 +14,8 @@ export function isValidTaxNumber(text: string): boolean {
   });
   return (10 - (sumValues(terms) % 10)) % 10 === digits[9];
 }
+
+/** `100•••••146` */
+export function maskNationalId(nationalId: string): string {
+  return `${nationalId.slice(0, 3)}•••••${nationalId.slice(-3)}`;
+}

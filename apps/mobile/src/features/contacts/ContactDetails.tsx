@@ -32,7 +32,7 @@ export function ContactDetails({ contact }: { readonly contact: Contact }) {
       query: { expected_version: contact.version },
     });
     goBack();
-    invalidateResources('contacts');
+    invalidateResources('contacts', 'verifications');
     showToast(t('contacts.deletion.done'));
   }
 

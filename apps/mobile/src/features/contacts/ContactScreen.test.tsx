@@ -8,6 +8,7 @@ import {
   mockApi,
   renderScreen,
   secondBranch,
+  setOnline,
   staffProfile,
 } from '@/testing';
 
@@ -69,6 +70,31 @@ it('hides the reversal from staff', async () => {
 
   expect(screen.getByText('Entered by')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Reverse entry' })).toBeNull();
+});
+
+it('shows the result of the registration check', async () => {
+  const checkedContact = buildContact({
+    einvoice_registered: false,
+    checked_at: payment.created_at,
+  });
+  const { user } = await renderScreen(<ContactScreen />, { params });
+  await user.press(await screen.findByRole('radio', { name: 'Details' }));
+  mockApi('post', '/contacts/{id}/einvoice-check', checkedContact);
+  mockApi('get', '/contacts/{id}', checkedContact);
+
+  await user.press(screen.getByRole('button', { name: 'Query e-invoice registration' }));
+
+  expect(await screen.findByText('Not registered for e-invoice')).toBeOnTheScreen();
+});
+
+it('needs a connection for the registration check', async () => {
+  const { user } = await renderScreen(<ContactScreen />, { params, profile: staffProfile });
+  await user.press(await screen.findByRole('radio', { name: 'Details' }));
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Query e-invoice registration' })).toBeDisabled();
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
 });
 
 it('collects the whole balance in the chosen branch', async () => {

@@ -1,4 +1,5 @@
 import { Text } from '@/components';
+import { maskNationalId } from '@/format';
 
 const NATIONAL_ID_LENGTH = 11;
 
@@ -6,7 +7,7 @@ const NATIONAL_ID_LENGTH = 11;
 export function TaxIdText({ taxId }: { readonly taxId: string }) {
   return (
     <Text variant="caption" color="textSecondary" isMonospaced>
-      {taxId.length === NATIONAL_ID_LENGTH ? `${taxId.slice(0, 3)}•••••${taxId.slice(-3)}` : taxId}
+      {taxId.length === NATIONAL_ID_LENGTH ? maskNationalId(taxId) : taxId}
     </Text>
   );
 }

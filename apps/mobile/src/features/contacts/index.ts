@@ -3,3 +3,4 @@ export { ContactPickerSheet } from './ContactPickerSheet';
 export { PaymentMethodField, paymentMethodSchema } from './PaymentMethodField';
 export { cacheContact, useContact } from './queries';
 export { checkRegistration, RegistrationCheck } from './RegistrationCheck';
+export { VerificationContactRow } from './VerificationContactRow';

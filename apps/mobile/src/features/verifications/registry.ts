@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Verification } from '@/api';
+import { VerificationContactRow } from '@/features/contacts';
 import { ScreeningNotice, ScreeningSection, ScreeningTag } from '@/features/sanctions';
 
 type DetailComponent = ComponentType<{ readonly verification: Verification }>;
@@ -18,6 +19,7 @@ export const detailNotices: readonly DetailComponent[] = [
 export const detailSections: readonly DetailComponent[] = [
   // Blocks below the seal.
   ScreeningSection,
+  VerificationContactRow,
 ];
 
 export const sealSheetActions: readonly ComponentType<{ readonly verificationId: string }>[] = [

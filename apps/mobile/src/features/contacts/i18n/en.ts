@@ -86,6 +86,12 @@ export const en = {
     unregistered: 'Not registered for e-invoice',
     checkedAt: 'Checked {{time}}',
   },
+  verification: {
+    create: 'Create contact',
+    createHint: 'Uses the name, ID, phone and address on this record',
+    open: 'Open contact',
+    openHint: 'Balance, documents and payments',
+  },
   deletion: {
     action: 'Delete contact',
     title: 'Delete this contact?',

@@ -88,6 +88,12 @@ export const tr: typeof en = {
     unregistered: 'e-Fatura mükellefi değil',
     checkedAt: 'Son sorgu: {{time}}',
   },
+  verification: {
+    create: 'Cari oluştur',
+    createHint: 'Bu kayıttaki ad, TCKN, telefon ve adresle',
+    open: 'Cariyi aç',
+    openHint: 'Bakiye, belgeler ve ödemeler',
+  },
   deletion: {
     action: 'Cariyi sil',
     title: 'Cari silinsin mi?',
