@@ -1,9 +1,5 @@
 export { isValidNationalId } from '@miyar/id-ocr';
 
-function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** Validates the check digit of a 10-digit tax number (VKN). */
 export function isValidTaxNumber(text: string): boolean {
   if (!/^\d{10}$/.test(text)) return false;
@@ -12,7 +8,8 @@ export function isValidTaxNumber(text: string): boolean {
     const shiftedDigit = (digit + 9 - index) % 10;
     return shiftedDigit === 9 ? 9 : (shiftedDigit * 2 ** (9 - index)) % 9;
   });
-  return (10 - (sumValues(terms) % 10)) % 10 === digits[9];
+  const sum = terms.reduce((total, term) => total + term);
+  return (10 - (sum % 10)) % 10 === digits[9];
 }
 
 /** `100•••••146` */
