@@ -1,2 +1,3 @@
 // The dev panel shows a control for each setting exported here.
 export { networkSetting } from './adapters/network';
+export { chipSetting } from './adapters/nfc';

@@ -4,6 +4,7 @@ import type { TextInput, TextInputProps } from 'react-native';
 
 import type { CameraPermission, CardCameraProps } from './camera';
 import type { Network } from './network';
+import type { Nfc } from './nfc';
 import type { PhotoDecoder } from './photoDecoder';
 import type { PrivateFiles } from './privateFiles';
 import type { SecureStorage } from './secureStorage';
@@ -20,6 +21,7 @@ export interface Adapters {
   readonly decodePhoto: PhotoDecoder;
   readonly loadOnnxRuntime: () => Promise<OnnxRuntime>;
   readonly network: Network;
+  readonly nfc: Nfc;
   readonly privateFiles: PrivateFiles;
   readonly secureStorage: SecureStorage;
   readonly sharing: Sharing;

@@ -1,6 +1,7 @@
 export { en as auth } from '@/features/auth/i18n/en';
 export { en as contacts } from '@/features/contacts/i18n/en';
 export { en as cardScan } from '@/features/cardScan/i18n/en';
+export { en as chip } from '@/features/chip/i18n/en';
 export { en as home } from '@/features/home/i18n/en';
 export { en as identity } from '@/features/identity/i18n/en';
 export { en as kycForm } from '@/features/kycForm/i18n/en';

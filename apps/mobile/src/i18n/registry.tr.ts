@@ -1,6 +1,7 @@
 export { tr as auth } from '@/features/auth/i18n/tr';
 export { tr as contacts } from '@/features/contacts/i18n/tr';
 export { tr as cardScan } from '@/features/cardScan/i18n/tr';
+export { tr as chip } from '@/features/chip/i18n/tr';
 export { tr as home } from '@/features/home/i18n/tr';
 export { tr as identity } from '@/features/identity/i18n/tr';
 export { tr as kycForm } from '@/features/kycForm/i18n/tr';

@@ -4,6 +4,7 @@ import type { Adapters } from '@/device/adapters';
 import type { SecureStorage } from '@/device/secureStorage';
 
 import { createMemoryFiles, TestCamera, TestSignaturePad } from './captureAdapters';
+import { createTestNfc } from './nfc';
 
 export function createMemorySecureStorage(): SecureStorage {
   const values = new Map<string, string>();
@@ -27,6 +28,7 @@ export function createTestAdapters(): Adapters {
     loadOnnxRuntime: () =>
       Promise.reject(new Error('the test provides no loadOnnxRuntime adapter')),
     network: { subscribe: () => jest.fn() },
+    nfc: createTestNfc(),
     privateFiles: createMemoryFiles(),
     secureStorage: createMemorySecureStorage(),
     sharing: {

@@ -1,6 +1,7 @@
 export * from './adapters';
 export * from './captureAdapters';
 export * from './mockApi';
+export * from './nfc';
 export * from './profiles';
 export * from './records';
 export * from './render';

@@ -5,6 +5,7 @@ import type { Adapters } from '@/device/adapters';
 import { apiUrl } from '../apiUrl';
 import { cameraPermission, CardCamera } from './CardCamera';
 import { network } from './network';
+import { nfc } from './nfc';
 import { loadOnnxRuntime } from './onnxRuntime';
 import { decodePhoto } from './photoDecoder';
 import { privateFiles } from './privateFiles';
@@ -20,6 +21,7 @@ export const devAdapters: Adapters = {
   decodePhoto,
   loadOnnxRuntime,
   network,
+  nfc,
   privateFiles,
   secureStorage,
   sharing,

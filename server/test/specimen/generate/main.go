@@ -19,10 +19,13 @@ type card struct {
 }
 
 func main() {
-	expiredHolder := icao.Holder{
-		NationalID: "83742456908", Surname: "ALTINTAŞ", GivenNames: "PINAR", DocumentNumber: "A01F69537",
-		BirthDate: specimen.NewDate(1984, time.February, 8), ExpiryDate: specimen.NewDate(2026, time.September, 16),
+	// The holder of the dev camera's default specimen, whose back therefore opens this chip.
+	adultHolder := icao.Holder{
+		NationalID: "83742456908", Surname: "ALTINTAŞ", GivenNames: "PINAR", DocumentNumber: "A58F69537",
+		BirthDate: specimen.NewDate(1984, time.February, 8), ExpiryDate: specimen.NewDate(2035, time.September, 16),
 	}
+	expiredHolder := specimen.NewHolder()
+	expiredHolder.ExpiryDate = specimen.NewDate(2026, time.October, 31)
 	childHolder := icao.Holder{
 		NationalID: "29079939424", Surname: "ŞAHİN", GivenNames: "ÖYKÜ", DocumentNumber: "A26K88133",
 		BirthDate: specimen.NewDate(2015, time.November, 30), ExpiryDate: specimen.NewDate(2034, time.January, 17),
@@ -33,7 +36,7 @@ func main() {
 	lo.Must0(encoder.Encode(map[string]any{
 		"chipKey": map[string][]byte{"modulus": key.N.Bytes(), "privateExponent": key.D.Bytes()},
 		"cards": map[string]card{
-			"adult":   issueCard(specimen.NewHolder()),
+			"adult":   issueCard(adultHolder),
 			"expired": issueCard(expiredHolder),
 			"child":   issueCard(childHolder, icao.PortraitGroup),
 		},

@@ -6,6 +6,7 @@ import type { Adapters } from '../adapters';
 import { getApiUrl } from './apiUrl';
 import { cameraPermission, CardCamera } from './CardCamera';
 import { network } from './network';
+import { nfc } from './nfc';
 import { decodePhoto } from './photoDecoder';
 import { privateFiles } from './privateFiles';
 import { secureStorage } from './secureStorage';
@@ -21,6 +22,7 @@ export const nativeAdapters: Adapters = {
   // The import loads a native library, so it waits until a card is to be read.
   loadOnnxRuntime: async () => (await import('./onnxRuntime')).onnxRuntime,
   network,
+  nfc,
   privateFiles,
   secureStorage,
   sharing,

@@ -1,4 +1,5 @@
-import { Button, IconTile, Notice, Sheet } from '@/components';
+import { Button, IconTile, Notice, RowGroup, Sheet } from '@/components';
+import { ChipCheckRow } from '@/features/chip';
 import { formatFullName, formatMissingItems } from '@/features/identity';
 import { useTranslation } from '@/i18n';
 
@@ -21,6 +22,11 @@ export function SealSheet({ row, onClose }: SealSheetProps) {
   if (!row) return <Sheet isOpen={false} onClose={onClose} title="" />;
 
   const { id, status, missing } = row;
+  const chipCheck = row.chip_outcome && (
+    <RowGroup>
+      <ChipCheckRow outcome={row.chip_outcome} />
+    </RowGroup>
+  );
 
   function openRecord() {
     onClose();
@@ -37,6 +43,7 @@ export function SealSheet({ row, onClose }: SealSheetProps) {
       {status === 'sealed' ? (
         <>
           <SealCheckView id={id} />
+          {chipCheck}
           {sealSheetActions.map((Action, index) => (
             <Action key={index} verificationId={id} />
           ))}
@@ -49,6 +56,7 @@ export function SealSheet({ row, onClose }: SealSheetProps) {
             message={t(`verifications.seal.hints.${status}`)}
           />
           <ItemChecklist missing={missing} />
+          {chipCheck}
           <Button label={t('verifications.openRecord')} onPress={openRecord} />
         </>
       )}

@@ -5,7 +5,14 @@ import { matchesSearch } from '@/format';
 
 export interface ListRow extends Pick<
   VerificationListItem,
-  'id' | 'created_at' | 'first_name' | 'last_name' | 'nationality' | 'status' | 'missing'
+  | 'id'
+  | 'created_at'
+  | 'first_name'
+  | 'last_name'
+  | 'nationality'
+  | 'status'
+  | 'missing'
+  | 'chip_outcome'
 > {
   /** Present while the record exists only on this phone. */
   readonly queueItem?: QueueItem;

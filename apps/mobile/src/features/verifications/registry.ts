@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Verification } from '@/api';
+import { ChipNotice, ChipSection, ChipTag } from '@/features/chip';
 import { VerificationContactRow } from '@/features/contacts';
 import { ScreeningNotice, ScreeningSection, ScreeningTag } from '@/features/sanctions';
 
@@ -8,16 +9,19 @@ type DetailComponent = ComponentType<{ readonly verification: Verification }>;
 
 export const detailTags: readonly DetailComponent[] = [
   // Tags below the customer's name. A component may render null.
+  ChipTag,
   ScreeningTag,
 ];
 
 export const detailNotices: readonly DetailComponent[] = [
   // Blocks above the fields, for what the user must see first.
+  ChipNotice,
   ScreeningNotice,
 ];
 
 export const detailSections: readonly DetailComponent[] = [
   // Blocks below the seal.
+  ChipSection,
   ScreeningSection,
   VerificationContactRow,
 ];

@@ -2,15 +2,26 @@ import { useState } from 'react';
 
 import type { Identity } from '@/api';
 import { DocumentScanner, type DocumentScan } from '@/features/cardScan';
+import { ChipFlow, useIsNfcSupported, type ChipCapture, type FrameProps } from '@/features/chip';
 import { createLocalFile, type LocalFile } from '@/features/sync';
 import { useProfile } from '@/session';
 import { ThemeScope } from '@/theme';
 
-import { hasIdentity, replaceImages, updateFields, type Draft } from './draft';
+import { ChipIdentity } from './ChipIdentity';
+import {
+  applyChipCapture,
+  hasChip,
+  hasIdentity,
+  replaceImages,
+  updateFields,
+  type Draft,
+} from './draft';
 import { IdentityForm } from './IdentityForm';
 import { IdentityStart } from './IdentityStart';
 import type { StepProps } from './steps';
 import { StepScreen } from './StepScreen';
+
+type IdentityView = 'start' | 'camera' | 'form' | 'chip' | 'chipIdentity';
 
 interface IdentityStepProps extends StepProps<Draft> {
   /** Called once this step holds something that leaving would lose. */
@@ -25,12 +36,31 @@ function listPhotos({ captures: { front, back } }: DocumentScan, identity: Ident
   return photos;
 }
 
+function getInitialView(draft: Draft): IdentityView {
+  if (hasChip(draft)) return 'chipIdentity';
+  return hasIdentity(draft) ? 'form' : 'start';
+}
+
+function ChipFrame(props: FrameProps) {
+  return <StepScreen step="identity" {...props} />;
+}
+
 export function IdentityStep({ draft, navigation, onCapture, onComplete }: IdentityStepProps) {
   const { organisation } = useProfile();
-  const [view, setView] = useState<'start' | 'camera' | 'form'>(
-    hasIdentity(draft) ? 'form' : 'start'
-  );
+  const canReadChip = useIsNfcSupported() && !draft.isStored;
+  const [view, setView] = useState(getInitialView(draft));
   const [scan, setScan] = useState<DocumentScan>();
+  const [chipDraft, setChipDraft] = useState(draft);
+
+  function openChipFlow() {
+    setView('chip');
+    onCapture();
+  }
+
+  function showChipIdentity(capture: ChipCapture) {
+    setChipDraft(applyChipCapture(draft, capture));
+    setView('chipIdentity');
+  }
 
   function openForm(newScan: DocumentScan | undefined) {
     setScan(newScan);
@@ -39,7 +69,7 @@ export function IdentityStep({ draft, navigation, onCapture, onComplete }: Ident
   }
 
   function confirmIdentity(identity: Identity): Promise<void> {
-    const changedDraft = updateFields(draft, { identity });
+    const changedDraft = { ...updateFields(draft, { identity }), chip: undefined };
     if (!scan) return onComplete(changedDraft);
     const photos = organisation.stores_id_images ? listPhotos(scan, identity) : [];
     return onComplete({
@@ -50,7 +80,34 @@ export function IdentityStep({ draft, navigation, onCapture, onComplete }: Ident
 
   switch (view) {
     case 'start':
-      return <IdentityStart navigation={navigation} onUseCamera={() => setView('camera')} />;
+      return (
+        <IdentityStart
+          navigation={navigation}
+          onReadChip={canReadChip ? openChipFlow : undefined}
+          onUseCamera={() => setView('camera')}
+        />
+      );
+    case 'chip':
+      return (
+        <ChipFlow
+          Frame={ChipFrame}
+          onBack={() => setView('start')}
+          onUseCamera={() => setView('camera')}
+          onComplete={showChipIdentity}
+        />
+      );
+    case 'chipIdentity':
+      return (
+        hasChip(chipDraft) && (
+          <ChipIdentity
+            draft={chipDraft}
+            navigation={navigation}
+            isNewRead={chipDraft.chip !== draft.chip}
+            onReadAgain={() => setView('start')}
+            onComplete={onComplete}
+          />
+        )
+      );
     case 'camera':
       return (
         <ThemeScope scheme="dark" className="flex-1">

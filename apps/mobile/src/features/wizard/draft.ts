@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { FileKind, Identity, SkippableField, Verification, VerificationFields } from '@/api';
+import type { ChipCapture, ChipResult } from '@/features/chip';
 import type { LocalFile, QueueItem } from '@/features/sync';
 
 export const SKIPPABLE_FIELDS: readonly SkippableField[] = ['address', 'occupation', 'phone'];
@@ -15,6 +16,10 @@ export interface Draft {
   readonly files: readonly LocalFile[];
   readonly isPhoneVerified: boolean;
   readonly phoneProof?: string;
+  /** Present when the identity was read from a chip, which makes it read-only. */
+  readonly chip?: ChipResult;
+  /** True once the server has the record. It accepts a chip only with a new one. */
+  readonly isStored?: boolean;
 }
 
 /** A draft after the first step. */
@@ -22,8 +27,16 @@ export interface IdentifiedDraft extends Draft {
   readonly fields: VerificationFields;
 }
 
+export interface ChipDraft extends IdentifiedDraft {
+  readonly chip: ChipResult;
+}
+
 export function hasIdentity(draft: Draft): draft is IdentifiedDraft {
   return draft.fields.identity !== undefined;
+}
+
+export function hasChip(draft: Draft): draft is ChipDraft {
+  return hasIdentity(draft) && draft.chip !== undefined;
 }
 
 export function createDraft(branchId: string): Draft {
@@ -45,6 +58,8 @@ export function createDraftFromRecord(record: Verification): Draft {
     fields: record.fields,
     files: [],
     isPhoneVerified: record.phone_verified_at !== undefined,
+    chip: record.chip && { check: record.chip },
+    isStored: true,
   };
 }
 
@@ -61,6 +76,7 @@ export function createDraftFromQueueItem(
     files,
     isPhoneVerified: phoneProof !== undefined,
     phoneProof,
+    chip: request.chip && { evidence: request.chip },
   };
   return rejectionCode === 'id_images_not_allowed' ? replaceImages(draft, []) : draft;
 }
@@ -80,6 +96,15 @@ export function replaceImages(draft: Draft, images: readonly LocalFile[]): Draft
       images: Object.fromEntries(images.map(({ kind, sha256 }) => [kind, sha256])),
     }),
     files: [...draft.files.filter(({ kind }) => kind === 'signature'), ...images],
+  };
+}
+
+/** Drops earlier photos. The server takes the portrait from the chip's files. */
+export function applyChipCapture(draft: Draft, { identity, chip }: ChipCapture): Draft {
+  return {
+    ...updateFields(replaceImages(draft, []), { identity }),
+    chip,
+    capturedAt: new Date().toISOString(),
   };
 }
 

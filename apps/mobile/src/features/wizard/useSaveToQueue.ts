@@ -15,9 +15,16 @@ export function useSaveToQueue() {
     draft: IdentifiedDraft,
     { waitsForServer = false } = {}
   ): Promise<void> {
-    const { id, branchId, capturedAt, fields, phoneProof, files } = draft;
+    const { id, branchId, capturedAt, fields, phoneProof, chip, files } = draft;
     await queue.saveItem(
-      { id, branch_id: branchId, captured_at: capturedAt, fields, phone_proof: phoneProof },
+      {
+        id,
+        branch_id: branchId,
+        captured_at: capturedAt,
+        fields,
+        phone_proof: phoneProof,
+        chip: chip?.evidence,
+      },
       files
     );
     if (waitsForServer && isOnline) await waitUntilSent(queue, id);
