@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import type { IdentityDocumentType, IdentityField } from '@/api';
 import { Icon, Text } from '@/components';
 import { FieldCrop, type DocumentScan } from '@/features/cardScan';
-import { getFieldLabel } from '@/features/identity';
+import { CountryField, getFieldLabel } from '@/features/identity';
 import { DateField, TextField } from '@/forms';
 import { useTranslation } from '@/i18n';
 
 import { DOCUMENT_FIELDS, OCR_FIELD_NAMES, type IdentityFormState } from './identitySchema';
-import { NationalityField } from './NationalityField';
 
 const NATIONAL_ID_LENGTH = 11;
 
@@ -75,7 +74,7 @@ function FieldInput({ form, name, documentType }: FieldProps) {
     case 'doc_expiry':
       return <DateField {...inputProps} />;
     case 'nationality':
-      return <NationalityField control={form.control} label={label} />;
+      return <CountryField control={form.control} name={name} label={label} />;
     default:
       return <TextField {...inputProps} isMonospaced={name === 'doc_no'} />;
   }

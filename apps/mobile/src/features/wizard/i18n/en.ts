@@ -33,7 +33,6 @@ export const en = {
     uncertain: 'Compare this with the card',
     unread: 'Could not be read. Please type it',
     readAgain: 'Read the card again',
-    searchCountry: 'Search for a country',
     birthDateOutOfRange: 'Enter a date between 1900 and today.',
   },
   expired: {

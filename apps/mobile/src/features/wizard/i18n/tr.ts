@@ -35,7 +35,6 @@ export const tr: typeof en = {
     uncertain: 'Bu alanı kartla karşılaştırın',
     unread: 'Okunamadı, lütfen yazın',
     readAgain: 'Kartı yeniden okut',
-    searchCountry: 'Ülke ara',
     birthDateOutOfRange: '1900 ile bugün arasında bir tarih girin.',
   },
   expired: {
