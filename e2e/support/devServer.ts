@@ -15,6 +15,8 @@ export interface Login {
 export interface OrganisationOptions {
   readonly sector?: Sector;
   readonly branch_count?: number;
+  /** Leaves the business details empty and the set-up pending. */
+  readonly is_new?: boolean;
   /** Adds sample data. */
   readonly seed?: boolean;
 }

@@ -18,6 +18,8 @@ interface Fixtures {
   api: ApiClient;
   /** Opens as the organisation's manager by default. An uncaught error fails the test. */
   app: App;
+  /** A second phone. Opens as the organisation's staff member by default. */
+  secondApp: App;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -33,6 +35,11 @@ export const test = baseTest.extend<Fixtures>({
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await use(new App(page, organisation.manager));
     expect(uncaughtErrors).toEqual([]);
+  },
+  secondApp: async ({ browser, organisation }, use) => {
+    const context = await browser.newContext();
+    await use(new App(await context.newPage(), organisation.staff));
+    await context.close();
   },
 });
 

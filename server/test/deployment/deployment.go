@@ -141,6 +141,7 @@ func (d *Deployment) startProviders() {
 		"SMS_SENDER_NAME":     fake.SMSSenderName,
 		"SERVER_IP_ADDRESSES": "127.0.0.1",
 		"GOLDMESAJ_URL":       refusingServer.URL,
+		"MYSOFT_URL":          refusingServer.URL,
 		"HTTP_PROXY":          refusingServer.URL,
 		"HTTPS_PROXY":         refusingServer.URL,
 		"SMTP_HOST":           host,

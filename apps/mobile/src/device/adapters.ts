@@ -8,6 +8,7 @@ import type { Nfc } from './nfc';
 import type { PhotoDecoder } from './photoDecoder';
 import type { PrivateFiles } from './privateFiles';
 import type { SecureStorage } from './secureStorage';
+import type { DeviceSecurity } from './security';
 import type { Sharing } from './sharing';
 import type { SignaturePadProps } from './signaturePad';
 
@@ -24,6 +25,7 @@ export interface Adapters {
   readonly nfc: Nfc;
   readonly privateFiles: PrivateFiles;
   readonly secureStorage: SecureStorage;
+  readonly security: DeviceSecurity;
   readonly sharing: Sharing;
   /** The text input that keeps a bottom sheet above the keyboard. */
   readonly SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;

@@ -1,5 +1,6 @@
 export * from './binding';
 export * from './FormScreen';
+export * from './PasswordField';
 export * from './schemas';
 export * from './selectionFields';
 export * from './textFields';

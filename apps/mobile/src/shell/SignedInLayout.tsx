@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 
+import { AppLock } from '@/features/appLock';
 import { useSessionStore } from '@/session';
 
 import * as sessionServices from './services.registry';
@@ -11,7 +12,7 @@ export function SignedInLayout() {
   // Screens and open sheets unmount in the render that ends the session, before they can read it.
   if (!isSignedIn) return null;
   return (
-    <>
+    <AppLock>
       <BottomSheetModalProvider>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
@@ -20,6 +21,6 @@ export function SignedInLayout() {
       {Object.entries(sessionServices).map(([name, Service]) => (
         <Service key={name} />
       ))}
-    </>
+    </AppLock>
   );
 }

@@ -31,6 +31,10 @@ export function createTestAdapters(): Adapters {
     nfc: createTestNfc(),
     privateFiles: createMemoryFiles(),
     secureStorage: createMemorySecureStorage(),
+    security: {
+      authenticateUser: () => Promise.resolve('accepted'),
+      setHiddenInAppSwitcher: () => Promise.resolve(),
+    },
     sharing: {
       shareFile: jest.fn(() => Promise.resolve()),
       shareText: jest.fn(() => Promise.resolve()),

@@ -1,4 +1,5 @@
 export * from './adapters';
+export { setAppState } from './appState';
 export * from './captureAdapters';
 export * from './mockApi';
 export * from './nfc';

@@ -1,5 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { FakeWebSocket } from './FakeWebSocket';
+
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/src/mock')
 );

@@ -10,6 +10,7 @@ import { loadOnnxRuntime } from './onnxRuntime';
 import { decodePhoto } from './photoDecoder';
 import { privateFiles } from './privateFiles';
 import { secureStorage } from './secureStorage';
+import { security } from './security';
 import { sharing } from './sharing';
 import { SignaturePad } from './SignaturePad';
 
@@ -24,6 +25,7 @@ export const devAdapters: Adapters = {
   nfc,
   privateFiles,
   secureStorage,
+  security,
   sharing,
   SignaturePad,
   SheetTextInput: TextInput,

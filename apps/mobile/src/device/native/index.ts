@@ -10,6 +10,7 @@ import { nfc } from './nfc';
 import { decodePhoto } from './photoDecoder';
 import { privateFiles } from './privateFiles';
 import { secureStorage } from './secureStorage';
+import { security } from './security';
 import { sharing } from './sharing';
 import { SignaturePad } from './SignaturePad';
 
@@ -25,6 +26,7 @@ export const nativeAdapters: Adapters = {
   nfc,
   privateFiles,
   secureStorage,
+  security,
   sharing,
   SignaturePad,
   // The library types its ref as gesture-handler's wrapper, which forwards to TextInput.

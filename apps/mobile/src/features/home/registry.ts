@@ -3,11 +3,13 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ComponentType } from 'react';
 
 import { useScreeningAttention } from '@/features/sanctions';
+import { SetupList } from '@/features/team';
 import { NewVerificationCard, useVerificationAttention } from '@/features/verifications';
 import type { AttentionItem, NavigationEntry } from '@/navigation';
 
 export const homeSections: readonly ComponentType[] = [
   // Full-width blocks above the quick actions, from top to bottom. A block may render null.
+  SetupList,
   NewVerificationCard,
 ];
 

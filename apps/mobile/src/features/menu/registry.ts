@@ -1,7 +1,15 @@
+import Building2 from 'lucide-react-native/icons/building-2';
 import Gem from 'lucide-react-native/icons/gem';
 import Hash from 'lucide-react-native/icons/hash';
+import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Plug from 'lucide-react-native/icons/plug';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Store from 'lucide-react-native/icons/store';
+import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
 
 import type { NavigationEntry } from '@/navigation';
@@ -19,12 +27,20 @@ const lookups: readonly NavigationEntry[] = [
 
 const management: readonly NavigationEntry[] = [
   // Settings of the business. Only managers see this section.
+  { icon: Building2, labelKey: 'team.organisation.title', href: '/organisation' },
+  { icon: Store, labelKey: 'team.branches', href: '/branches' },
+  { icon: UserCog, labelKey: 'team.users', href: '/users' },
+  { icon: Smartphone, labelKey: 'team.devices', href: '/devices' },
+  { icon: Plug, labelKey: 'integrations.title', href: '/integrations' },
   { icon: Hash, labelKey: 'series.title', href: '/series' },
   { icon: MessageSquareWarning, labelKey: 'rules.title', href: '/rules' },
 ];
 
 const account: readonly NavigationEntry[] = [
   // Settings of the signed-in user.
+  { icon: KeyRound, labelKey: 'profile.password.title', href: '/password' },
+  { icon: ScanFace, labelKey: 'appLock.title', href: '/app-lock' },
+  { icon: Info, labelKey: 'profile.about.title', href: '/about' },
 ];
 
 export const menuSections = [

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import type { KycForm, Language } from '@/api';
 import { Button, Notice, QueryFallback, Text } from '@/components';
+import { useExitLock } from '@/features/appLock';
 import { isForeigner } from '@/features/identity';
 import {
   FormPage,
@@ -49,6 +50,7 @@ function SigningScreen({
   const [signaturePng, setSignaturePng] = useState<Uint8Array>();
   const [isDrawing, setIsDrawing] = useState(false);
   const [showsErrors, setShowsErrors] = useState(false);
+  const requireUnlock = useExitLock();
   const { t } = getTranslator(language);
   const unanswered = listUnanswered(values, form.asks_risk_questions);
   const hasAllAnswers = unanswered.length === 0;
@@ -76,6 +78,7 @@ function SigningScreen({
   return (
     <StepScreen
       {...navigation}
+      onBack={navigation.onBack && requireUnlock(navigation.onBack)}
       title={form[language].title}
       layout="scroll"
       isScrollEnabled={!isDrawing}

@@ -1,0 +1,1 @@
+export { NewBranchScreen as default } from '@/features/team/BranchEditor';

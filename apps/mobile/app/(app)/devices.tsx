@@ -1,0 +1,1 @@
+export { DeviceListScreen as default } from '@/features/team/DeviceListScreen';

@@ -1,0 +1,1 @@
+export { SmsAccountScreen as default } from '@/features/integrations/SmsAccountScreen';

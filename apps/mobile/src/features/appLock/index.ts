@@ -1,0 +1,3 @@
+export { AppLock } from './AppLock';
+export { AppSwitcherProtection } from './AppSwitcherProtection';
+export { useExitLock } from './useExitLock';

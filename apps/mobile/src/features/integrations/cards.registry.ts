@@ -1,0 +1,6 @@
+import type { ComponentType } from 'react';
+
+import { SmsCard } from './SmsCard';
+
+/** The cards of the Integrations screen, from top to bottom. */
+export const integrationCards: readonly ComponentType[] = [SmsCard];

@@ -1,0 +1,2 @@
+export { IntegrationCard } from './IntegrationCard';
+export { useSmsIntegration } from './queries';

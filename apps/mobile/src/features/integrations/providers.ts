@@ -1,0 +1,8 @@
+import type { SmsProvider } from '@/api';
+
+export const SMS_PROVIDERS = ['verimor', 'goldmesaj'] as const satisfies SmsProvider[];
+
+export const smsProviderNames: Record<SmsProvider, string> = {
+  verimor: 'Verimor',
+  goldmesaj: 'GoldMesaj',
+};
