@@ -11,7 +11,7 @@ import (
 	"miyar.app/server/internal/accounts/store"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/audit"
-	"miyar.app/server/internal/live"
+	"miyar.app/server/internal/changes"
 	"miyar.app/server/internal/problem"
 )
 
@@ -39,10 +39,7 @@ func (s *Service) recordChange(ctx context.Context, tx pgx.Tx, actor access.Acto
 // RecordTeamEvent logs a change to the organisation, a branch, a user or a session, and notifies
 // the connected apps.
 func RecordTeamEvent(ctx context.Context, tx pgx.Tx, actor access.Actor, event audit.Event) error {
-	if err := audit.RecordEvent(ctx, tx, actor, event); err != nil {
-		return err
-	}
-	return live.PublishEvent(ctx, tx, live.Event{Type: api.LiveEventTypeTeam, ID: actor.OrgID, OrgID: actor.OrgID})
+	return changes.ReportChange(ctx, tx, actor, api.LiveEventTypeTeam, event)
 }
 
 func newLimitError(resource string, maxCount int) error {

@@ -75,3 +75,11 @@ func TestCountryOutsideTheAllowListIsRejected(t *testing.T) {
 
 	response.RequireProblem(http.StatusBadRequest, api.ErrorCodePhoneCountryNotAllowed)
 }
+
+func TestVoucherCodeGivesNoPhoneProof(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	attempt := api.CodeAttempt{Phone: fixture.CustomerPhone, Code: "123456", Purpose: new(api.CodePurposeEExpense)}
+
+	server.Staff.Post("/auth/verify", attempt).RequireFieldError("purpose", api.FieldErrorCodeInvalid)
+}

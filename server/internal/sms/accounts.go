@@ -11,9 +11,9 @@ import (
 	"miyar.app/server/internal/access"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/audit"
+	"miyar.app/server/internal/changes"
 	"miyar.app/server/internal/database"
 	"miyar.app/server/internal/keys"
-	"miyar.app/server/internal/live"
 	"miyar.app/server/internal/problem"
 	"miyar.app/server/internal/sms/store"
 )
@@ -89,10 +89,8 @@ func (s *Service) DisconnectAccount(ctx context.Context, actor access.Actor) err
 }
 
 func (s *Service) recordChange(ctx context.Context, tx pgx.Tx, actor access.Actor, action api.AuditAction) error {
-	if err := audit.RecordEvent(ctx, tx, actor, audit.Event{Action: action, SubjectID: actor.OrgID, OccurredAt: s.Clock.Now()}); err != nil {
-		return err
-	}
-	return live.PublishEvent(ctx, tx, live.Event{Type: api.LiveEventTypeSmsAccount, ID: actor.OrgID, OrgID: actor.OrgID})
+	event := audit.Event{Action: action, SubjectID: actor.OrgID, OccurredAt: s.Clock.Now()}
+	return changes.ReportChange(ctx, tx, actor, api.LiveEventTypeSmsAccount, event)
 }
 
 func (s *Service) loadCredentials(ctx context.Context, orgID uuid.UUID) (api.SmsProvider, Credentials, error) {

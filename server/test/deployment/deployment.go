@@ -52,9 +52,16 @@ type Deployment struct {
 func BuildBinary(t testing.TB) string {
 	t.Helper()
 	binaryPath := filepath.Join(t.TempDir(), "miyar")
-	output, err := exec.CommandContext(t.Context(), "go", "build", "-o", binaryPath, MainPackage).CombinedOutput()
-	require.NoError(t, err, "output: %s", output)
+	RunTool(t, "go", "build", "-o", binaryPath, MainPackage)
 	return binaryPath
+}
+
+// RunTool runs a program from PATH, which must succeed, and returns what it printed.
+func RunTool(t testing.TB, name string, arguments ...string) string {
+	t.Helper()
+	output, err := exec.CommandContext(t.Context(), name, arguments...).CombinedOutput()
+	require.NoError(t, err, "output: %s", output)
+	return string(output)
 }
 
 // New generates keys and migrates an empty database with the binary, as an operator does.

@@ -3,7 +3,7 @@
 package production_test
 
 import (
-	"os/exec"
+	"path/filepath"
 	"syscall"
 	"testing"
 
@@ -25,7 +25,7 @@ const managerPhone = "+905321234567"
 var signature = fixture.DrawSignature(1)
 
 func TestBinaryLinksNoTestOrDevPackage(t *testing.T) {
-	packages := string(lo.Must(exec.CommandContext(t.Context(), "go", "list", "-deps", deployment.MainPackage).Output()))
+	packages := deployment.RunTool(t, "go", "list", "-deps", deployment.MainPackage)
 
 	require.Contains(t, packages, "miyar.app/server/internal/verimor")
 	assert.NotRegexp(t, `miyar\.app/server/(dev|test)|miniredis`, packages)
@@ -38,6 +38,7 @@ func TestDeployment(t *testing.T) {
 		run  func(*testing.T, *deployment.Deployment)
 	}{
 		{"seal survives key rotation and restart", testSealSurvivesKeyRotation},
+		{"seal survives a database restore", testSealSurvivesRestore},
 		{"server refuses to start without a used master key", testMissingMasterKeyStopsStartup},
 		{"server refuses to start without access to its bucket", testRejectedBucketKeyStopsStartup},
 		{"event reaches another process", testEventReachesAnotherProcess},
@@ -66,23 +67,43 @@ func rotateKeys(installation *deployment.Deployment) {
 	environment["SESSION_KEY"] = newKeys["SESSION_KEY"]
 }
 
+func sealRecord(installation *deployment.Deployment, manager apitest.Client) api.Verification {
+	saved := installation.SaveVerification(manager, fixture.CustomerPhone, signature)
+	manager.Post("/verifications/"+saved.ID.String()+"/seal", api.VersionedRequest{ExpectedVersion: saved.Version}).RequireSuccess()
+	return saved
+}
+
+func assertSealIsValid(t *testing.T, manager apitest.Client, expected api.Verification) {
+	t.Helper()
+	path := "/verifications/" + expected.ID.String()
+	assert.Equal(t, expected.Fields, apitest.DecodeBody[api.Verification](manager.Get(path)).Fields)
+	assert.Equal(t, signature, manager.Get(path+"/files/signature/"+expected.Fields.Form.SignatureHash).RequireSuccess().Body)
+	check := apitest.DecodeBody[api.SealCheck](manager.Get(path + "/seal"))
+	assert.True(t, check.SignatureValid)
+	assert.True(t, check.RecordIntact)
+}
+
 func testSealSurvivesKeyRotation(t *testing.T, installation *deployment.Deployment) {
 	server, token := openShop(installation)
-	manager := server.NewClient(token)
-	saved := installation.SaveVerification(manager, fixture.CustomerPhone, signature)
-	path := "/verifications/" + saved.ID.String()
-	manager.Post(path+"/seal", api.VersionedRequest{ExpectedVersion: saved.Version}).RequireSuccess()
+	record := sealRecord(installation, server.NewClient(token))
 	require.Zero(t, server.SendSignal(syscall.SIGTERM))
 
 	rotateKeys(installation)
 	server = installation.StartServer()
 
-	manager = server.NewClient(server.SignIn(managerPhone))
-	assert.Equal(t, saved.Fields, apitest.DecodeBody[api.Verification](manager.Get(path)).Fields)
-	assert.Equal(t, signature, manager.Get(path+"/files/signature/"+saved.Fields.Form.SignatureHash).RequireSuccess().Body)
-	check := apitest.DecodeBody[api.SealCheck](manager.Get(path + "/seal"))
-	assert.True(t, check.SignatureValid)
-	assert.True(t, check.RecordIntact)
+	assertSealIsValid(t, server.NewClient(server.SignIn(managerPhone)), record)
+}
+
+func testSealSurvivesRestore(t *testing.T, installation *deployment.Deployment) {
+	server, token := openShop(installation)
+	record := sealRecord(installation, server.NewClient(token))
+	dumpPath, newDatabaseURL := filepath.Join(t.TempDir(), "miyar.dump"), apitest.CreateEmptyDatabase(t)
+
+	deployment.RunTool(t, "pg_dump", "--format=custom", "--file="+dumpPath, installation.Environment["DATABASE_URL"])
+	deployment.RunTool(t, "pg_restore", "--no-owner", "--dbname="+newDatabaseURL, dumpPath)
+	installation.Environment["DATABASE_URL"] = newDatabaseURL
+
+	assertSealIsValid(t, installation.StartServer().NewClient(token), record)
 }
 
 func testMissingMasterKeyStopsStartup(t *testing.T, installation *deployment.Deployment) {
