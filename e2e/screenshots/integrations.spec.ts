@@ -46,6 +46,7 @@ test('an SMS account with no credit', async ({ app, api, page, t, saveScreenshot
   await saveScreenshot('integrations-sms-test-failed');
 
   await app.goOffline();
-  await app.open('/integrations');
+  await page.reload();
+  await page.getByText(t('common.offline.message')).first().waitFor();
   await saveScreenshot('integrations-offline');
 });

@@ -33,7 +33,7 @@ var codesByCause = map[error]api.ErrorCode{
 func convertProviderError(err error) *problem.Error {
 	for cause, code := range codesByCause {
 		if errors.Is(err, cause) {
-			return problem.New(problem.ProviderFailed, code, "%v", cause).WithCause(err)
+			return problem.New(problem.ProviderFailed, code, "SMS provider request failed").WithCause(err)
 		}
 	}
 	return problem.New(problem.ProviderFailed, api.ErrorCodeSmsProviderFailed, "provider failed for an unknown cause").WithCause(err)

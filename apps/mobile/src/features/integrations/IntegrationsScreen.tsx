@@ -1,8 +1,9 @@
 import { queryClient } from '@/api';
-import { StackScreen } from '@/components';
+import { QueryFallback, StackScreen } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import { integrationCards } from './cards.registry';
+import { useSmsIntegration } from './queries';
 
 function refreshCards() {
   return Promise.all([
@@ -13,11 +14,15 @@ function refreshCards() {
 
 export function IntegrationsScreen() {
   const { t } = useTranslation();
+  // The first card's query stands for all, so that the screen has one offline or error state.
+  const query = useSmsIntegration();
   return (
     <StackScreen title={t('integrations.title')} onRefresh={refreshCards}>
-      {integrationCards.map((IntegrationCard, index) => (
-        <IntegrationCard key={index} />
-      ))}
+      {query.data ? (
+        integrationCards.map((IntegrationCard, index) => <IntegrationCard key={index} />)
+      ) : (
+        <QueryFallback query={query} />
+      )}
     </StackScreen>
   );
 }

@@ -11,7 +11,7 @@ import {
   PagedList,
   SearchInput,
   StackScreen,
-  Tag,
+  Text,
 } from '@/components';
 import { formatPhone, matchesSearch } from '@/format';
 import { useTranslation } from '@/i18n';
@@ -55,21 +55,27 @@ export function UserListScreen() {
 function UserRow({ user: { id, fields, is_active: isActive } }: { readonly user: User }) {
   const { t } = useTranslation();
   const { branches } = useProfile();
+  const branchNames = branches
+    .filter((branch) => fields.branch_ids.includes(branch.id))
+    .map(({ name }) => name);
   const branchText =
-    fields.branch_ids.length === 1
-      ? branches.find((branch) => fields.branch_ids.includes(branch.id))?.name
-      : t('team.user.branchCount', { count: fields.branch_ids.length });
+    branchNames.length > 2
+      ? t('team.user.branchCount', { count: branchNames.length })
+      : branchNames.join(', ');
   return (
     <NavigationRow
       leading={<Avatar name={fields.name} />}
       title={fields.name}
       titleColor={isActive ? 'textPrimary' : 'textSecondary'}
-      subtitle={[branchText, formatPhone(fields.phone)].join('\n')}
-      trailing={
-        <Tag
-          label={t(`common.roles.${fields.role}`)}
-          tone={isActive && fields.role === 'manager' ? 'accent' : 'neutral'}
-        />
+      subtitle={
+        <>
+          <Text
+            variant="caption"
+            color={isActive && fields.role === 'manager' ? 'accent' : 'textSecondary'}>
+            {t(`common.roles.${fields.role}`)}
+          </Text>
+          {` · ${branchText}\n${formatPhone(fields.phone)}`}
+        </>
       }
       onPress={() => router.push({ pathname: '/users/[id]', params: { id } })}
     />

@@ -72,7 +72,7 @@ export const tr: typeof en = {
     emptyMessage: 'Giriş yapılan telefonlar burada görünür.',
     unnamed: 'Bilinmeyen cihaz',
     current: 'Bu telefon',
-    lastSeen: 'Son kullanım {{time}}',
+    lastSeen: 'Son işlem {{time}}',
     revocation: {
       action: 'Oturumu kapat: {{user}}, {{device}}',
       title: 'Bu oturum kapatılsın mı?',
