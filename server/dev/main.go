@@ -68,8 +68,8 @@ func runServer(ctx context.Context) error {
 	if err := tools.importSampleLists(ctx); err != nil {
 		return fmt.Errorf("import sample sanctions lists: %w", err)
 	}
-	if err := tools.restoreIntegratorDocuments(ctx); err != nil {
-		return fmt.Errorf("restore integrator documents: %w", err)
+	if err := tools.prepareIntegrator(ctx); err != nil {
+		return fmt.Errorf("prepare fake integrator: %w", err)
 	}
 	if err := tools.ensureSampleShop(ctx); err != nil {
 		return fmt.Errorf("seed sample shop: %w", err)

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/shopspring/decimal"
 
 	"miyar.app/server/internal/api"
@@ -92,19 +91,4 @@ func (s seeder) buildDocumentFields(ctx context.Context, sample sampleDocument) 
 			Purity: product.Purity, PureRate: &pureRate, UnitPrice: new(decimal.RequireFromString(sample.unitPrice)),
 		}},
 	}, nil
-}
-
-// restoreIntegratorDocuments gives the in-memory integrator the documents of earlier runs.
-func (d devTools) restoreIntegratorDocuments(ctx context.Context) error {
-	rows, err := d.dependencies.Pool.Query(ctx, "SELECT id, number FROM documents WHERE send_state = 'accepted'")
-	if err != nil {
-		return err
-	}
-	var id uuid.UUID
-	var number string
-	_, err = pgx.ForEachRow(rows, []any{&id, &number}, func() error {
-		d.fakes.Mysoft.AddDocument(id, number)
-		return nil
-	})
-	return err
 }

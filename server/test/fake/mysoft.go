@@ -18,7 +18,7 @@ import (
 )
 
 // MysoftClientSecret is the only secret that Mysoft accepts, with any client ID.
-const MysoftClientSecret = "ornek-anahtar"
+const MysoftClientSecret = "deneme"
 
 // MysoftExchange is a request to Mysoft and its response.
 type MysoftExchange struct {

@@ -2,6 +2,7 @@ package fake
 
 import (
 	"context"
+	"errors"
 	"net/http"
 	"net/http/httptest"
 	"time"
@@ -14,8 +15,7 @@ func DropRequest(*http.Request, func() *http.Response) (*http.Response, error) {
 
 // DropResponse is a MysoftInterceptor for a timeout after Mysoft processed the request.
 func DropResponse(_ *http.Request, next func() *http.Response) (*http.Response, error) {
-	next().Body.Close()
-	return nil, context.DeadlineExceeded
+	return nil, errors.Join(context.DeadlineExceeded, next().Body.Close())
 }
 
 // ReplaceResponse returns an interceptor that answers with a JSON body and processes nothing.

@@ -18,6 +18,7 @@ export * from './controls/option';
 export * from './controls/Pressable';
 export * from './controls/SegmentedControl';
 export * from './controls/TextButton';
+export { BareInput } from './inputs/BareInput';
 export * from './inputs/CodeInput';
 export * from './inputs/FieldFrame';
 export * from './inputs/Input';

@@ -7,11 +7,11 @@ import { useBranchOptions } from './branch';
 
 /** A form field for a branch ID. Hidden for a user with one branch. */
 export function BranchField<Values extends FieldValues, Output>(
-  binding: FieldBinding<Values, Output>
+  props: FieldBinding<Values, Output> & { readonly isDisabled?: boolean }
 ) {
   const { t } = useTranslation();
   const options = useBranchOptions();
 
   if (options.length < 2) return null;
-  return <SelectField {...binding} label={t('common.branch')} options={options} />;
+  return <SelectField {...props} label={t('common.branch')} options={options} />;
 }

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Menu from 'lucide-react-native/icons/menu';
@@ -15,5 +16,6 @@ interface TabDefinition {
 export const tabs: readonly TabDefinition[] = [
   { routeName: 'index', icon: House, labelKey: 'home.tab' },
   { routeName: 'verifications', icon: IdCard, labelKey: 'verifications.title' },
+  { routeName: 'documents', icon: FileText, labelKey: 'documents.title' },
   { routeName: 'menu', icon: Menu, labelKey: 'menu.title' },
 ];

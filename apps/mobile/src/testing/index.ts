@@ -1,6 +1,7 @@
 export * from './adapters';
 export { setAppState } from './appState';
 export * from './captureAdapters';
+export * from './documents';
 export * from './mockApi';
 export * from './nfc';
 export * from './profiles';

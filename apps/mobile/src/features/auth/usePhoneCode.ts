@@ -31,6 +31,8 @@ export interface VerifiedCode extends CodeResult {
 interface PhoneCodeOptions {
   readonly purpose: CodePurpose;
   readonly initialPhone?: string;
+  /** Replaces `POST /auth/verify`, for a code that another operation consumes. */
+  readonly submitCode?: (attempt: { phone: string; code: string }) => Promise<CodeResult>;
   /** The language of the SMS. The default is the app's. */
   readonly messageLanguage?: Language;
   readonly onVerified: (verifiedCode: VerifiedCode) => unknown;
@@ -55,6 +57,7 @@ export function usePhoneCode({
   purpose,
   initialPhone = '',
   messageLanguage,
+  submitCode,
   onVerified,
 }: PhoneCodeOptions) {
   const { deviceName } = useAdapters();
@@ -66,9 +69,11 @@ export function usePhoneCode({
 
   const verification = useMutation({
     mutationFn: async (attempt: { phone: string; code: string }) => {
-      const result = await api.post('/auth/verify', {
-        body: { ...attempt, purpose, device_name: deviceName },
-      });
+      const result = submitCode
+        ? await submitCode(attempt)
+        : await api.post('/auth/verify', {
+            body: { ...attempt, purpose, device_name: deviceName },
+          });
       await onVerified({ ...result, ...attempt });
     },
     onError: (error) => {

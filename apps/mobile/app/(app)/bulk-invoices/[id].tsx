@@ -1,0 +1,1 @@
+export { BulkProgressScreen as default } from '@/features/documents/bulk/BulkProgressScreen';

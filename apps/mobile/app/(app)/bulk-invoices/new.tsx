@@ -1,0 +1,1 @@
+export { BulkEditorScreen as default } from '@/features/documents/bulk/BulkEditorScreen';

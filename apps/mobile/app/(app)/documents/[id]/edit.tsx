@@ -1,0 +1,1 @@
+export { EditDraftScreen as default } from '@/features/documents/editor/EditDraftScreen';

@@ -1,0 +1,1 @@
+export { FailedDocumentsScreen as default } from '@/features/documents/list/FailedDocumentsScreen';

@@ -1,0 +1,107 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import Files from 'lucide-react-native/icons/files';
+
+import { ApiError, type DocumentListItem } from '@/api';
+import { Button, Card, PagedList, ProgressBar, Row, StackScreen, Text } from '@/components';
+import { useFormatter } from '@/format';
+import { useTranslation } from '@/i18n';
+import { goBack } from '@/navigation';
+
+import { StatusTag } from '../cards/StatusTag';
+import { issueDocument } from '../issuing/issueDocument';
+import { openDocument } from '../navigation';
+import { useBulkInvoice } from '../queries';
+import { isInProgress } from '../status';
+
+export function BulkProgressScreen() {
+  const { t } = useTranslation();
+  const query = useBulkInvoice(useLocalSearchParams<{ id: string }>().id);
+  const rows = query.data?.rows;
+
+  return (
+    <StackScreen
+      title={t('documents.bulk.title')}
+      layout="fill"
+      footer={<Button label={t('common.done')} onPress={goBack} />}>
+      <PagedList
+        query={query}
+        items={rows}
+        header={rows && <ProgressCard rows={rows} />}
+        renderRow={(row) => <ProgressRow row={row} />}
+        emptyState={{
+          icon: Files,
+          title: t('documents.types.invoice.empty'),
+          message: t('documents.bulk.description'),
+        }}
+      />
+    </StackScreen>
+  );
+}
+
+function ProgressCard({ rows }: { readonly rows: readonly DocumentListItem[] }) {
+  const { t } = useTranslation();
+  const pendingCount = rows.filter(isInProgress).length;
+  const issuedCount = rows.filter(({ send_state }) => send_state === 'accepted').length;
+  const failedCount = rows.filter(({ status }) => status === 'failed').length;
+  const title = t('documents.bulk.progress', { issuedCount, rowCount: rows.length });
+
+  return (
+    <Card>
+      <Text variant="subheading" aria-live="polite">
+        {title}
+      </Text>
+      <ProgressBar fraction={issuedCount / rows.length} accessibilityLabel={title} />
+      {pendingCount > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {t('documents.bulk.continuesInBackground')}
+        </Text>
+      )}
+      {failedCount > 0 && (
+        <Text variant="caption" color="error">
+          {t('documents.failed.count', { count: failedCount })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function ProgressRow({ row }: { readonly row: DocumentListItem }) {
+  const { t, translateError } = useTranslation();
+  const { formatMoney } = useFormatter();
+  // The state is looked up by key, because the list recycles this component.
+  const mutationKey = ['documents', 'retry', row.id];
+  const { mutateAsync } = useMutation({ mutationKey, mutationFn: issueDocument });
+  const isRetrying = useIsMutating({ mutationKey }) > 0;
+  const hasFailed = row.status === 'failed';
+
+  return (
+    <Row
+      title={row.party_name}
+      subtitle={
+        <>
+          {[formatMoney(row.total_amount), row.number].filter(Boolean).join(' · ')}
+          {row.failure_code && (
+            <Text
+              variant="caption"
+              color="error">{`\n${translateError(new ApiError(row.failure_code))}`}</Text>
+          )}
+        </>
+      }
+      trailing={!hasFailed && <StatusTag state={row} />}
+      action={
+        hasFailed && (
+          <Button
+            label={t('common.retry')}
+            variant="secondary"
+            size="small"
+            onPress={() => mutateAsync(row)}
+            isLoading={isRetrying}
+            requiresConnection
+          />
+        )
+      }
+      onPress={() => openDocument(row.id)}
+    />
+  );
+}

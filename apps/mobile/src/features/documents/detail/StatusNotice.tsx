@@ -1,0 +1,55 @@
+import { ApiError, type Document } from '@/api';
+import { Notice } from '@/components';
+import { useFormatter } from '@/format';
+import { useTranslation } from '@/i18n';
+
+import { getDisplayStatus } from '../status';
+
+/** Explains a status that needs attention, with the integrator's own reason where it gave one. */
+export function StatusNotice({ record }: { readonly record: Document }) {
+  const { t, translateError } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  const status = getDisplayStatus(record);
+
+  function appendReason(message: string): string {
+    const reason = record.integrator_message;
+    return reason === undefined
+      ? message
+      : `${message}\n${t('documents.notices.integratorReason', { reason })}`;
+  }
+
+  if (record.send_state === 'unknown') {
+    return (
+      <Notice
+        tone="warning"
+        title={t('documents.notices.unknownTitle')}
+        message={t('documents.notices.unknown')}
+      />
+    );
+  }
+  if (record.failure_code) {
+    return (
+      <Notice
+        tone="error"
+        title={t('documents.notices.failedTitle')}
+        message={appendReason(translateError(new ApiError(record.failure_code)))}
+      />
+    );
+  }
+  if (record.cancelled_at !== undefined) {
+    return (
+      <Notice
+        tone="warning"
+        title={t('documents.notices.cancelledTitle', { time: formatDateTime(record.cancelled_at) })}
+        message={appendReason(
+          record.cancellation_reason ?? t('documents.notices.cancelledElsewhere')
+        )}
+      />
+    );
+  }
+  return (
+    status === 'undelivered' && (
+      <Notice tone="error" message={appendReason(t('documents.notices.undelivered'))} />
+    )
+  );
+}

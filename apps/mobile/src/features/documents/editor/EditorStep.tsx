@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { ApiError } from '@/api';
+import { Button, ErrorNotice, Section, StackScreen } from '@/components';
+import { useContact } from '@/features/contacts';
+import { useSubmit } from '@/forms';
+import { useTranslation } from '@/i18n';
+
+import { getRequiredInvoiceKind } from '../documentTypes';
+import type { DocumentForm, ValidDocument } from './documentSchema';
+import { LineList } from './LineList';
+import { PartyFields } from './PartyFields';
+import type { DocumentSetup } from './setup';
+import { ShipmentFields } from './ShipmentFields';
+import { TermsFields } from './TermsFields';
+import { useInvoiceSplit } from './useInvoiceSplit';
+
+const errorFields = {
+  buyer_registered: 'invoice_type',
+  buyer_not_registered: 'invoice_type',
+} as const;
+
+interface EditorStepProps {
+  readonly title: string;
+  readonly actions: ReactNode;
+  readonly setup: DocumentSetup;
+  readonly form: DocumentForm;
+  readonly onPreview: (content: ValidDocument) => void;
+  readonly onSaveDraft: (content: ValidDocument) => Promise<void>;
+}
+
+export function EditorStep({
+  title,
+  actions,
+  setup,
+  form,
+  onPreview,
+  onSaveDraft,
+}: EditorStepProps) {
+  const { t } = useTranslation();
+  const { data: contact } = useContact(useWatch({ control: form.control, name: 'contact_id' }));
+  const splitInvoice = useInvoiceSplit(setup.docType, form);
+
+  const preview = useSubmit(
+    form,
+    async (content) => {
+      const requiredKind = getRequiredInvoiceKind(contact);
+      if (
+        content.invoice_type !== 'auto' &&
+        requiredKind &&
+        content.invoice_type !== requiredKind
+      ) {
+        throw new ApiError(
+          requiredKind === 'e_invoice' ? 'buyer_registered' : 'buyer_not_registered'
+        );
+      }
+      const remainder = await splitInvoice(content);
+      if (remainder) onPreview(remainder);
+    },
+    errorFields
+  );
+  const saving = useSubmit(form, async (content) => {
+    const remainder = await splitInvoice(content);
+    if (remainder) await onSaveDraft(remainder);
+  });
+
+  const footer = (
+    <>
+      <ErrorNotice error={saving.error ?? preview.error} />
+      <View className="flex-row items-end gap-2">
+        <Button
+          label={t('documents.saveDraft')}
+          variant="secondary"
+          className="flex-1"
+          onPress={saving.submit}
+          isLoading={saving.isSubmitting}
+          requiresConnection
+        />
+        <Button
+          label={t('documents.preview')}
+          className="flex-1"
+          onPress={preview.submit}
+          isDisabled={saving.isSubmitting}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <StackScreen title={title} backIcon="close" actions={actions} footer={footer}>
+      <PartyFields setup={setup} form={form} contact={contact} />
+      <Section label={t('documents.line.section')}>
+        <LineList setup={setup} form={form} />
+      </Section>
+      {setup.docType === 'dispatch' && <ShipmentFields control={form.control} />}
+      <TermsFields setup={setup} control={form.control} contact={contact} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import Landmark from 'lucide-react-native/icons/landmark';
+import { View } from 'react-native';
+
+import type { Contact } from '@/api';
+import { Notice } from '@/components';
+import { ContactField, RegistrationCheck } from '@/features/contacts';
+import { useFormatter } from '@/format';
+import { useTranslation } from '@/i18n';
+import { BranchField } from '@/session';
+
+import type { DocumentForm } from './documentSchema';
+import type { DocumentSetup } from './setup';
+
+const addressKeys = ['address', 'district', 'city'] as const;
+
+interface PartyFieldsProps {
+  readonly setup: DocumentSetup;
+  readonly form: DocumentForm;
+  readonly contact: Contact | undefined;
+}
+
+export function PartyFields({ setup: { docType, movement }, form, contact }: PartyFieldsProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+
+  /** Replaces only what is empty or came from the previous contact. */
+  function copyDeliveryAddress(selected: Contact) {
+    for (const key of addressKeys) {
+      const name = `shipment.${key}` as const;
+      if (['', contact?.[key]].includes(form.getValues(name))) {
+        form.setValue(name, selected[key] ?? '', { shouldValidate: selected[key] !== undefined });
+      }
+    }
+  }
+
+  return (
+    <>
+      {movement?.amount !== undefined && (
+        <Notice
+          tone="accent"
+          icon={Landmark}
+          title={t('documents.fromMovement')}
+          message={[movement.counterparty?.name, formatMoney(movement.amount)]
+            .filter(Boolean)
+            .join(' · ')}
+        />
+      )}
+      <BranchField control={form.control} name="branch_id" isDisabled={movement !== undefined} />
+      <View className="gap-2">
+        <ContactField
+          control={form.control}
+          name="contact_id"
+          label={t(`documents.types.${docType}.party`)}
+          suggestion={movement?.counterparty}
+          onSelect={docType === 'dispatch' ? copyDeliveryAddress : undefined}
+        />
+        {docType === 'invoice' && contact && <RegistrationCheck contact={contact} />}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { api, type ApiError, type ApiErrorCode, type IssueRequest } from '@/api';
+import { confirmWarnings, getUnacknowledgedWarnings } from '@/features/rules';
+
+import { showPrompt } from './prompts';
+
+export type Confirmations = Omit<IssueRequest, 'expected_version'>;
+
+/** Asks the user for what the server is missing. Returns the fields to repeat the request with, or null to stop. */
+export type Resolver = (error: ApiError, documentId: string) => Promise<Confirmations | null>;
+
+export const resolvers: Partial<Record<ApiErrorCode, Resolver>> = {
+  reference_rate_required: async ({ params }) => {
+    const metal = params.metal === 'silver' ? 'silver' : 'gold';
+    return (await showPrompt({ kind: 'referenceRate', metal })) ? {} : null;
+  },
+  rule_warning_unacknowledged: async (error) => {
+    const ruleIds = await confirmWarnings(getUnacknowledgedWarnings(error) ?? []);
+    return ruleIds && { acknowledged_rule_ids: ruleIds };
+  },
+  seller_confirmation_required: async (_error, documentId) => {
+    const { party } = await api.get('/documents/{id}', { path: { id: documentId } });
+    return (await showPrompt({ kind: 'sellerCode', documentId, phone: party.phone })) ? {} : null;
+  },
+};
