@@ -4048,6 +4048,7 @@ components:
       type: object
       required:
         - items
+        - next_cursor
       properties:
         items:
           type: array
@@ -4057,6 +4058,9 @@ components:
             validate: required,dive
         next_cursor:
           type: string
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: required
     DocumentSummary:
       type: object
       required:

@@ -168,4 +168,15 @@ test.describe('A new shop', () => {
     await page.getByText(t('common.loadFailed')).waitFor();
     await saveScreenshot('documents-error');
   });
+
+  test('Mysoft', async ({ app, page, t, saveScreenshot }) => {
+    await app.open('/integrations');
+    await getButton(page, t('integrator.connect')).click();
+    await page.getByLabel(t('integrator.clientId')).fill('ornek-kuyumculuk');
+    await page.getByLabel(t('integrator.clientSecret')).fill('deneme');
+    await saveScreenshot('documents-mysoft-key');
+    await getButton(page, t('integrations.checkAndConnect')).click();
+    await page.getByText(t('integrator.connectedAt')).scrollIntoViewIfNeeded();
+    await saveScreenshot('documents-mysoft-connected');
+  });
 });

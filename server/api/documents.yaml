@@ -341,12 +341,12 @@ components:
         edited_at: { type: string, format: date-time }
     DocumentPage:
       type: object
-      required: [items]
+      required: [items, next_cursor]
       properties:
         items:
           type: array
           items: { $ref: '#/components/schemas/DocumentListItem' }
-        next_cursor: { type: string }
+        next_cursor: { type: string, nullable: true }
     DocumentSummary:
       type: object
       required: [failed_count]

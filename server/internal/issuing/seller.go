@@ -45,7 +45,10 @@ func (s *Service) ConfirmSeller(ctx context.Context, actor access.Actor, id uuid
 			return record, err
 		}
 		record.SellerPhone, record.SellerCode, record.SellerCodeSentVia = &number.E164, &attempt.Code, &sentVia
-		return record, s.Documents.SaveState(ctx, tx, record)
+		if err := s.Documents.SaveState(ctx, tx, record); err != nil {
+			return record, err
+		}
+		return record, s.Documents.RecordEvent(ctx, tx, actor, api.AuditActionDocumentUpdated, record)
 	})
 	return documents.DescribeRecord(record), err
 }

@@ -7,8 +7,6 @@ export { en as home } from '@/features/home/i18n/en';
 export { en as identity } from '@/features/identity/i18n/en';
 export { en as integrations } from '@/features/integrations/i18n/en';
 export { en as documents } from '@/features/documents/i18n/en';
-export { en as home } from '@/features/home/i18n/en';
-export { en as identity } from '@/features/identity/i18n/en';
 export { en as integrator } from '@/features/integrator/i18n/en';
 export { en as kycForm } from '@/features/kycForm/i18n/en';
 export { en as menu } from '@/features/menu/i18n/en';

@@ -7,8 +7,6 @@ export { tr as home } from '@/features/home/i18n/tr';
 export { tr as identity } from '@/features/identity/i18n/tr';
 export { tr as integrations } from '@/features/integrations/i18n/tr';
 export { tr as documents } from '@/features/documents/i18n/tr';
-export { tr as home } from '@/features/home/i18n/tr';
-export { tr as identity } from '@/features/identity/i18n/tr';
 export { tr as integrator } from '@/features/integrator/i18n/tr';
 export { tr as kycForm } from '@/features/kycForm/i18n/tr';
 export { tr as menu } from '@/features/menu/i18n/tr';

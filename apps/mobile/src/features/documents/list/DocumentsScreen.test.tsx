@@ -9,7 +9,7 @@ import { DocumentsScreen } from './DocumentsScreen';
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 async function renderList(items: DocumentListItem[], failedCount = 0) {
-  const requests = mockApi('get', '/documents', { items });
+  const requests = mockApi('get', '/documents', { items, next_cursor: null });
   mockApi('get', '/documents/summary', { failed_count: failedCount });
   return { requests, ...(await renderScreen(<DocumentsScreen />)) };
 }

@@ -1,0 +1,1 @@
+export { MysoftAccountScreen as default } from '@/features/integrator/MysoftAccountScreen';

@@ -1,0 +1,1 @@
+export { MysoftCard } from './MysoftCard';
