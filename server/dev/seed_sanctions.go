@@ -57,9 +57,19 @@ var sampleSanctionsLists = map[api.SanctionsList][]api.SanctionsEntity{
 	}},
 }
 
-// importSampleLists runs at every start, so that the lists are never stale.
+// importSampleLists runs at every start, so that the lists are not stale. It keeps a larger list,
+// which a developer has imported.
 func (d devTools) importSampleLists(ctx context.Context) error {
 	for list, entities := range sampleSanctionsLists {
+		var isImported bool
+		err := d.dependencies.Pool.QueryRow(ctx,
+			"SELECT EXISTS (SELECT FROM sanctions_lists WHERE list = $1 AND entity_count > $2)", list, len(entities)).Scan(&isImported)
+		if err != nil {
+			return err
+		}
+		if isImported {
+			continue
+		}
 		if err := fixture.ImportSanctionsList(ctx, d.services, list, entities...); err != nil {
 			return err
 		}

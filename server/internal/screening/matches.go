@@ -5,6 +5,7 @@ import (
 	"encoding/hex"
 	"encoding/json"
 	"slices"
+	"strings"
 
 	"github.com/samber/lo"
 
@@ -16,25 +17,47 @@ import (
 // minUnsupportedScore is the score that a name needs when the entry has no birth date to support it.
 const minUnsupportedScore = 0.9
 
+// maxCombinedNameCount bounds the searches for one customer.
+const maxCombinedNameCount = 3
+
 // findMatches returns the entries that could be the customer, without decisions.
 func findMatches(snapshot sanctions.Snapshot, identity api.Identity) []api.ScreeningMatch {
-	searches := []api.SanctionsTerms{
-		{IDNumber: identity.NationalID},
-		{IDNumber: &identity.DocNo},
-		{Name: new(identity.LastName + ", " + identity.FirstName)},
+	findHits := func(terms api.SanctionsTerms, _ int) []api.SanctionsHit {
+		return snapshot.FindHits(api.SanctionsSearch{Kind: api.SanctionsSearchKindPerson, Terms: terms})
 	}
-	var matches []api.ScreeningMatch
-	for _, terms := range searches {
-		for _, hit := range snapshot.FindHits(api.SanctionsSearch{Kind: api.SanctionsSearchKindPerson, Terms: terms}) {
-			birthDate := compareBirthDates(identity.BirthDate.Time, hit.Entity.BirthDates)
-			if isPlausible(identity, hit, birthDate) {
-				matches = append(matches, api.ScreeningMatch{
-					ID: computeMatchID(identity, hit), Hit: hit, BirthDate: birthDate, IsActive: true, Decisions: []api.ScreeningDecision{},
-				})
-			}
+	compareBirthDate := func(hit api.SanctionsHit) api.BirthDateComparison {
+		return compareBirthDates(identity.BirthDate.Time, hit.Entity.BirthDates)
+	}
+	fullTerms := []api.SanctionsTerms{{IDNumber: identity.NationalID}, {IDNumber: &identity.DocNo}, newNameTerms(identity.FirstName, identity.LastName)}
+	hits := lo.Filter(lo.FlatMap(fullTerms, findHits), func(hit api.SanctionsHit, _ int) bool {
+		return isPlausible(identity, hit, compareBirthDate(hit))
+	})
+	shortNameHits := lo.Filter(lo.FlatMap(listShortNames(identity), findHits), func(hit api.SanctionsHit, _ int) bool {
+		return compareBirthDate(hit) == api.BirthDateComparisonSame
+	})
+
+	matches := lo.Map(slices.Concat(hits, shortNameHits), func(hit api.SanctionsHit, _ int) api.ScreeningMatch {
+		return api.ScreeningMatch{
+			ID: computeMatchID(identity, hit), Hit: hit, BirthDate: compareBirthDate(hit), IsActive: true, Decisions: []api.ScreeningDecision{},
 		}
-	}
+	})
 	return lo.UniqBy(matches, func(match api.ScreeningMatch) string { return match.ID })
+}
+
+func newNameTerms(firstName, lastName string) api.SanctionsTerms {
+	return api.SanctionsTerms{Name: new(firstName + " " + lastName)}
+}
+
+// listShortNames pairs each given name with each surname. A list may know only a maiden name.
+func listShortNames(identity api.Identity) []api.SanctionsTerms {
+	splitNames := func(text string) []string {
+		return lo.Slice(strings.Fields(turkish.FoldText(text)), 0, maxCombinedNameCount)
+	}
+	shortNames := lo.CrossJoinBy2(splitNames(identity.FirstName), splitNames(identity.LastName), newNameTerms)
+	if len(shortNames) == 1 {
+		return nil
+	}
+	return shortNames
 }
 
 // isPlausible discards the namesakes that the customer's other data rules out.

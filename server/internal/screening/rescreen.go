@@ -7,16 +7,33 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/samber/lo"
+	"golang.org/x/sync/errgroup"
 
 	"miyar.app/server/internal/database"
 	"miyar.app/server/internal/screening/store"
 )
 
-const batchSize = 500
+const (
+	batchSize = 500
+	// workerCount overlaps one batch's queries with another's matching, and leaves CPU for requests.
+	workerCount = 2
+)
 
 // RescreenCustomers screens every record whose result predates a change of the lists. Each batch
 // commits on its own, so an interrupted run resumes and several instances share the work.
 func (s *Service) RescreenCustomers(ctx context.Context) error {
+	if !s.rescreenMutex.TryLock() {
+		return nil
+	}
+	defer s.rescreenMutex.Unlock()
+	var workers errgroup.Group
+	for range workerCount {
+		workers.Go(func() error { return s.rescreenRemainingBatches(ctx) })
+	}
+	return workers.Wait()
+}
+
+func (s *Service) rescreenRemainingBatches(ctx context.Context) error {
 	for {
 		rowCount, err := database.Transact(ctx, s.Pool, func(tx pgx.Tx) (int, error) { return s.rescreenBatch(ctx, tx) })
 		if err != nil {

@@ -89,6 +89,16 @@ func TestNumbersAndBirthDateDecideWhetherAHitIsAMatch(t *testing.T) {
 	}
 }
 
+func TestMaidenNameWithTheSameBirthDateIsAMatch(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.ImportSanctionsList(api.SanctionsListOfac, fixture.NewListedCustomer())
+
+	verification := server.CreateVerification(func(request *api.NewVerification) { request.Fields.Identity.LastName = "ÇETİNKAYA BULUT" })
+
+	assert.Equal(t, new(api.ScreeningStatusPossibleMatch), verification.ScreeningStatus)
+}
+
 func TestResultNamesTheListVersions(t *testing.T) {
 	t.Parallel()
 	server, verification := createPossibleMatch(t)

@@ -18,11 +18,10 @@ var (
 )
 
 var addressRules = fieldRules{
-	parsePhrase:   parseAddress,
-	findGroup:     func(value term) string { return addressKeywords[value.text] },
-	maxSpanLength: 2,
-	scoreMatch:    scoreAddressMatch,
-	explainMatch:  func(alignment) api.SanctionsMatchReason { return api.SanctionsMatchReasonAddress },
+	parsePhrase:  parseAddress,
+	findGroup:    func(value term) string { return addressKeywords[value.text] },
+	scoreMatch:   scoreAddressMatch,
+	explainMatch: func(alignment) api.SanctionsMatchReason { return api.SanctionsMatchReasonAddress },
 }
 
 // parseAddress separates digits from letters, so that "No:12A" equals "No 12/A".
@@ -38,7 +37,7 @@ func parseAddress(text string) phrase {
 
 // scoreAddressMatch treats another number on the same street as another address.
 func scoreAddressMatch(a alignment) float64 {
-	score := scoreCoverage(a, addressWeights, true)
+	score := scoreCoverage(a, addressWeights, a.selectExtraWords() == 0)
 	if a.query.supporting&^a.queryMatched != 0 && a.listed.supporting&^a.listedMatched != 0 {
 		score -= conflictingNumberPenalty
 	}

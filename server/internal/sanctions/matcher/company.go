@@ -2,21 +2,29 @@ package matcher
 
 import "cmp"
 
-const minBrandLength = 9
+const (
+	minBrandLength = 9
+	// joinableWordCount keeps the runs of long official names out of the index.
+	joinableWordCount = 5
+)
 
 var companyWeights = coverageWeights{supportingWord: 0.3, extraWords: 1, missingWords: 0.5}
 
 var companyRules = fieldRules{
-	parsePhrase:   parseTradeName,
-	findGroup:     findTradeNameGroup,
-	maxSpanLength: 2,
-	scoreMatch:    scoreCompanyMatch,
-	explainMatch:  explainNameMatch,
+	parsePhrase:  parseTradeName,
+	findGroup:    findTradeNameGroup,
+	scoreMatch:   scoreCompanyMatch,
+	explainMatch: explainNameMatch,
 }
 
 func parseTradeName(text string) phrase {
 	name := newPhrase(joinAcronyms(splitWords(text)))
-	return name.classifyWords(name.selectWords(tradeWords.hasWord)|name.selectWords(isSingleLetter), name.selectWords(legalForms.hasWord))
+	name.standalone = name.selectWords(func(word string) bool { return legalForms.hasWord(word) && !nameParticles.hasWord(word) })
+	name.standalone |= newWordRange(joinableWordCount, maxWordCount)
+	name = name.classifyWords(name.selectWords(tradeWords.hasWord)|name.selectWords(isSingleLetter), name.selectWords(legalForms.hasWord))
+	longWords := name.selectWords(func(word string) bool { return len(word) >= minBrandLength })
+	name.brand = name.distinctive.selectFirst() | name.distinctive&longWords
+	return name
 }
 
 // joinAcronyms joins consecutive single letters, so that "A.Ş." equals "AŞ".
@@ -36,10 +44,17 @@ func findTradeNameGroup(value term) string {
 	return cmp.Or(legalForms[value.text], tradeWords[value.text], nameVariantsByKey[value.keys[0]])
 }
 
-// scoreCompanyMatch accepts a shortened name only if it keeps the brand: the first distinctive word
-// or a long one.
 func scoreCompanyMatch(a alignment) float64 {
-	longWords := a.listed.selectWords(func(word string) bool { return len(word) >= minBrandLength })
-	brandWords := a.listed.distinctive.selectFirst() | a.listed.distinctive&longWords
-	return scoreCoverage(a, companyWeights, brandWords&a.listedMatched != 0)
+	return scoreCoverage(a, companyWeights, isShortenedName(a) || isExtendedName(a))
+}
+
+// isShortenedName requires that the query keeps the brand: the first distinctive word or a long one.
+func isShortenedName(a alignment) bool {
+	return a.selectExtraWords() == 0 && a.listed.brand&a.listedMatched != 0
+}
+
+// isExtendedName reports a query that adds a few words, such as a city, to the whole listed name.
+func isExtendedName(a alignment) bool {
+	matchedCount := (a.listed.distinctive & a.listedMatched).countWords()
+	return a.selectMissingWords() == 0 && matchedCount >= 2 && a.selectExtraWords().countWords() < matchedCount
 }

@@ -24,6 +24,7 @@ func TestFormsOfATradeNameMatch(t *testing.T) {
 		"translated trade word": {"Numune Jewellery", "NUMUNE KUYUMCULUK"},
 		"reordered words":       {"Bank Numune", "NUMUNE BANK"},
 		"extra space":           {"Numune Bank", "NUMUNEBANK JSC"},
+		"added city":            {"Numune Takım Bursa", "NUMUNE TAKIM LTD"},
 		"brand alone":           {"Numune", "NUMUNE TAKIM TEZGAHLARI LIMITED SIRKETI"},
 		"long word alone":       {"Primerpribor", "CENTRAL INSTITUTE PRIMERPRIBOR"},
 	} {

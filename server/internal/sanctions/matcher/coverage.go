@@ -1,7 +1,7 @@
 package matcher
 
-// shortenedTextCoverage is the least coverage of a listed text that contains the whole query.
-const shortenedTextCoverage = 0.85
+// containedTextCoverage is the least coverage when one text contains the whole of the other.
+const containedTextCoverage = 0.85
 
 // coverageWeights are relative to a matched distinctive word, which weighs 1.
 type coverageWeights struct {
@@ -15,7 +15,7 @@ func (w coverageWeights) weighWords(text *phrase, words wordSet) float64 {
 }
 
 // scoreCoverage multiplies the mean similarity of the matched words by their share of all weight.
-func scoreCoverage(a alignment, weights coverageWeights, canBeShortened bool) float64 {
+func scoreCoverage(a alignment, weights coverageWeights, isContained bool) float64 {
 	matchedWeight, similaritySum := 0.0, 0.0
 	for _, pair := range a.pairs {
 		// The lower weight applies, so that a mistyped legal form does not become distinctive.
@@ -29,8 +29,8 @@ func scoreCoverage(a alignment, weights coverageWeights, canBeShortened bool) fl
 	extraWeight := weights.extraWords * weights.weighWords(a.query, a.selectExtraWords())
 	missingWeight := weights.missingWords * weights.weighWords(a.listed, a.selectMissingWords())
 	coverage := matchedWeight / (matchedWeight + extraWeight + missingWeight)
-	if canBeShortened && extraWeight == 0 {
-		coverage = max(coverage, shortenedTextCoverage)
+	if isContained {
+		coverage = max(coverage, containedTextCoverage)
 	}
 	return similaritySum/matchedWeight*coverage - a.computeMinorWordPenalty()
 }

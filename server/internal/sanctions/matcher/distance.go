@@ -6,33 +6,34 @@ const letterCount = 26
 
 // editCosts prices the edits between two words of lower-case ASCII letters.
 type editCosts struct {
-	substitution  [letterCount][letterCount]float64
-	insertion     [letterCount]float64
-	transposition float64
+	substitution  [letterCount][letterCount]int
+	insertion     [letterCount]int
+	transposition int
 }
 
 const (
+	fullCost = 100
 	// Arabic script writes no short vowels, so transliterations disagree on these.
 	closeVowels    = "ae ei ou"
-	closeVowelCost = 0.25
+	closeVowelCost = 25
 	closeSounds    = "ai ao au eo eu iu kg gh kh gc dt dz sz sc bp vf vu ci"
-	closeSoundCost = 0.6
+	closeSoundCost = 60
 	// weakLetters are often added or dropped in transliteration.
 	weakLetters = "aeiouh"
 	// prohibitiveCost makes any two words different.
-	prohibitiveCost = maxFuzzyLength
+	prohibitiveCost = maxFuzzyLength * fullCost
 )
 
 var (
-	typoCosts  = newEditCosts(1)
+	typoCosts  = newEditCosts(fullCost)
 	vowelCosts = newEditCosts(prohibitiveCost).setSubstitutions(closeVowels, closeVowelCost)
-	soundCosts = newEditCosts(1).
+	soundCosts = newEditCosts(fullCost).
 			setSubstitutions(closeVowels, closeVowelCost).
 			setSubstitutions(closeSounds, closeSoundCost).
 			setInsertions(weakLetters, closeSoundCost)
 )
 
-func newEditCosts(cost float64) *editCosts {
+func newEditCosts(cost int) *editCosts {
 	costs := &editCosts{transposition: cost}
 	for first := range letterCount {
 		costs.insertion[first] = cost
@@ -45,7 +46,7 @@ func newEditCosts(cost float64) *editCosts {
 	return costs
 }
 
-func (c *editCosts) setSubstitutions(letterPairs string, cost float64) *editCosts {
+func (c *editCosts) setSubstitutions(letterPairs string, cost int) *editCosts {
 	for pair := range strings.FieldsSeq(letterPairs) {
 		first, second := pair[0]-'a', pair[1]-'a'
 		c.substitution[first][second], c.substitution[second][first] = cost, cost
@@ -53,7 +54,7 @@ func (c *editCosts) setSubstitutions(letterPairs string, cost float64) *editCost
 	return c
 }
 
-func (c *editCosts) setInsertions(letters string, cost float64) *editCosts {
+func (c *editCosts) setInsertions(letters string, cost int) *editCosts {
 	for _, letter := range letters {
 		c.insertion[letter-'a'] = cost
 	}
@@ -67,7 +68,7 @@ func computeEditRatio(first, second string, costs *editCosts) float64 {
 	if length < minFuzzyLength || length > maxFuzzyLength {
 		return 1
 	}
-	var rows [3][maxFuzzyLength + 1]float64
+	var rows [3][maxFuzzyLength + 1]int
 	beforePrevious, previous, current := &rows[0], &rows[1], &rows[2]
 	for column := range len(second) {
 		previous[column+1] = previous[column] + costs.insertion[second[column]-'a']
@@ -89,5 +90,5 @@ func computeEditRatio(first, second string, costs *editCosts) float64 {
 		}
 		beforePrevious, previous, current = previous, current, beforePrevious
 	}
-	return previous[len(second)] / float64(length)
+	return float64(previous[len(second)]) / float64(length*fullCost)
 }

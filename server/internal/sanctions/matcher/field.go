@@ -15,11 +15,10 @@ const (
 
 // fieldRules holds what differs between persons' names, trade names and addresses.
 type fieldRules struct {
-	parsePhrase   func(text string) phrase
-	findGroup     func(term) string
-	maxSpanLength int
-	scoreMatch    func(alignment) float64
-	explainMatch  func(alignment) api.SanctionsMatchReason
+	parsePhrase  func(text string) phrase
+	findGroup    func(term) string
+	scoreMatch   func(alignment) float64
+	explainMatch func(alignment) api.SanctionsMatchReason
 }
 
 // listedText is a name, alias or address of an entry.
@@ -37,7 +36,7 @@ type indexedText struct {
 }
 
 type indexedSpan struct {
-	termID int
+	termID uint32
 	words  wordSet
 }
 
@@ -47,27 +46,32 @@ type fieldIndex struct {
 	texts      []indexedText
 	vocabulary vocabulary
 	// postings holds, by term ID, the indexes of the texts that contain the term.
-	postings [][]int
+	postings [][]uint32
 }
 
 func newFieldIndex(rules fieldRules, texts []listedText) *fieldIndex {
 	field := &fieldIndex{rules: rules, texts: make([]indexedText, len(texts))}
 	var terms []term
-	termIDs, isWord := map[string]int{}, map[int]bool{}
+	var termCount uint32
+	termIDs, isWord := map[string]uint32{}, map[uint32]bool{}
 	for textIndex, text := range texts {
 		indexed := indexedText{listedText: text, phrase: rules.parsePhrase(text.text)}
-		for _, span := range indexed.phrase.listSpans(rules.maxSpanLength) {
+		spans := indexed.phrase.listSpans()
+		indexed.spans = make([]indexedSpan, 0, len(spans))
+		for _, span := range spans {
 			termID, exists := termIDs[span.text]
 			if !exists {
-				termID = len(terms)
+				termID = termCount
+				termCount++
 				termIDs[span.text] = termID
 				terms = append(terms, newTerm(span.text, rules.findGroup))
 				field.postings = append(field.postings, nil)
 			}
 			isWord[termID] = isWord[termID] || span.words.countWords() == 1
-			field.postings[termID] = append(field.postings[termID], textIndex)
+			field.postings[termID] = append(field.postings[termID], uint32(textIndex))
 			indexed.spans = append(indexed.spans, indexedSpan{termID: termID, words: span.words})
 		}
+		indexed.phrase.words = nil
 		field.texts[textIndex] = indexed
 	}
 	field.vocabulary = newVocabulary(terms, isWord)
@@ -99,12 +103,14 @@ func (f *fieldIndex) findMatches(text, country string) []match {
 }
 
 // findSimilarTerms returns, by term ID, the query's side of each pair that the term can form.
-func (f *fieldIndex) findSimilarTerms(query phrase) map[int][]wordPair {
-	pairsByTerm := map[int][]wordPair{}
-	for _, span := range query.listSpans(f.rules.maxSpanLength) {
+func (f *fieldIndex) findSimilarTerms(query phrase) map[uint32][]wordPair {
+	pairsByTerm := map[uint32][]wordPair{}
+	for _, span := range query.listSpans() {
 		queryTerm := newTerm(span.text, f.rules.findGroup)
 		isCommon := queryTerm.isCommonName || queryTerm.group != ""
-		for _, termID := range f.vocabulary.findCandidateTerms(queryTerm, span.words.countWords() == 1) {
+		// A legal form, trade word or common Turkish name is known to be spelled correctly.
+		isFuzzy := span.words.countWords() == 1 && span.words&query.distinctive != 0 && !queryTerm.isCommonName
+		for _, termID := range f.vocabulary.findCandidateTerms(queryTerm, isFuzzy) {
 			if similarity := compareTerms(queryTerm, f.vocabulary.terms[termID]); similarity > 0 {
 				pairsByTerm[termID] = append(pairsByTerm[termID], wordPair{queryWords: span.words, similarity: similarity, isCommon: isCommon})
 			}
@@ -113,14 +119,11 @@ func (f *fieldIndex) findSimilarTerms(query phrase) map[int][]wordPair {
 	return pairsByTerm
 }
 
-// findCandidateTexts returns the texts that share a distinctive word with the query. One of several
-// such words is never enough for a match, so the postings of the most frequent one are skipped.
-func (f *fieldIndex) findCandidateTexts(query phrase, pairsByTerm map[int][]wordPair) []int {
-	searchedWords := query.distinctive
-	if searchedWords.countWords() > 1 {
-		searchedWords &^= f.findMostFrequentWord(query, pairsByTerm)
-	}
-	var textIndexes []int
+// findCandidateTexts returns the texts that share a distinctive word with the query. A match needs two
+// of several such words and at least half of them, so the most frequent ones need no lookup.
+func (f *fieldIndex) findCandidateTexts(query phrase, pairsByTerm map[uint32][]wordPair) []uint32 {
+	searchedWords := f.selectRarerWords(query, pairsByTerm)
+	var textIndexes []uint32
 	for termID, pairs := range pairsByTerm {
 		if slices.ContainsFunc(pairs, func(pair wordPair) bool { return pair.queryWords&searchedWords != 0 }) {
 			textIndexes = append(textIndexes, f.postings[termID]...)
@@ -130,23 +133,28 @@ func (f *fieldIndex) findCandidateTexts(query phrase, pairsByTerm map[int][]word
 	return slices.Compact(textIndexes)
 }
 
-func (f *fieldIndex) findMostFrequentWord(query phrase, pairsByTerm map[int][]wordPair) wordSet {
+func (f *fieldIndex) selectRarerWords(query phrase, pairsByTerm map[uint32][]wordPair) wordSet {
 	postingCounts := map[wordSet]int{}
 	for termID, pairs := range pairsByTerm {
 		for _, pair := range pairs {
 			postingCounts[pair.queryWords] += len(f.postings[termID])
 		}
 	}
-	var mostFrequent wordSet
-	for index := range query.words {
-		if word := query.distinctive & (1 << index); postingCounts[word] > postingCounts[mostFrequent] {
-			mostFrequent = word
+	words := query.distinctive
+	minMatchedCount := min(words.countWords(), max(2, (words.countWords()+1)/2))
+	for range minMatchedCount - 1 {
+		var mostFrequent wordSet
+		for index := range query.words {
+			if word := words & (1 << index); postingCounts[word] > postingCounts[mostFrequent] {
+				mostFrequent = word
+			}
 		}
+		words &^= mostFrequent
 	}
-	return mostFrequent
+	return words
 }
 
-func appendPairs(pairs []wordPair, listed *indexedText, pairsByTerm map[int][]wordPair) []wordPair {
+func appendPairs(pairs []wordPair, listed *indexedText, pairsByTerm map[uint32][]wordPair) []wordPair {
 	for _, span := range listed.spans {
 		for _, pair := range pairsByTerm[span.termID] {
 			pair.listedWords = span.words

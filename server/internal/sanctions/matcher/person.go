@@ -11,9 +11,9 @@ const (
 	missingMiddleNamePenalty = 0.025
 	missingOuterNamePenalty  = 0.09
 	missingSurnamePenalty    = 0.17
-	extraMiddleNamePenalty   = 0.1
+	extraMiddleNamePenalty   = 0.08
 	extraOuterNamePenalty    = 0.16
-	conflictingNamePenalty   = 0.12
+	conflictingNamePenalty   = 0.16
 	unmatchedInitialPenalty  = 0.06
 	// commonNameFactor multiplies the penalties when only common names match.
 	commonNameFactor = 2
@@ -23,11 +23,10 @@ const (
 const singleWordScore = 0.85
 
 var personRules = fieldRules{
-	parsePhrase:   parsePersonName,
-	findGroup:     findNameGroup,
-	maxSpanLength: 3,
-	scoreMatch:    scorePersonMatch,
-	explainMatch:  explainNameMatch,
+	parsePhrase:  parsePersonName,
+	findGroup:    findNameGroup,
+	scoreMatch:   scorePersonMatch,
+	explainMatch: explainNameMatch,
 }
 
 func findNameGroup(value term) string {
@@ -68,6 +67,9 @@ func parsePersonName(text string) phrase {
 		particles &= name.selectWords(func(word string) bool { return nameParticles[word] == "al" })
 	}
 	name = name.classifyWords(0, particles|name.selectWords(isSingleLetter))
+	for _, word := range name.words {
+		name.firstLetters += word[:1]
+	}
 	if len(givenNames) > 0 {
 		name.surname = name.distinctive &^ newWordRange(0, len(givenNames))
 	}
@@ -143,7 +145,7 @@ func computeUnmatchedNamePenalty(a alignment) float64 {
 // computeInitialPenalty charges for each initial of the query that no listed word starts with.
 func computeInitialPenalty(a alignment) float64 {
 	unmatchedInitials := a.query.selectWords(func(initial string) bool {
-		return isSingleLetter(initial) && !slices.ContainsFunc(a.listed.words, func(word string) bool { return word[0] == initial[0] })
+		return isSingleLetter(initial) && !strings.Contains(a.listed.firstLetters, initial)
 	})
 	return (unmatchedInitials &^ a.queryMatched).sumWeights(unmatchedInitialPenalty)
 }

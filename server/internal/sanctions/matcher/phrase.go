@@ -6,14 +6,14 @@ import (
 )
 
 // maxWordCount is the capacity of a wordSet. Later words of a text are ignored.
-const maxWordCount = 64
+const maxWordCount = 32
 
 // wordSet is a bit set of word indexes in a phrase.
-type wordSet uint64
+type wordSet uint32
 
 func newWordRange(start, end int) wordSet { return 1<<end - 1<<start }
 
-func (s wordSet) countWords() int { return bits.OnesCount64(uint64(s)) }
+func (s wordSet) countWords() int { return bits.OnesCount32(uint32(s)) }
 
 // sumWeights returns the total for words that have the same weight.
 func (s wordSet) sumWeights(weight float64) float64 { return weight * float64(s.countWords()) }
@@ -21,11 +21,12 @@ func (s wordSet) sumWeights(weight float64) float64 { return weight * float64(s.
 func (s wordSet) selectFirst() wordSet { return s & -s }
 
 func (s wordSet) selectLast() wordSet {
-	return wordSet(bits.Reverse64(uint64(wordSet(bits.Reverse64(uint64(s))).selectFirst())))
+	return wordSet(bits.Reverse32(uint32(wordSet(bits.Reverse32(uint32(s))).selectFirst())))
 }
 
 // phrase is a name or address split into words. Each word is in exactly one of the first three sets.
 type phrase struct {
+	// words is nil in an index, to save memory.
 	words []string
 	// distinctive words identify the party.
 	distinctive wordSet
@@ -35,6 +36,10 @@ type phrase struct {
 	minor wordSet
 	// surname is empty unless the text marks its surname with a comma.
 	surname wordSet
+	// brand holds the words by which a trade name is known on their own.
+	brand wordSet
+	// firstLetters holds the first letter of each word of a person's name.
+	firstLetters string
 	// standalone words are never joined to a neighbour: the house number 1/2 is not 12.
 	standalone wordSet
 }
@@ -73,17 +78,23 @@ type span struct {
 	words wordSet
 }
 
-// listSpans returns each word, and each run of up to maxLength joinable words. Runs let
-// "Abd al-Rahman" match "Abdurrahman".
-func (p phrase) listSpans(maxLength int) []span {
-	spans := make([]span, 0, len(p.words)*maxLength)
+const maxRunLength = 3
+
+// listSpans returns each word and each run of words. Runs let "Abd al-Rahman" match "Abdurrahman".
+func (p phrase) listSpans() []span {
+	spans := make([]span, 0, 2*len(p.words))
 	for start := range p.words {
-		for end := start + 1; end <= min(start+maxLength, len(p.words)); end++ {
-			words := newWordRange(start, end)
-			if end == start+1 || (words&p.standalone == 0 && words&^p.minor != 0) {
+		for end := start + 1; end <= min(start+maxRunLength, len(p.words)); end++ {
+			if words := newWordRange(start, end); end == start+1 || p.canJoinWords(words) {
 				spans = append(spans, span{text: strings.Join(p.words[start:end], ""), words: words})
 			}
 		}
 	}
 	return spans
+}
+
+// canJoinWords accepts a run in which one or two words are not minor.
+func (p phrase) canJoinWords(words wordSet) bool {
+	significantCount := (words &^ p.minor).countWords()
+	return words&p.standalone == 0 && (significantCount == 1 || significantCount == 2)
 }

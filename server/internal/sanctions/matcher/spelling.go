@@ -74,7 +74,12 @@ func applyReadings(word string, replacers []*strings.Replacer) []string {
 	return keys
 }
 
-func removeDoubleLetters(key string) string { return string(slices.Compact([]byte(key))) }
+func removeDoubleLetters(key string) string {
+	if letters := slices.Compact([]byte(key)); len(letters) < len(key) {
+		return string(letters)
+	}
+	return key
+}
 
 func normalizeAffixes(key string) string {
 	if strings.HasPrefix(key, "abd") {
@@ -96,6 +101,17 @@ func isVowel(letter byte) bool {
 }
 
 func removeVowels(key string) string { return string(slices.DeleteFunc([]byte(key), isVowel)) }
+
+// maskVowels replaces each run of vowels with one placeholder.
+func maskVowels(key string) string {
+	letters := []byte(key)
+	for index, letter := range letters {
+		if isVowel(letter) {
+			letters[index] = '*'
+		}
+	}
+	return string(slices.Compact(letters))
+}
 
 var nameVariantsByKey = func() lexicon {
 	groups := lexicon{}

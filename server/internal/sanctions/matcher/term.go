@@ -55,7 +55,7 @@ func compareTerms(query, listed term) float64 {
 		return variantSimilarity
 	}
 	similarity := compareSounds(query, listed)
-	if !query.isCommonName {
+	if !query.isCommonName && similarity < maxTypoSimilarity {
 		similarity = max(similarity, min(maxTypoSimilarity, 1-computeEditRatio(query.text, listed.text, typoCosts)))
 	}
 	if similarity < minSimilarity {

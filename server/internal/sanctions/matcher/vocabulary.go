@@ -1,39 +1,59 @@
 package matcher
 
 import (
-	"cmp"
 	"hash/maphash"
 	"slices"
 )
 
-// vocabulary holds each distinct term of a field once, and finds the terms similar to a given one.
-type vocabulary struct {
-	terms []term
-	// entries is sorted by hash. It takes a fraction of the memory of a map.
-	entries []lookupEntry
-}
+const (
+	// minConsonantCount avoids lookups, such as "l" for Leyla, that return hundreds of terms.
+	minConsonantCount = 3
+	entriesPerBucket  = 4
+	termIDBits        = 24
+	termIDMask        = 1<<termIDBits - 1
+)
 
-type lookupEntry struct {
-	hash   uint64
-	termID int
+// lookupEntry packs the high bits of a hash with a term ID.
+type lookupEntry uint64
+
+// vocabulary holds each distinct term of a field once, and finds the terms similar to a given one.
+// Its hash table is two flat slices, which take a fraction of the memory of a map of slices.
+type vocabulary struct {
+	terms   []term
+	entries []lookupEntry
+	// Bucket n is entries[bucketStarts[n]:bucketStarts[n+1]].
+	bucketStarts []uint32
 }
 
 var hashSeed = maphash.MakeSeed()
 
-// listLookupHashes returns hashes of which two similar terms share at least one: of the group, the
-// spelling keys, their consonants and, for a single word, each form with one letter deleted.
-func listLookupHashes(value term, isWord bool) []uint64 {
-	var hashes []uint64
-	addHash := func(text string) { hashes = append(hashes, maphash.String(hashSeed, text)) }
+// listLookupHashes returns hashes of which two similar terms share at least one: of the group and of
+// each spelling key with its vowels masked. A fuzzy term adds the consonants of each key, and each
+// of its forms with one letter deleted.
+func listLookupHashes(value term, isFuzzy bool) []lookupEntry {
+	hashes := make([]lookupEntry, 0, 32)
+	addHash := func(text string) { hashes = append(hashes, lookupEntry(maphash.String(hashSeed, text))&^termIDMask) }
+	if len(value.keys) == 0 {
+		addHash(value.text)
+		return hashes
+	}
 	if value.group != "" {
 		addHash("group:" + value.group)
 	}
 	for _, key := range value.keys {
-		addHash("consonants:" + removeVowels(key))
+		addHash("masked:" + maskVowels(key))
+	}
+	if !isFuzzy {
+		return hashes
+	}
+	for _, key := range value.keys {
+		if consonants := removeVowels(key); len(consonants) >= minConsonantCount {
+			addHash("consonants:" + consonants)
+		}
 	}
 	for _, form := range slices.Compact(append([]string{value.text}, value.keys...)) {
 		addHash(form)
-		if isWord && len(value.keys) > 0 && len(form) >= minFuzzyLength && len(form) <= maxFuzzyLength {
+		if len(form) >= minFuzzyLength && len(form) <= maxFuzzyLength {
 			for index := range len(form) {
 				addHash(form[:index] + form[index+1:])
 			}
@@ -44,24 +64,45 @@ func listLookupHashes(value term, isWord bool) []uint64 {
 }
 
 // newVocabulary indexes terms. isWord says, by term ID, whether the term occurs as a single word.
-func newVocabulary(terms []term, isWord map[int]bool) vocabulary {
+func newVocabulary(terms []term, isWord map[uint32]bool) vocabulary {
 	var entries []lookupEntry
 	for termID, value := range terms {
-		for _, hash := range listLookupHashes(value, isWord[termID]) {
-			entries = append(entries, lookupEntry{hash: hash, termID: termID})
+		for _, hash := range listLookupHashes(value, isWord[uint32(termID)]) {
+			entries = append(entries, hash|lookupEntry(termID))
 		}
 	}
-	slices.SortFunc(entries, func(first, second lookupEntry) int { return cmp.Compare(first.hash, second.hash) })
-	return vocabulary{terms: terms, entries: entries}
+	bucketCount := len(entries)/entriesPerBucket + 1
+	result := vocabulary{terms: slices.Clone(terms), entries: make([]lookupEntry, len(entries)), bucketStarts: make([]uint32, bucketCount+1)}
+
+	// Counting sort: each start is first the end of its bucket, and moves down as the bucket fills.
+	for _, entry := range entries {
+		result.bucketStarts[result.getBucket(entry)]++
+	}
+	for bucket := range bucketCount {
+		result.bucketStarts[bucket+1] += result.bucketStarts[bucket]
+	}
+	for _, entry := range entries {
+		bucket := result.getBucket(entry)
+		result.bucketStarts[bucket]--
+		result.entries[result.bucketStarts[bucket]] = entry
+	}
+	return result
+}
+
+func (v vocabulary) getBucket(entry lookupEntry) uint64 {
+	bucketCount := uint64(len(v.bucketStarts)) - 1
+	return uint64(entry>>termIDBits) % bucketCount
 }
 
 // findCandidateTerms returns the IDs of the terms that share a lookup hash with query.
-func (v vocabulary) findCandidateTerms(query term, isWord bool) []int {
-	var termIDs []int
-	for _, hash := range listLookupHashes(query, isWord) {
-		index, _ := slices.BinarySearchFunc(v.entries, hash, func(entry lookupEntry, hash uint64) int { return cmp.Compare(entry.hash, hash) })
-		for ; index < len(v.entries) && v.entries[index].hash == hash; index++ {
-			termIDs = append(termIDs, v.entries[index].termID)
+func (v vocabulary) findCandidateTerms(query term, isFuzzy bool) []uint32 {
+	var termIDs []uint32
+	for _, hash := range listLookupHashes(query, isFuzzy) {
+		bucket := v.getBucket(hash)
+		for _, entry := range v.entries[v.bucketStarts[bucket]:v.bucketStarts[bucket+1]] {
+			if entry&^termIDMask == hash {
+				termIDs = append(termIDs, uint32(entry&termIDMask))
+			}
 		}
 	}
 	slices.Sort(termIDs)
