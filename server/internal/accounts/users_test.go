@@ -1,6 +1,7 @@
 package accounts_test
 
 import (
+	"crypto/rand"
 	"net/http"
 	"testing"
 
@@ -175,7 +176,7 @@ func TestNewPhoneRevokesTheUsersSessions(t *testing.T) {
 func TestNewPhoneRemovesThePassword(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	server.Manager.Put("/me/password", api.PasswordChange{NewPassword: "altın terazi 22"}).RequireSuccess()
+	server.Manager.Put("/me/password", api.PasswordChange{NewPassword: rand.Text()}).RequireSuccess()
 
 	updateUser(server.Manager, server.Shop.Manager, changePhone).RequireSuccess()
 

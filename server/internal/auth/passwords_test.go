@@ -1,6 +1,7 @@
 package auth_test
 
 import (
+	"crypto/rand"
 	"net/http"
 	"testing"
 	"time"
@@ -15,9 +16,9 @@ import (
 	"miyar.app/server/test/apitest"
 )
 
-const (
-	correctPassword = "gümüş terazi 22"
-	otherPassword   = "altın terazi 24"
+var (
+	correctPassword = "gümüş " + rand.Text()
+	otherPassword   = rand.Text()
 )
 
 func newServerWithPassword(t *testing.T, overrides ...func(*app.Dependencies)) *apitest.Server {

@@ -46,7 +46,7 @@ func startServer(t *testing.T, security string) (mail.Sender, inbox) {
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return messages, nil }))
 	listener := lo.Must(net.Listen("tcp", "127.0.0.1:0"))
 	lo.Async(func() error { return server.Serve(listener) })
-	t.Cleanup(func() { server.Close() })
+	t.Cleanup(func() { assert.NoError(t, server.Close()) })
 	settings := mail.SMTPSettings{
 		Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, Security: security, From: "Miyar <miyar@example.com>",
 	}

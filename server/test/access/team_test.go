@@ -1,6 +1,8 @@
 package access_test
 
 import (
+	"crypto/rand"
+
 	"github.com/google/uuid"
 
 	"miyar.app/server/internal/api"
@@ -44,6 +46,6 @@ func init() {
 		return accessCase{scope: sessionScope, path: "/me/password"}
 	}
 	accessCases["SetPassword"] = func(*apitest.Server) accessCase {
-		return accessCase{scope: sessionScope, path: "/me/password", body: api.PasswordChange{NewPassword: "altın terazi 22"}}
+		return accessCase{scope: sessionScope, path: "/me/password", body: api.PasswordChange{NewPassword: rand.Text()}}
 	}
 }

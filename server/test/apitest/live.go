@@ -51,7 +51,7 @@ func ConnectLiveClient(t testing.TB, dialer *websocket.Dialer, serverURL, token 
 	socket, response, err := dialer.DialContext(t.Context(), strings.Replace(serverURL, "http", "ws", 1)+"/live", nil)
 	require.NoError(t, err)
 	defer response.Body.Close()
-	t.Cleanup(func() { socket.Close() })
+	t.Cleanup(func() { _ = socket.Close() }) // It fails if the server has already stopped.
 	require.NoError(t, socket.WriteJSON(api.SessionToken{Token: token}))
 	return LiveClient{t: t, socket: socket}
 }

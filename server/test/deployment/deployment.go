@@ -85,7 +85,7 @@ func New(t testing.TB, binaryPath string) *Deployment {
 
 // RunCommand runs the binary to its end and returns what it printed.
 func (d *Deployment) RunCommand(arguments ...string) (string, error) {
-	output, err := d.buildCommand(arguments...).CombinedOutput()
+	output, err := d.buildCommand(d.binaryPath, arguments...).CombinedOutput()
 	return string(output), err
 }
 
@@ -110,8 +110,8 @@ func (d *Deployment) CreateOrganisation(managerPhone string) {
 		"--name", "Işık Sarrafiye", "--sector", "jewellery", "--manager-name", "Ayşe Işık", "--manager-phone", managerPhone)
 }
 
-func (d *Deployment) buildCommand(arguments ...string) *exec.Cmd {
-	command := exec.CommandContext(d.t.Context(), d.binaryPath, arguments...)
+func (d *Deployment) buildCommand(path string, arguments ...string) *exec.Cmd {
+	command := exec.CommandContext(d.t.Context(), path, arguments...)
 	command.Env = lo.MapToSlice(d.Environment, func(name, value string) string { return name + "=" + value })
 	return command
 }

@@ -33,7 +33,7 @@ func (d *Deployment) StartServer() *Server {
 	d.t.Helper()
 	logFile := lo.Must(os.CreateTemp(d.t.TempDir(), "server.log"))
 	defer logFile.Close()
-	server := &Server{deployment: d, command: d.buildCommand("serve"), exited: make(chan struct{}), logPath: logFile.Name()}
+	server := &Server{deployment: d, command: d.buildCommand(d.binaryPath, "serve"), exited: make(chan struct{}), logPath: logFile.Name()}
 	server.command.Stdout, server.command.Stderr = logFile, logFile
 	require.NoError(d.t, server.command.Start())
 	go func() {
