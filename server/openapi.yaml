@@ -46,6 +46,57 @@ paths:
                 $ref: "#/components/schemas/Profile"
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /audit-events:
+    get:
+      operationId: ListAuditEvents
+      summary: List the audit log, newest first.
+      description: Without `branch_id`, the events that belong to no branch are included.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+        - name: category
+          in: query
+          schema:
+            $ref: "#/components/schemas/AuditCategory"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        - name: user_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: subject_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/StartDate"
+        - $ref: "#/components/parameters/EndDate"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuditEventPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /audit-events/check:
+    get:
+      operationId: CheckAuditLog
+      summary: Recompute the organisation's whole hash chain and verify its signatures.
+      x-access: manager
+      responses:
+        "200":
+          description: The result.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuditCheck"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /auth/otp:
     post:
       operationId: SendCode
@@ -701,6 +752,81 @@ paths:
           description: The document is deleted.
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /verifications/{id}/evidence:
+    get:
+      operationId: DownloadEvidence
+      summary: Download a record as a PDF. Only a manager's copy has the screening matches.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The file.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /verifications/{id}/personal-data:
+    get:
+      operationId: DownloadPersonalData
+      summary: Download what the user's branches hold about the person of a record, for a KVKK request.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The file. It has no screening result.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /inspection-export:
+    get:
+      operationId: GetInspectionSummary
+      summary: Count the records of an inspection export.
+      description: Needs `verification_id`, or `start_date` and `end_date`.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/PersonFilter"
+        - $ref: "#/components/parameters/StartDate"
+        - $ref: "#/components/parameters/EndDate"
+      responses:
+        "200":
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InspectionSummary"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /inspection-export/file:
+    get:
+      operationId: DownloadInspectionExport
+      summary: Stream the signed ZIP of a person's or a period's records.
+      description: A failure after the first byte aborts the connection before the ZIP's directory.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/PersonFilter"
+        - $ref: "#/components/parameters/StartDate"
+        - $ref: "#/components/parameters/EndDate"
+      responses:
+        "200":
+          description: The file.
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /integrations/einvoice:
     get:
       operationId: GetIntegrator
@@ -1048,6 +1174,103 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/DayRates"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /monthly-reports/{month}:
+    get:
+      operationId: GetMonthlyReport
+      summary: Total a month's issued invoices and vouchers by branch and tax treatment.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ReportMonth"
+      responses:
+        "200":
+          description: The totals of the user's branches.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MonthlyReport"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /monthly-reports/{month}/file:
+    get:
+      operationId: DownloadMonthlyReport
+      summary: Download the totals and every document line as an xlsx workbook.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ReportMonth"
+      responses:
+        "200":
+          description: The file.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /monthly-reports/{month}/email:
+    post:
+      operationId: EmailMonthlyReport
+      summary: Send the workbook by e-mail.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ReportMonth"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DocumentEmail"
+      responses:
+        "204":
+          description: The mail server accepted the message.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /verifications/erasable:
+    get:
+      operationId: ListErasableVerifications
+      summary: List the records whose retention period has ended, oldest first.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErasableVerificationPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /verifications/{id}/retention:
+    get:
+      operationId: GetRetention
+      summary: Get the date until which a record must be kept.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The retention period as of now.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Retention"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /verifications/{id}/erasure:
+    post:
+      operationId: EraseVerification
+      summary: Destroy a record's data key, files and search rows after its retention period.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The record is erased. Every later request for it is a 410.
         default:
           $ref: "#/components/responses/ProblemResponse"
   /rules:
@@ -1914,6 +2137,36 @@ components:
         minimum: 1
       x-oapi-codegen-extra-tags:
         validate: min=1
+    StartDate:
+      name: start_date
+      in: query
+      description: The first business date of the period.
+      schema:
+        type: string
+        format: date
+    EndDate:
+      name: end_date
+      in: query
+      description: The last business date of the period.
+      schema:
+        type: string
+        format: date
+    PersonFilter:
+      name: verification_id
+      in: query
+      description: Selects every record of the person that this record identifies.
+      schema:
+        type: string
+        format: uuid
+    ReportMonth:
+      name: month
+      in: path
+      required: true
+      schema:
+        type: string
+        example: 2027-01
+      x-oapi-codegen-extra-tags:
+        validate: required
     FileKindParameter:
       name: kind
       in: path
@@ -2043,6 +2296,7 @@ components:
         - document_not_editable
         - mixed_tax_treatments
         - bank_movement_already_documented
+        - export_too_large
         - integrator_not_connected
         - integrator_credentials_rejected
         - integrator_company_mismatch
@@ -2061,6 +2315,8 @@ components:
         - password_locked
         - reference_rate_required
         - reference_rate_already_set
+        - retention_not_ended
+        - verification_backs_document
         - rule_warning_unacknowledged
         - sanctions_unavailable
         - screening_decision_required
@@ -2113,6 +2369,9 @@ components:
         - document_created
         - document_updated
         - document_deleted
+        - evidence_exported
+        - inspection_exported
+        - personal_data_exported
         - integrator_connected
         - integrator_disconnected
         - document_issued
@@ -2122,6 +2381,9 @@ components:
         - kmts_disclosure_accepted
         - password_set
         - reference_rate_set
+        - monthly_report_exported
+        - monthly_report_emailed
+        - verification_erased
         - rule_created
         - rule_updated
         - rule_deleted
@@ -2306,6 +2568,81 @@ components:
           type: string
           x-oapi-codegen-extra-tags:
             validate: required
+    AuditCategory:
+      type: string
+      enum:
+        - session
+        - view
+        - change
+        - seal
+        - deletion
+        - export
+        - setting
+    AuditEvent:
+      type: object
+      required:
+        - id
+        - action
+        - category
+        - subject_id
+        - occurred_at
+      properties:
+        id:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        action:
+          $ref: "#/components/schemas/AuditAction"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        category:
+          $ref: "#/components/schemas/AuditCategory"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        subject_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        occurred_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_name:
+          type: string
+        user_name:
+          type: string
+          description: Absent for an action of the server itself.
+    AuditEventPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditEvent"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        next_cursor:
+          type: string
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: required
+    AuditCheck:
+      type: object
+      required:
+        - is_intact
+        - event_count
+      properties:
+        is_intact:
+          type: boolean
+        event_count:
+          type: integer
+          format: int64
+          description: The number of signed events.
     CodePurpose:
       type: string
       description: The default is `login`.
@@ -4069,6 +4406,16 @@ components:
         failed_count:
           type: integer
           description: Counting stops at 100.
+    InspectionSummary:
+      type: object
+      required:
+        - record_count
+        - sealed_count
+      properties:
+        record_count:
+          type: integer
+        sealed_count:
+          type: integer
     IntegratorName:
       type: string
       enum:
@@ -4520,6 +4867,127 @@ components:
             $ref: "#/components/schemas/RecentTrade"
           x-oapi-codegen-extra-tags:
             validate: required,dive
+    MonthlyTotal:
+      type: object
+      required:
+        - branch_id
+        - branch_name
+        - document_count
+        - grams
+        - amount
+        - tax_base
+        - vat_amount
+        - withholding_amount
+      properties:
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        tax_treatment:
+          $ref: "#/components/schemas/TaxTreatment"
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,enum
+        document_count:
+          type: integer
+        grams:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        amount:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        tax_base:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        vat_amount:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        withholding_amount:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+      description: The sales of one tax treatment or, without `tax_treatment`, the purchases by voucher.
+    MonthlyReport:
+      type: object
+      required:
+        - totals
+      properties:
+        totals:
+          type: array
+          items:
+            $ref: "#/components/schemas/MonthlyTotal"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    Retention:
+      type: object
+      required:
+        - retain_until
+        - year_count
+        - is_erasable
+      properties:
+        retain_until:
+          type: string
+          format: date
+          description: The last day of the period.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        year_count:
+          type: integer
+        is_erasable:
+          type: boolean
+    ErasableVerification:
+      type: object
+      required:
+        - id
+        - first_name
+        - last_name
+        - retain_until
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        first_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        last_name:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
+        nationality:
+          type: string
+        retain_until:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags:
+            validate: required
+    ErasableVerificationPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ErasableVerification"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+        next_cursor:
+          type: string
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: required
     NewRule:
       type: object
       description: Needs at least one of `party_name`, `party_tax_id` and `match_text`.

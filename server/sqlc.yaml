@@ -41,6 +41,7 @@ sql:
           - { column: document_lines.metal, go_type: { <<: *api, type: Metal } }
           - { column: document_lines.tax_treatment, go_type: { <<: *api, type: TaxTreatment } }
           - { column: document_lines.gram_mode, go_type: { <<: *api, type: GramMode } }
+  - { <<: *feature, queries: internal/evidence, gen: { go: { <<: *go, out: internal/evidence/store } } }
   - { <<: *feature, queries: internal/integrator, gen: { go: { <<: *go, out: internal/integrator/store } } }
   - { <<: *feature, queries: internal/chip, gen: { go: { <<: *go, out: internal/chip/store } } }
   - { <<: *feature, queries: internal/issuing, gen: { go: { <<: *go, out: internal/issuing/store } } }
@@ -49,6 +50,8 @@ sql:
   - { <<: *feature, queries: internal/legalsettings, gen: { go: { <<: *go, out: internal/legalsettings/store } } }
   - { <<: *feature, queries: internal/ratelimit, gen: { go: { <<: *go, out: internal/ratelimit/store } } }
   - { <<: *feature, queries: internal/rates, gen: { go: { <<: *go, out: internal/rates/store } } }
+  - { <<: *feature, queries: internal/reports, gen: { go: { <<: *go, out: internal/reports/store } } }
+  - { <<: *feature, queries: internal/retention, gen: { go: { <<: *go, out: internal/retention/store } } }
   - { <<: *feature, queries: internal/rules, gen: { go: { <<: *go, out: internal/rules/store } } }
   - { <<: *feature, queries: internal/series, gen: { go: { <<: *go, out: internal/series/store } } }
   - { <<: *feature, queries: internal/stock, gen: { go: { <<: *go, out: internal/stock/store } } }

@@ -24,6 +24,7 @@ type seeder struct {
 }
 
 var seedSteps = []func(seeder, context.Context) error{
+	seeder.seedErasableRecord,
 	seeder.seedVerifications,
 	seeder.seedContacts,
 	seeder.seedStock,

@@ -23,6 +23,8 @@ func newRootCommand() *cobra.Command {
 		newMigrateCommand(),
 		newSanctionsCommand(),
 		newServeCommand(),
+		newVerifyAuditLogCommand(),
+		newVerifyEvidenceCommand(),
 	)
 	return root
 }

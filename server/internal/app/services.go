@@ -2,17 +2,21 @@ package app
 
 import (
 	"miyar.app/server/internal/accounts"
+	"miyar.app/server/internal/audit"
 	"miyar.app/server/internal/auth"
 	"miyar.app/server/internal/bank"
 	"miyar.app/server/internal/bulkinvoices"
 	"miyar.app/server/internal/chip"
 	"miyar.app/server/internal/contacts"
 	"miyar.app/server/internal/documents"
+	"miyar.app/server/internal/evidence"
 	"miyar.app/server/internal/integrator"
 	"miyar.app/server/internal/issuing"
 	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/kmts"
 	"miyar.app/server/internal/rates"
+	"miyar.app/server/internal/reports"
+	"miyar.app/server/internal/retention"
 	"miyar.app/server/internal/rules"
 	"miyar.app/server/internal/sanctions"
 	"miyar.app/server/internal/screening"
@@ -25,16 +29,20 @@ import (
 // Services holds one service per feature.
 type Services struct {
 	Accounts      *accounts.Service
+	Audit         *audit.Service
 	Auth          *auth.Service
 	Bank          *bank.Service
 	BulkInvoices  *bulkinvoices.Service
 	Chip          *chip.Service
 	Contacts      *contacts.Service
 	Documents     *documents.Service
+	Evidence      *evidence.Service
 	Integrator    *integrator.Service
 	KMTS          *kmts.Service
 	Issuing       *issuing.Service
 	Rates         *rates.Service
+	Reports       *reports.Service
+	Retention     *retention.Service
 	Rules         *rules.Service
 	Series        *series.Service
 	Stock         *stock.Service
@@ -82,6 +90,13 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 	s.Screening = &screening.Service{Pool: d.Pool, Clock: d.Clock, Sanctions: s.Sanctions, Verifications: s.Verifications}
 	s.Screening.RegisterHooks(&s.Verifications.Hooks)
 	s.Screening.RegisterJobs(runner)
+
+	s.Audit = &audit.Service{Pool: d.Pool, Clock: d.Clock, Signer: d.Signer}
+	s.Audit.RegisterJobs(runner)
+	s.Evidence = &evidence.Service{Pool: d.Pool, Clock: d.Clock, Signer: d.Signer, Audit: s.Audit, Verifications: s.Verifications}
+	s.Reports = &reports.Service{Pool: d.Pool, Clock: d.Clock, Audit: s.Audit, Mail: d.Mail}
+	s.Retention = &retention.Service{Pool: d.Pool, Clock: d.Clock, Jobs: runner, Verifications: s.Verifications}
+	retention.RegisterHooks(&s.Verifications.Hooks)
 
 	s.Rates = &rates.Service{Pool: d.Pool, Clock: d.Clock}
 	s.Documents = &documents.Service{Pool: d.Pool, Clock: d.Clock}

@@ -30,6 +30,7 @@ func RecordEvent(ctx context.Context, db database.Querier, actor access.Actor, e
 		BranchID:   lo.EmptyableToPtr(event.BranchID),
 		UserID:     lo.EmptyableToPtr(actor.UserID),
 		Action:     string(event.Action),
+		Category:   string(classifyAction(event.Action)),
 		SubjectID:  event.SubjectID,
 		OccurredAt: event.OccurredAt,
 	})

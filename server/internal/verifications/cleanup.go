@@ -13,9 +13,12 @@ import (
 	"miyar.app/server/internal/verifications/store"
 )
 
+// DeleteUnusedFilesTask is the task type that runs DeleteUnusedFiles.
+const DeleteUnusedFilesTask = "verifications:delete_unused_files"
+
 // RegisterJobs schedules the removal of unused files.
 func (s *Service) RegisterJobs(runner *jobs.Runner) {
-	runner.ScheduleTask("verifications:delete_unused_files", 10*time.Minute, s.DeleteUnusedFiles)
+	runner.ScheduleTask(DeleteUnusedFilesTask, 10*time.Minute, s.DeleteUnusedFiles)
 }
 
 // DeleteUnusedFiles removes abandoned uploads, replaced files and the files of deleted records.

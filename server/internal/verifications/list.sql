@@ -1,11 +1,12 @@
 -- name: ListVerificationKeys :many
--- Reads at most one page from each branch's index and merges them.
+-- Reads at most one page from each branch's index and merges them. An erased record has no data key.
 SELECT page.id, page.created_at
 FROM branches b, LATERAL (
     SELECT v.id, v.created_at FROM verifications v
     WHERE v.branch_id = b.id
         AND (sqlc.narg(status)::text IS NULL OR v.status = sqlc.narg(status))
         AND (v.created_at, v.id) < (@after_time::timestamptz, @after_id::uuid)
+        AND EXISTS (SELECT FROM data_keys k WHERE k.owner_id = v.id AND k.purpose = 'verification')
     ORDER BY v.created_at DESC, v.id DESC
     LIMIT @row_limit::integer
 ) page

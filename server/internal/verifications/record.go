@@ -31,6 +31,9 @@ type Record struct {
 // IsSealed reports whether the record is read-only.
 func (r Record) IsSealed() bool { return r.Status == string(api.VerificationStatusSealed) }
 
+// IsCardExpired reports whether the card had expired when it was captured.
+func (r Record) IsCardExpired() bool { return isCardExpired(r.Content.Fields.Identity, r.CreatedAt) }
+
 func newKeyOwner(orgID, id uuid.UUID) keys.Owner {
 	return keys.Owner{OrgID: orgID, ID: id, Purpose: recordKeyPurpose}
 }
@@ -128,7 +131,7 @@ func (s *Service) DescribeRecord(ctx context.Context, db database.Querier, recor
 		Method:             api.VerificationMethod(record.Method),
 		Status:             api.VerificationStatus(record.Status),
 		Missing:            record.Content.ListMissingItems(),
-		IsCardExpired:      isCardExpired(record.Content.Fields.Identity, record.CreatedAt),
+		IsCardExpired:      record.IsCardExpired(),
 		Fields:             record.Content.Fields,
 		PhoneVerifiedAt:    record.Content.PhoneVerifiedAt,
 		SignedForm:         record.Content.SignedForm,

@@ -48,3 +48,6 @@ SELECT @branch_id, unnest(@prefixes::text[]), @created_at, @verification_id, @fo
 INSERT INTO verification_persons (verification_id, org_id, person_digest)
 VALUES (@verification_id, @org_id, @person_digest)
 ON CONFLICT (verification_id) DO UPDATE SET person_digest = excluded.person_digest;
+
+-- name: DeletePerson :exec
+DELETE FROM verification_persons WHERE verification_id = @verification_id;

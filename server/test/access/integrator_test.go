@@ -13,7 +13,8 @@ func init() {
 	accessCases["ConnectIntegrator"] = func(*apitest.Server) accessCase {
 		return accessCase{scope: sessionScope, path: "/integrations/einvoice", body: fixture.IntegratorCredentials}
 	}
-	accessCases["DisconnectIntegrator"] = func(*apitest.Server) accessCase {
+	accessCases["DisconnectIntegrator"] = func(server *apitest.Server) accessCase {
+		server.ConnectIntegrator()
 		return accessCase{scope: sessionScope, path: "/integrations/einvoice"}
 	}
 }

@@ -1,0 +1,48 @@
+package retention
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/jackc/pgx/v5"
+
+	"miyar.app/server/internal/api"
+	"miyar.app/server/internal/problem"
+	"miyar.app/server/internal/retention/store"
+	"miyar.app/server/internal/verifications"
+)
+
+// RegisterHooks tracks each saved record and protects those that back a document from deletion.
+func RegisterHooks(hooks *verifications.Hooks) {
+	hooks.AfterSave = append(hooks.AfterSave, trackRecord)
+	hooks.BeforeDelete = append(hooks.BeforeDelete, checkDeletable)
+}
+
+func trackRecord(ctx context.Context, tx pgx.Tx, record verifications.Record) error {
+	err := store.New(tx).InsertRetainedRecord(ctx, store.InsertRetainedRecordParams{
+		VerificationID: record.ID, BranchID: record.BranchID, LastActivityAt: record.CreatedAt,
+	})
+	if err != nil {
+		return fmt.Errorf("track retention of verification %s: %w", record.ID, err)
+	}
+	return nil
+}
+
+// checkDeletable refuses a record after whose capture a document was issued to its person.
+func checkDeletable(ctx context.Context, tx pgx.Tx, record verifications.Record) error {
+	person, err := lockPerson(ctx, tx, record)
+	if err != nil {
+		return err
+	}
+	isBacking, err := store.New(tx).IsRecordBackingDocument(ctx, store.IsRecordBackingDocumentParams{
+		VerificationID: record.ID, RecordIds: person.RecordIDs, DocumentIds: person.DocumentIDs,
+	})
+	if err != nil {
+		return fmt.Errorf("find documents backed by verification %s: %w", record.ID, err)
+	}
+	if isBacking {
+		return problem.New(problem.Conflict, api.ErrorCodeVerificationBacksDocument,
+			"verification %s identifies the party of an issued document", record.ID)
+	}
+	return nil
+}

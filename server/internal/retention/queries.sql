@@ -1,0 +1,61 @@
+-- name: ListPersonRecordIDs :many
+SELECT p.verification_id FROM verification_persons own
+JOIN verification_persons p ON p.org_id = own.org_id AND p.person_digest = own.person_digest
+WHERE own.verification_id = @verification_id;
+
+-- name: ListPersonContactIDs :many
+SELECT c.id FROM contacts c WHERE c.org_id = @org_id AND c.tax_id = sqlc.narg(national_id) AND c.tax_id <> '11111111111'
+UNION
+SELECT c.id FROM contacts c WHERE c.verification_id = ANY(@record_ids::uuid[]);
+
+-- name: LockContacts :exec
+SELECT id FROM contacts WHERE id = ANY(@ids::uuid[]) ORDER BY id FOR SHARE;
+
+-- name: GetLastActivityTime :one
+SELECT greatest(
+    (SELECT max(v.created_at) FROM verifications v WHERE v.id = ANY(@record_ids::uuid[])),
+    (SELECT max(d.issued_at) FROM documents d WHERE d.id = ANY(@document_ids::uuid[])),
+    (SELECT max(e.created_at) FROM account_entries e WHERE e.contact_id = ANY(@contact_ids::uuid[]))
+)::timestamptz;
+
+-- name: ListPersonDocumentIDs :many
+SELECT d.id FROM documents d WHERE d.contact_id = ANY(@contact_ids::uuid[]);
+
+-- name: IsRecordBackingDocument :one
+-- An incomplete record backs no document for which the person already had a complete one.
+SELECT EXISTS (
+    SELECT FROM verifications v
+    JOIN documents d ON d.id = ANY(@document_ids::uuid[]) AND d.issued_at >= v.created_at AND d.status <> 'cancelled'
+    WHERE v.id = @verification_id AND (v.status <> 'draft' OR NOT EXISTS (
+        SELECT FROM verifications complete
+        WHERE complete.id = ANY(@record_ids::uuid[]) AND complete.status <> 'draft' AND complete.created_at <= d.issued_at
+    ))
+);
+
+-- name: InsertRetainedRecord :exec
+INSERT INTO retained_verifications (verification_id, branch_id, last_activity_at)
+VALUES (@verification_id, @branch_id, @last_activity_at)
+ON CONFLICT DO NOTHING;
+
+-- name: UpdateLastActivityTime :execrows
+UPDATE retained_verifications SET last_activity_at = @last_activity_at
+WHERE verification_id = @verification_id AND last_activity_at < @last_activity_at;
+
+-- name: ListCandidates :many
+SELECT page.last_activity_at, page.verification_id
+FROM branches b, LATERAL (
+    SELECT r.last_activity_at, r.verification_id FROM retained_verifications r
+    WHERE r.branch_id = b.id AND r.last_activity_at < @cutoff_time
+        AND (r.last_activity_at, r.verification_id) > (@after_time::timestamptz, @after_id::uuid)
+    ORDER BY r.last_activity_at, r.verification_id
+    LIMIT @row_limit::integer
+) page
+WHERE b.id = ANY(@branch_ids::uuid[])
+ORDER BY page.last_activity_at, page.verification_id
+LIMIT @row_limit::integer;
+
+-- name: DeleteRecordReferences :exec
+-- A sealed row outlives its erasure, so its foreign keys do not cascade.
+WITH screening AS (DELETE FROM screenings s WHERE s.verification_id = @id::uuid),
+    contact AS (UPDATE contacts c SET verification_id = NULL WHERE c.verification_id = @id::uuid)
+DELETE FROM retained_verifications r WHERE r.verification_id = @id::uuid;
