@@ -18,7 +18,8 @@ func init() {
 		return accessCase{scope: sessionScope, path: "/organisation/finish-setup"}
 	}
 	accessCases["CreateBranch"] = func(server *apitest.Server) accessCase {
-		branch := server.Shop.Branches[0]
+		branch := api.Branch{ID: uuid.New(), Name: "Üsküdar"}
+		server.Manager.Post("/branches", branch).RequireSuccess()
 		return accessCase{scope: sessionScope, path: "/branches", body: branch, marker: branch.Name}
 	}
 	accessCases["RenameBranch"] = func(server *apitest.Server) accessCase {
