@@ -112,6 +112,7 @@ func FuzzExtractPortrait(f *testing.F) {
 func FuzzAuthenticateDocument(f *testing.F) {
 	store, document := specimen.NewTrustStore(), readCardOfUntrustedSigner()
 	f.Add(document.SOD)
+	f.Add(convertToStreamedForm(document.SOD))
 	f.Fuzz(func(t *testing.T, sod []byte) {
 		document.SOD = sod
 		require.NotEqual(t, icao.Verified, store.AuthenticateDocument(document))

@@ -9,6 +9,7 @@ import (
 	"slices"
 
 	"github.com/samber/lo"
+	"golang.org/x/crypto/cryptobyte"
 )
 
 const (
@@ -96,9 +97,13 @@ func parseSecurityObject(file []byte) (securityObject, error) {
 }
 
 func parseSignedData(file []byte) (signedData, error) {
-	encoded, err := unwrapFile(file, tagSOD)
+	value, err := unwrapFile(file, tagSOD)
 	if err != nil {
 		return signedData{}, err
+	}
+	encoded, ok := readAsDER(new(cryptobyte.String(value)), 0)
+	if !ok {
+		return signedData{}, newMalformedError("EF.SOD is not valid BER")
 	}
 	info, err := decodeASN1[contentInfo](encoded)
 	if err != nil {
