@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import {
   Pressable as NativePressable,
+  StyleSheet,
   type PressableProps as NativePressableProps,
   type StyleProp,
   type ViewStyle,
@@ -48,13 +49,14 @@ export function Pressable({
       onPress={() => void handlePress()}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      style={[
+      // NativeWind appends to a style array in place, so a memoised one would keep old classes.
+      style={StyleSheet.flatten([
         {
           opacity: isDisabled ? 0.4 : enabledOpacity,
           transform: [{ scale: isPressed && !isMotionReduced ? 0.98 : 1 }],
         },
         style,
-      ]}
+      ])}
     />
   );
 }

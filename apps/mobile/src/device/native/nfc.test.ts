@@ -155,7 +155,7 @@ describe('iOS', () => {
     expect(manager.setAlertMessageIOS.mock.lastCall).toEqual(['The card moved']);
   });
 
-  test.each([
+  test.each<[string, Error]>([
     ['cancelled', new NfcError.UserCancel()],
     ['timeout', new NfcError.Timeout()],
     ['nfc_unavailable', new NfcError.SecurityViolation()],

@@ -28,6 +28,13 @@ export function ChipSummary({ identity, chip: { check, portrait } }: ChipCapture
           message={t('chip.summary.unchecked.message')}
         />
       )}
+      {portrait === null && (
+        <Notice
+          icon={ImageOff}
+          title={t('chip.summary.noPortrait.title')}
+          message={t('chip.summary.noPortrait.message')}
+        />
+      )}
       <RowGroup>
         <View className="flex-row items-center gap-4 p-4">
           {portrait && (
@@ -48,13 +55,6 @@ export function ChipSummary({ identity, chip: { check, portrait } }: ChipCapture
           )
         )}
       </RowGroup>
-      {portrait === null && (
-        <Notice
-          icon={ImageOff}
-          title={t('chip.summary.noPortrait.title')}
-          message={t('chip.summary.noPortrait.message')}
-        />
-      )}
     </>
   );
 }

@@ -44,8 +44,7 @@ export function NfcIllustration({ isConnected }: { readonly isConnected: boolean
         <Svg {...CANVAS}>
           <G transform="rotate(8 180 100)">
             <Rect
-              x={96}
-              y={46}
+              transform="translate(96 46)"
               width={168}
               height={106}
               rx={10}
@@ -58,8 +57,7 @@ export function NfcIllustration({ isConnected }: { readonly isConnected: boolean
             </G>
           </G>
           <Rect
-            x={58}
-            y={38}
+            transform="translate(58 38)"
             width={102}
             height={194}
             rx={22}
@@ -67,7 +65,13 @@ export function NfcIllustration({ isConnected }: { readonly isConnected: boolean
             stroke={colors.textTertiary}
             strokeOpacity={0.6}
           />
-          <Rect x={69} y={49} width={24} height={40} rx={12} fill={gradients.touchstone[0]} />
+          <Rect
+            transform="translate(69 49)"
+            width={24}
+            height={40}
+            rx={12}
+            fill={gradients.touchstone[0]}
+          />
           <Path
             d="M96 130a14 14 0 0 1 0 12M103 126a24 24 0 0 1 0 20M110 122a34 34 0 0 1 0 28M117 118a44 44 0 0 1 0 36"
             fill="none"

@@ -1,4 +1,4 @@
-import type { ChipReader } from '@miyar/id-chip';
+import type { ChipData, ChipReader } from '@miyar/id-chip';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
@@ -38,31 +38,37 @@ export function ReadingView({
   const [progress, setProgress] = useState<Progress>();
   useAndroidBack(true, onCancel);
 
-  const captureChip = useEffectEvent(async (signal: AbortSignal) => {
-    try {
-      const session = nfc.createSession();
-      const data = await readChip({
-        session,
-        reader,
-        signal,
-        t,
-        onPrompt: setPrompt,
-        onProgress: setProgress,
-      });
-      setProgress({ phase: 'check', fraction: 0 });
-      const capture = await createCapture(data, includesPortrait);
-      if (!signal.aborted) onComplete(capture);
-    } catch (error) {
-      if (signal.aborted) return;
-      const failure = classifyError(error);
-      if (failure === 'cancelled') onCancel();
-      else onFailure(failure);
-    }
+  const readCard = useEffectEvent((signal: AbortSignal) =>
+    readChip({
+      session: nfc.createSession(),
+      reader,
+      signal,
+      t,
+      onPrompt: setPrompt,
+      onProgress: setProgress,
+    })
+  );
+
+  const checkCard = useEffectEvent(async (data: ChipData, signal: AbortSignal) => {
+    setProgress({ phase: 'check', fraction: 0 });
+    const capture = await createCapture(data, includesPortrait);
+    if (!signal.aborted) onComplete(capture);
+  });
+
+  const reportError = useEffectEvent((error: unknown) => {
+    const failure = classifyError(error);
+    if (failure === 'cancelled') onCancel();
+    else onFailure(failure);
   });
 
   useEffect(() => {
     const controller = new AbortController();
-    void captureChip(controller.signal);
+    const { signal } = controller;
+    readCard(signal)
+      .then((data) => checkCard(data, signal))
+      .catch((error: unknown) => {
+        if (!signal.aborted) reportError(error);
+      });
     return () => controller.abort();
   }, []);
 

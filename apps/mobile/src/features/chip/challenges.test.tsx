@@ -1,7 +1,14 @@
 import { base64 } from '@scure/base';
 import { waitFor } from '@testing-library/react-native';
 
-import { createTestNfc, createTestNfcSession, mockApi, renderScreen } from '@/testing';
+import { loadSecrets } from '@/storage';
+import {
+  createMemorySecureStorage,
+  createTestNfc,
+  createTestNfcSession,
+  mockApi,
+  renderScreen,
+} from '@/testing';
 
 import { ChallengePrefetch, refillChallenges, takeChallenge } from './challenges';
 
@@ -62,4 +69,14 @@ test('an organisation without a pool gets eight bytes from the phone', async () 
   await refillChallenges('shop');
 
   expect(takeChallenge('other shop')).toHaveLength(8);
+});
+
+test("a pool under another installation's key is replaced", async () => {
+  mockChallenges();
+  await refillChallenges('shop');
+  await loadSecrets(createMemorySecureStorage());
+
+  await refillChallenges('shop');
+
+  expect(takeChallenge('shop')).toEqual(Uint8Array.of(100));
 });

@@ -22,7 +22,12 @@ interface PooledChallenge {
 const pools = openEncryptedStore('chip-challenges/v1');
 
 function loadPool(organisationId: string): PooledChallenge[] {
-  return JSON.parse(pools.getItem(organisationId) ?? '[]') as PooledChallenge[];
+  try {
+    return JSON.parse(pools.getItem(organisationId) ?? '[]') as PooledChallenge[];
+  } catch {
+    // A backup that is restored to another phone has the pool but not its encryption key.
+    return [];
+  }
 }
 
 function storePool(organisationId: string, pool: readonly PooledChallenge[]): void {

@@ -6,7 +6,7 @@ export const en = {
   },
   access: {
     title: 'Unlock the chip',
-    message: 'It opens with three details printed on the card.',
+    message: 'Three details on the card open it.',
     scan: 'Scan the back of the card',
     scanHint: 'Fills in all three',
     submit: 'Start reading',
