@@ -479,6 +479,69 @@ paths:
                 $ref: "#/components/schemas/ChipCheck"
         default:
           $ref: "#/components/responses/ProblemResponse"
+  /contacts/{id}/identification:
+    get:
+      operationId: GetContactIdentification
+      summary: Get a contact's verification state and beneficial owners.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The state, from the records of all branches.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ContactIdentification"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    put:
+      operationId: LinkContactVerification
+      summary: Link a company to its representative's record, or a foreigner to their own.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VerificationLink"
+      responses:
+        "204":
+          description: The link replaces any earlier one.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /contacts/{id}/beneficial-owners:
+    post:
+      operationId: CreateBeneficialOwner
+      summary: Add a beneficial owner to a company. A company has at most 20.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BeneficialOwner"
+      responses:
+        "204":
+          description: The owner is stored.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /beneficial-owners/{id}:
+    delete:
+      operationId: DeleteBeneficialOwner
+      summary: Remove a beneficial owner.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The owner is removed.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
   /contacts:
     get:
       operationId: ListContacts
@@ -1070,6 +1133,51 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/KycForm"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /legal-settings:
+    get:
+      operationId: ListLegalSettings
+      summary: List each setting's value in effect today and its scheduled changes.
+      x-access: manager
+      responses:
+        "200":
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LegalSettingList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+  /legal-settings/{name}/{effective_from}:
+    put:
+      operationId: SetLegalSetting
+      summary: Set the organisation's value from today or a later date.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/LegalSettingNameParameter"
+        - $ref: "#/components/parameters/EffectiveFrom"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LegalSettingUpdate"
+      responses:
+        "204":
+          description: The value is stored.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+    delete:
+      operationId: DeleteLegalSetting
+      summary: Remove the organisation's value for a date. Statutory values stay.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/LegalSettingNameParameter"
+        - $ref: "#/components/parameters/EffectiveFrom"
+      responses:
+        "204":
+          description: The value is removed.
         default:
           $ref: "#/components/responses/ProblemResponse"
   /live:
@@ -2158,6 +2266,23 @@ components:
       schema:
         type: string
         format: uuid
+    LegalSettingNameParameter:
+      name: name
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/LegalSettingName"
+      x-oapi-codegen-extra-tags:
+        validate: required,enum
+    EffectiveFrom:
+      name: effective_from
+      in: path
+      required: true
+      schema:
+        type: string
+        format: date
+      x-oapi-codegen-extra-tags:
+        validate: required
     ReportMonth:
       name: month
       in: path
@@ -2292,6 +2417,11 @@ components:
         - statement_other_account
         - chip_data_invalid
         - chip_fields_read_only
+        - identification_required
+        - customer_blocked
+        - cash_limit_exceeded
+        - verification_link_mismatch
+        - contact_not_company
         - contact_in_use
         - document_not_editable
         - mixed_tax_treatments
@@ -2361,6 +2491,7 @@ components:
         - bank_statement_imported
         - bank_movement_exempted
         - bank_movement_unexempted
+        - cash_limit_confirmed
         - contact_created
         - contact_updated
         - contact_deleted
@@ -2379,6 +2510,7 @@ components:
         - document_downloaded
         - document_emailed
         - kmts_disclosure_accepted
+        - legal_setting_changed
         - password_set
         - reference_rate_set
         - monthly_report_exported
@@ -3468,6 +3600,100 @@ components:
         - method
         - status
         - missing
+    IssueRequest:
+      properties:
+        confirms_cash_limit:
+          type: boolean
+          description: Issues a cash document although the day's cash total is above the limit.
+        expected_version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        acknowledged_rule_ids:
+          type: array
+          maxItems: 1000
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=1000,dive
+      type: object
+      required:
+        - expected_version
+    IdentificationState:
+      type: string
+      enum:
+        - verified
+        - incomplete
+        - unverified
+    ContactKind:
+      type: string
+      description: A `person` is identified by national ID, and the other kinds by a linked record.
+      enum:
+        - person
+        - company
+        - foreigner
+    ContactIdentification:
+      type: object
+      required:
+        - kind
+        - state
+        - beneficial_owners
+      properties:
+        kind:
+          $ref: "#/components/schemas/ContactKind"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        state:
+          $ref: "#/components/schemas/IdentificationState"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        verification:
+          $ref: "#/components/schemas/VerificationListItem"
+        beneficial_owners:
+          type: array
+          items:
+            $ref: "#/components/schemas/BeneficialOwner"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    VerificationLink:
+      type: object
+      required:
+        - verification_id
+      properties:
+        verification_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+    BeneficialOwner:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: required,min=1,max=200,notblank,text
+        national_id:
+          type: string
+          x-validate: national_id
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,national_id
+        share_percent:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_above=0,decimal_max=100,decimal_scale=2
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,decimal,decimal_above=0,decimal_max=100,decimal_scale=2
     PaymentMethod:
       type: string
       enum:
@@ -4454,24 +4680,6 @@ components:
           maxLength: 500
           x-oapi-codegen-extra-tags:
             validate: required,min=1,max=500,notblank,text
-    IssueRequest:
-      type: object
-      required:
-        - expected_version
-      properties:
-        expected_version:
-          type: integer
-          minimum: 1
-          x-oapi-codegen-extra-tags:
-            validate: min=1
-        acknowledged_rule_ids:
-          type: array
-          maxItems: 1000
-          items:
-            type: string
-            format: uuid
-          x-oapi-codegen-extra-tags:
-            validate: omitempty,max=1000,dive
     SellerCode:
       type: object
       required:
@@ -4716,6 +4924,62 @@ components:
           type: string
           x-oapi-codegen-extra-tags:
             validate: required
+    LegalSettingName:
+      type: string
+      description: Amounts are in TRY, and rates are fractions.
+      enum:
+        - identification_threshold
+        - linked_window_hours
+        - cash_limit
+        - vat_rate
+        - scrap_withholding_rate
+        - goods_withholding_rate
+    LegalSettingList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          description: Ordered by name and date.
+          items:
+            $ref: "#/components/schemas/LegalSetting"
+          x-oapi-codegen-extra-tags:
+            validate: required,dive
+    LegalSetting:
+      type: object
+      required:
+        - name
+        - effective_from
+        - value
+        - is_statutory
+      properties:
+        name:
+          $ref: "#/components/schemas/LegalSettingName"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        effective_from:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags:
+            validate: required
+        value:
+          $ref: "#/components/schemas/Decimal"
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal
+        is_statutory:
+          type: boolean
+          description: False for a value that a manager set.
+    LegalSettingUpdate:
+      type: object
+      required:
+        - value
+      properties:
+        value:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_min=0,decimal_max=10000000000,decimal_scale=4
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal,decimal_min=0,decimal_max=10000000000,decimal_scale=4
     LiveEvent:
       type: object
       required:

@@ -45,6 +45,7 @@ sql:
   - { <<: *feature, queries: internal/integrator, gen: { go: { <<: *go, out: internal/integrator/store } } }
   - { <<: *feature, queries: internal/chip, gen: { go: { <<: *go, out: internal/chip/store } } }
   - { <<: *feature, queries: internal/issuing, gen: { go: { <<: *go, out: internal/issuing/store } } }
+  - { <<: *feature, queries: internal/compliance, gen: { go: { <<: *go, out: internal/compliance/store } } }
   - { <<: *feature, queries: internal/keys, gen: { go: { <<: *go, out: internal/keys/store } } }
   - { <<: *feature, queries: internal/kmts, gen: { go: { <<: *go, out: internal/kmts/store } } }
   - { <<: *feature, queries: internal/legalsettings, gen: { go: { <<: *go, out: internal/legalsettings/store } } }

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import type { App } from '../support/App';
 import { getLatestCode } from '../support/devServer';
 import { expect, test } from '../support/fixtures';
+import { Wizard } from '../support/Wizard';
 
 const BUYER = 'Derya Aksoy';
 
@@ -170,4 +172,42 @@ test("An e-expense voucher is issued with the seller's code", async ({
   await page.getByLabel('6-digit code').fill(await getLatestCode(sellerPhone));
 
   await expect(getVisibleText(page, 'Issued')).toBeVisible();
+});
+
+test.describe('Compliance', () => {
+  test.beforeEach(async ({ api }) => {
+    await api.put('/rates/reference', { body: { metal: 'gold', rate: '2100' } });
+  });
+
+  async function issueSale(app: App, quantity: string, paymentMethod = 'Card') {
+    await app.open('/documents/new');
+    await fillDocument(app.page);
+    await app.page.getByLabel('Quantity').fill(quantity);
+    await app.page.getByLabel('Payment method').selectOption({ label: paymentMethod });
+    await issueInvoice(app.page);
+  }
+
+  test('two sales that together cross the threshold need a verification', async ({ app, page }) => {
+    const wizard = new Wizard(page);
+    await issueSale(app, '170');
+    await expect(getVisibleText(page, 'Issued')).toBeVisible();
+
+    await issueSale(app, '20');
+    await expect(page.getByRole('alertdialog')).toContainText('₺380,000.00');
+    await getButton(page, 'Verify now').click();
+    await wizard.typeIdentity();
+    await wizard.pressNext();
+    await wizard.completeRemainingSteps();
+    await getButton(page, 'Issue invoice').click();
+
+    await expect(getVisibleText(page, 'Issued')).toBeVisible();
+  });
+
+  test('cash above the limit is issued after a confirmation', async ({ app, page }) => {
+    await issueSale(app, '20', 'Cash');
+
+    await getButton(page, 'Issue anyway').click();
+
+    await expect(getVisibleText(page, 'Issued')).toBeVisible();
+  });
 });

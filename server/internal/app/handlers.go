@@ -8,6 +8,7 @@ import (
 	"miyar.app/server/internal/bank"
 	"miyar.app/server/internal/bulkinvoices"
 	"miyar.app/server/internal/chip"
+	"miyar.app/server/internal/compliance"
 	"miyar.app/server/internal/contacts"
 	"miyar.app/server/internal/documents"
 	"miyar.app/server/internal/evidence"
@@ -16,6 +17,7 @@ import (
 	"miyar.app/server/internal/issuing"
 	"miyar.app/server/internal/kmts"
 	"miyar.app/server/internal/kycform"
+	"miyar.app/server/internal/legalsettings"
 	"miyar.app/server/internal/rates"
 	"miyar.app/server/internal/reports"
 	"miyar.app/server/internal/retention"
@@ -36,6 +38,7 @@ type (
 	bankHandler          = bank.Handler
 	bulkInvoicesHandler  = bulkinvoices.Handler
 	chipHandler          = chip.Handler
+	complianceHandler    = compliance.Handler
 	contactsHandler      = contacts.Handler
 	documentsHandler     = documents.Handler
 	evidenceHandler      = evidence.Handler
@@ -44,6 +47,7 @@ type (
 	kmtsHandler          = kmts.Handler
 	issuingHandler       = issuing.Handler
 	kycFormHandler       = kycform.Handler
+	legalSettingsHandler = legalsettings.Handler
 	ratesHandler         = rates.Handler
 	reportsHandler       = reports.Handler
 	retentionHandler     = retention.Handler
@@ -64,6 +68,7 @@ type handlers struct {
 	bankHandler
 	bulkInvoicesHandler
 	chipHandler
+	complianceHandler
 	contactsHandler
 	documentsHandler
 	evidenceHandler
@@ -72,6 +77,7 @@ type handlers struct {
 	kmtsHandler
 	issuingHandler
 	kycFormHandler
+	legalSettingsHandler
 	ratesHandler
 	reportsHandler
 	retentionHandler
@@ -92,6 +98,7 @@ func newHandlers(d Dependencies, s Services) api.StrictServerInterface {
 		bankHandler{Service: s.Bank},
 		bulkInvoicesHandler{Service: s.BulkInvoices},
 		chipHandler{Service: s.Chip},
+		complianceHandler{Service: s.Compliance},
 		contactsHandler{Service: s.Contacts},
 		documentsHandler{Service: s.Documents},
 		evidenceHandler{Service: s.Evidence, Logger: d.Logger},
@@ -100,6 +107,7 @@ func newHandlers(d Dependencies, s Services) api.StrictServerInterface {
 		kmtsHandler{Service: s.KMTS},
 		issuingHandler{Service: s.Issuing},
 		kycFormHandler{Pool: d.Pool},
+		legalSettingsHandler{Service: s.LegalSettings},
 		ratesHandler{Service: s.Rates},
 		reportsHandler{Service: s.Reports},
 		retentionHandler{Service: s.Retention},

@@ -7,6 +7,7 @@ import (
 	"miyar.app/server/internal/bank"
 	"miyar.app/server/internal/bulkinvoices"
 	"miyar.app/server/internal/chip"
+	"miyar.app/server/internal/compliance"
 	"miyar.app/server/internal/contacts"
 	"miyar.app/server/internal/documents"
 	"miyar.app/server/internal/evidence"
@@ -14,6 +15,7 @@ import (
 	"miyar.app/server/internal/issuing"
 	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/kmts"
+	"miyar.app/server/internal/legalsettings"
 	"miyar.app/server/internal/rates"
 	"miyar.app/server/internal/reports"
 	"miyar.app/server/internal/retention"
@@ -34,11 +36,13 @@ type Services struct {
 	Bank          *bank.Service
 	BulkInvoices  *bulkinvoices.Service
 	Chip          *chip.Service
+	Compliance    *compliance.Service
 	Contacts      *contacts.Service
 	Documents     *documents.Service
 	Evidence      *evidence.Service
 	Integrator    *integrator.Service
 	KMTS          *kmts.Service
+	LegalSettings *legalsettings.Service
 	Issuing       *issuing.Service
 	Rates         *rates.Service
 	Reports       *reports.Service
@@ -108,6 +112,10 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 	s.Issuing.RegisterJobs(runner)
 	s.BulkInvoices = &bulkinvoices.Service{Pool: d.Pool, Clock: d.Clock, Jobs: runner, Documents: s.Documents, Issuing: s.Issuing}
 	s.BulkInvoices.RegisterJobs()
+
+	s.LegalSettings = &legalsettings.Service{Pool: d.Pool, Clock: d.Clock}
+	s.Compliance = &compliance.Service{Pool: d.Pool, Clock: d.Clock, Verifications: s.Verifications}
+	s.Issuing.Hooks.BeforeNumbering = append(s.Issuing.Hooks.BeforeNumbering, s.Compliance.CheckIssue)
 
 	return s
 }

@@ -36,6 +36,7 @@ var categoriesByAction = map[api.AuditAction]api.AuditCategory{
 	api.AuditActionIntegratorDisconnected: api.AuditCategorySetting,
 	api.AuditActionOrganisationUpdated:    api.AuditCategorySetting,
 	api.AuditActionReferenceRateSet:       api.AuditCategorySetting,
+	api.AuditActionLegalSettingChanged:    api.AuditCategorySetting,
 	api.AuditActionRuleCreated:            api.AuditCategorySetting,
 	api.AuditActionRuleUpdated:            api.AuditCategorySetting,
 	api.AuditActionSeriesCreated:          api.AuditCategorySetting,

@@ -2,6 +2,7 @@ export { en as appLock } from '@/features/appLock/i18n/en';
 export { en as auth } from '@/features/auth/i18n/en';
 export { en as cardScan } from '@/features/cardScan/i18n/en';
 export { en as chip } from '@/features/chip/i18n/en';
+export { en as compliance } from '@/features/compliance/i18n/en';
 export { en as contacts } from '@/features/contacts/i18n/en';
 export { en as home } from '@/features/home/i18n/en';
 export { en as identity } from '@/features/identity/i18n/en';

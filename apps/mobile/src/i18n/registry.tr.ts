@@ -2,6 +2,7 @@ export { tr as appLock } from '@/features/appLock/i18n/tr';
 export { tr as auth } from '@/features/auth/i18n/tr';
 export { tr as cardScan } from '@/features/cardScan/i18n/tr';
 export { tr as chip } from '@/features/chip/i18n/tr';
+export { tr as compliance } from '@/features/compliance/i18n/tr';
 export { tr as contacts } from '@/features/contacts/i18n/tr';
 export { tr as home } from '@/features/home/i18n/tr';
 export { tr as identity } from '@/features/identity/i18n/tr';

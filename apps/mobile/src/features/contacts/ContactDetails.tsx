@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 
 import { api, invalidateResources, type Contact } from '@/api';
 import { Button, Icon, RowGroup, Section, ValueRow } from '@/components';
+import { IdentificationSections } from '@/features/compliance';
 import { copyText, requestConfirmation, showToast } from '@/feedback';
 import { formatPhone } from '@/format';
 import { useTranslation } from '@/i18n';
@@ -69,6 +70,7 @@ export function ContactDetails({ contact }: { readonly contact: Contact }) {
           value={[contact.address, contact.district, contact.city].filter(Boolean).join(', ')}
         />
       </RowGroup>
+      <IdentificationSections contactId={contact.id} />
       <Section label={t('contacts.registration.title')}>
         <RegistrationCheck contact={contact} />
       </Section>

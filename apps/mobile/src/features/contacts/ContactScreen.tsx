@@ -15,6 +15,7 @@ import {
   Tag,
   Text,
 } from '@/components';
+import { IdentificationTag } from '@/features/compliance';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
 
@@ -87,6 +88,7 @@ function ContactHeading({ contact }: { readonly contact: Contact }) {
         </Text>
         <View className="flex-row flex-wrap items-center gap-2">
           <TaxIdText taxId={contact.tax_id} />
+          <IdentificationTag contactId={contact.id} />
           {contact.einvoice_registered && (
             <Tag label={t('contacts.registration.tag')} tone="success" />
           )}

@@ -7,11 +7,11 @@ export const resourcesByEventType: Record<LiveEventType, readonly string[]> = {
   document: ['documents', 'bulk-invoices', 'bank-movements'],
   heartbeat: [],
   product: ['products'],
-  rates: ['rates'],
+  rates: ['rates', 'legal-settings'],
   rule: ['rules', 'bank-movements'],
   series: ['series'],
   sms_account: ['integrations'],
   stock_batch: ['products'],
   team: ['profile', 'users', 'devices', 'kyc-form'],
-  verification: ['verifications'],
+  verification: ['verifications', 'contacts'],
 };

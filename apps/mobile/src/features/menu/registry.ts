@@ -6,6 +6,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Plug from 'lucide-react-native/icons/plug';
+import Scale from 'lucide-react-native/icons/scale';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Store from 'lucide-react-native/icons/store';
@@ -34,6 +35,7 @@ const management: readonly NavigationEntry[] = [
   { icon: Plug, labelKey: 'integrations.title', href: '/integrations' },
   { icon: Hash, labelKey: 'series.title', href: '/series' },
   { icon: MessageSquareWarning, labelKey: 'rules.title', href: '/rules' },
+  { icon: Scale, labelKey: 'compliance.settings.title', href: '/legal-settings' },
 ];
 
 const account: readonly NavigationEntry[] = [

@@ -47,6 +47,9 @@ export function VerificationRow({ row, onShowStatus }: VerificationRowProps) {
           <Text variant="caption" color={needsAttention ? tile.tone : 'textSecondary'}>
             {row.status === 'draft' && !row.queueItem ? formatMissingItems(row.missing, t) : label}
           </Text>
+          {row.chip_outcome === 'failed' && (
+            <Text variant="caption" color="error">{` · ${t('chip.tags.failed')}`}</Text>
+          )}
         </>
       }
       onPress={row.queueItem ? onShowStatus : () => openVerification(row.id)}

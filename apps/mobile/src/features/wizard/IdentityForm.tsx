@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import type { Identity, IdentityDocumentType } from '@/api';
-import { Button, ErrorNotice, Notice, StepHeading } from '@/components';
+import { Button, ErrorNotice, StepHeading } from '@/components';
 import type { DocumentScan } from '@/features/cardScan';
 import { isDocumentExpired } from '@/features/identity';
 import { parseDate } from '@/format';
@@ -12,6 +12,7 @@ import { confirmDiscard } from '@/navigation';
 import { useIsManager } from '@/session';
 
 import type { Draft } from './draft';
+import { ExpiredCardNotice } from './ExpiredCardNotice';
 import { IdentityInput } from './IdentityInput';
 import {
   convertScannedDocument,
@@ -68,15 +69,7 @@ export function IdentityForm({
       footer={
         <>
           <ErrorNotice error={error} />
-          {isExpired && (
-            <Notice
-              tone={isManager ? 'warning' : 'error'}
-              title={t('wizard.expired.title')}
-              message={t(
-                isManager ? 'wizard.expired.managerMessage' : 'wizard.expired.staffMessage'
-              )}
-            />
-          )}
+          {isExpired && <ExpiredCardNotice />}
           <Button
             label={t('common.next')}
             onPress={submit}

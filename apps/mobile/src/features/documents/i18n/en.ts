@@ -86,7 +86,6 @@ export const en = {
     scrap: 'Tax-exempt trader, scrap',
     goods: 'Tax-exempt trader, other goods',
   },
-  verified: 'Verified',
   fromMovement: 'From a bank movement',
   differsFromMovement: 'The total differs from the bank movement of {{amount}}.',
   belowMetalValue: 'A price is below its bullion value, so that line has no VAT.',

@@ -88,7 +88,6 @@ export const tr: typeof en = {
     scrap: 'Muaf esnaf, hurda',
     goods: 'Muaf esnaf, diğer mallar',
   },
-  verified: 'Doğrulandı',
   fromMovement: 'Banka hareketinden',
   differsFromMovement: 'Toplam, {{amount}} tutarındaki banka hareketinden farklı.',
   belowMetalValue: 'Fiyat külçe bedelinin altında; o satırda KDV oluşmaz.',

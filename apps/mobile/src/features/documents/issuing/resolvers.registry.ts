@@ -1,4 +1,5 @@
 import { api, type ApiError, type ApiErrorCode, type IssueRequest } from '@/api';
+import { confirmCashLimit, offerVerification } from '@/features/compliance';
 import { confirmWarnings, getUnacknowledgedWarnings } from '@/features/rules';
 
 import { showPrompt } from './prompts';
@@ -9,6 +10,8 @@ export type Confirmations = Omit<IssueRequest, 'expected_version'>;
 export type Resolver = (error: ApiError, documentId: string) => Promise<Confirmations | null>;
 
 export const resolvers: Partial<Record<ApiErrorCode, Resolver>> = {
+  cash_limit_exceeded: confirmCashLimit,
+  identification_required: offerVerification,
   reference_rate_required: async ({ params }) => {
     const metal = params.metal === 'silver' ? 'silver' : 'gold';
     return (await showPrompt({ kind: 'referenceRate', metal })) ? {} : null;

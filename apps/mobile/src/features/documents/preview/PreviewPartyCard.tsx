@@ -1,7 +1,5 @@
-import Lock from 'lucide-react-native/icons/lock';
-
 import type { Contact, DocumentType, SeriesKind } from '@/api';
-import { Tag } from '@/components';
+import { IdentificationTag } from '@/features/compliance';
 import { useSeriesList } from '@/features/series';
 import { useTranslation } from '@/i18n';
 
@@ -33,11 +31,7 @@ export function PreviewPartyCard({ docType, content, contact, seriesKind }: Prev
     <PartyCard
       name={contact.name}
       subtitle={showsRegistration ? registrationText : contact.tax_id}
-      tag={
-        contact.verification_id !== undefined && (
-          <Tag tone="success" icon={Lock} label={t('documents.verified')} />
-        )
-      }
+      tag={<IdentificationTag contactId={contact.id} />}
       branchId={content.branch_id}
       seriesPrefix={series?.prefix ?? t('series.modes.default')}
       paymentMethod={content.payment_method}

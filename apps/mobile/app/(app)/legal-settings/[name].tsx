@@ -1,0 +1,1 @@
+export { LegalSettingEditorScreen as default } from '@/features/compliance/LegalSettingEditorScreen';

@@ -1,0 +1,1 @@
+export { LegalSettingsScreen as default } from '@/features/compliance/LegalSettingsScreen';

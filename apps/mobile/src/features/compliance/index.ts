@@ -1,0 +1,4 @@
+export { IdentificationSections } from './IdentificationSections';
+export { IdentificationTag } from './IdentificationTag';
+export { confirmCashLimit, offerVerification } from './issuePrompts';
+export { linkVerification } from './queries';

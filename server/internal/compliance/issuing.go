@@ -1,0 +1,146 @@
+package compliance
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/samber/lo"
+	"github.com/shopspring/decimal"
+
+	"miyar.app/server/internal/accounts"
+	"miyar.app/server/internal/api"
+	"miyar.app/server/internal/audit"
+	"miyar.app/server/internal/clock"
+	"miyar.app/server/internal/compliance/store"
+	"miyar.app/server/internal/issuing"
+	"miyar.app/server/internal/legalsettings"
+	"miyar.app/server/internal/problem"
+	"miyar.app/server/internal/screening"
+)
+
+const (
+	identificationThreshold = legalsettings.Name(api.LegalSettingNameIdentificationThreshold)
+	linkedWindowHours       = legalsettings.Name(api.LegalSettingNameLinkedWindowHours)
+	cashLimit               = legalsettings.Name(api.LegalSettingNameCashLimit)
+)
+
+// CheckIssue is an issuing.IssueHook. The contact is locked, so parallel documents see each other.
+func (s *Service) CheckIssue(ctx context.Context, tx pgx.Tx, attempt issuing.Attempt) error {
+	orgID := attempt.Actor.OrgID
+	if err := s.checkSanctions(ctx, tx, orgID, attempt.Contact); err != nil {
+		return err
+	}
+	if attempt.Record.DocType == api.DocumentTypeDispatch {
+		return nil
+	}
+	organisation, err := accounts.GetOrganisation(ctx, tx, orgID)
+	if err != nil {
+		return err
+	}
+	settings, err := legalsettings.GetValues(ctx, tx, orgID, s.Clock.Now())
+	if err != nil {
+		return err
+	}
+	if accounts.IsObligedSector(organisation.Sector) {
+		if err := s.checkThreshold(ctx, tx, attempt, settings); err != nil {
+			return err
+		}
+	}
+	// VUK communiqué 459 allows car rental firms no cash at all.
+	return s.checkCash(ctx, tx, attempt, lo.Ternary(organisation.Sector == api.SectorCarRental, decimal.Zero, settings[cashLimit]))
+}
+
+// checkSanctions fails if the contact, its representative or a beneficial owner has a confirmed match.
+func (s *Service) checkSanctions(ctx context.Context, tx pgx.Tx, orgID uuid.UUID, contact api.Contact) error {
+	personDigests, err := s.listRelatedPersons(ctx, tx, orgID, contact)
+	if err != nil {
+		return err
+	}
+	for _, personDigest := range personDigests {
+		isConfirmed, err := screening.HasConfirmedPerson(ctx, tx, orgID, personDigest)
+		if err != nil {
+			return err
+		}
+		if isConfirmed {
+			return problem.New(problem.Conflict, api.ErrorCodeCustomerBlocked, "a manager's decision blocks contact %s", contact.ID)
+		}
+	}
+	return nil
+}
+
+func (s *Service) listRelatedPersons(ctx context.Context, tx pgx.Tx, orgID uuid.UUID, contact api.Contact) ([][]byte, error) {
+	var personDigests [][]byte
+	contactDigest, err := s.findPersonDigest(ctx, tx, orgID, contact)
+	if err != nil {
+		return nil, err
+	}
+	if contactDigest != nil {
+		personDigests = append(personDigests, contactDigest)
+	}
+	owners, err := listOwners(ctx, tx, contact.ID)
+	if err != nil {
+		return nil, err
+	}
+	for _, owner := range owners {
+		if owner.NationalID == nil {
+			continue
+		}
+		ownerDigest, err := s.Verifications.ComputePersonDigest(ctx, tx, orgID, *owner.NationalID)
+		if err != nil {
+			return nil, err
+		}
+		personDigests = append(personDigests, ownerDigest)
+	}
+	return personDigests, nil
+}
+
+func (s *Service) checkThreshold(ctx context.Context, tx pgx.Tx, attempt issuing.Attempt, settings map[legalsettings.Name]decimal.Decimal) error {
+	threshold := settings[identificationThreshold]
+	window := time.Duration(settings[linkedWindowHours].Ceil().IntPart()) * time.Hour
+	linkedTotal, err := sumDocuments(ctx, tx, attempt, store.SumOtherDocumentsParams{IssuedFrom: s.Clock.Now().Add(-window)})
+	if err != nil || linkedTotal.LessThan(threshold) {
+		return err
+	}
+	records, err := s.listRecords(ctx, tx, attempt.Actor.OrgID, attempt.Contact)
+	if err != nil || lo.SomeBy(records, isComplete) {
+		return err
+	}
+	return problem.New(problem.Conflict, api.ErrorCodeIdentificationRequired,
+		"linked total %s reaches threshold %s without a complete verification", linkedTotal, threshold).
+		WithParam("total", linkedTotal).WithParam("limit", threshold).
+		WithParam("contact_id", attempt.Contact.ID).WithParam("branch_id", attempt.Record.BranchID)
+}
+
+// checkCash adds up one customer's cash documents of the same business date.
+func (s *Service) checkCash(ctx context.Context, tx pgx.Tx, attempt issuing.Attempt, limit decimal.Decimal) error {
+	if lo.FromPtr(attempt.Record.PaymentMethod) != api.PaymentMethodCash {
+		return nil
+	}
+	now := s.Clock.Now()
+	year, month, day := clock.ToBusinessDate(now).Date()
+	startOfDay := time.Date(year, month, day, 0, 0, 0, 0, clock.Istanbul)
+	cashTotal, err := sumDocuments(ctx, tx, attempt, store.SumOtherDocumentsParams{IssuedFrom: startOfDay, IsCashOnly: true})
+	if err != nil || cashTotal.LessThanOrEqual(limit) {
+		return err
+	}
+	if !lo.FromPtr(attempt.Request.ConfirmsCashLimit) {
+		return problem.New(problem.Conflict, api.ErrorCodeCashLimitExceeded, "cash total %s is above limit %s", cashTotal, limit).
+			WithParam("total", cashTotal).WithParam("limit", limit)
+	}
+	return audit.RecordEvent(ctx, tx, attempt.Actor, audit.Event{
+		Action: api.AuditActionCashLimitConfirmed, SubjectID: attempt.Record.ID, BranchID: attempt.Record.BranchID, OccurredAt: now,
+	})
+}
+
+// sumDocuments returns the amount of the attempt plus that of its contact's documents that match filter.
+func sumDocuments(ctx context.Context, tx pgx.Tx, attempt issuing.Attempt, filter store.SumOtherDocumentsParams) (decimal.Decimal, error) {
+	filter.ContactID, filter.DocumentID = attempt.Contact.ID, attempt.Record.ID
+	otherTotal, err := store.New(tx).SumOtherDocuments(ctx, filter)
+	if err != nil {
+		return decimal.Zero, fmt.Errorf("sum documents of contact %s: %w", attempt.Contact.ID, err)
+	}
+	return otherTotal.Add(attempt.Record.SumLines().Amount), nil
+}

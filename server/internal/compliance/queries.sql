@@ -1,0 +1,38 @@
+-- name: FindLinkedPersonDigest :one
+SELECT person_digest FROM verification_persons
+WHERE verification_id = coalesce(
+    (SELECT l.verification_id FROM contact_verifications l WHERE l.contact_id = @contact_id),
+    sqlc.narg(source_verification_id)::uuid
+);
+
+-- name: ListPersonRecordIDs :many
+SELECT v.id FROM verification_persons p
+JOIN verifications v ON v.id = p.verification_id
+WHERE p.org_id = @org_id AND p.person_digest = @person_digest
+ORDER BY cardinality(v.missing), v.created_at DESC
+LIMIT 10;
+
+-- name: UpsertLink :exec
+INSERT INTO contact_verifications (contact_id, verification_id) VALUES (@contact_id, @verification_id)
+ON CONFLICT (contact_id) DO UPDATE SET verification_id = excluded.verification_id;
+
+-- name: ListBeneficialOwners :many
+SELECT id, name, national_id, share_percent FROM beneficial_owners
+WHERE contact_id = @contact_id
+ORDER BY share_percent DESC NULLS LAST, name;
+
+-- name: InsertBeneficialOwner :exec
+INSERT INTO beneficial_owners (id, contact_id, name, national_id, share_percent)
+VALUES (@id, @contact_id, @name, @national_id, @share_percent);
+
+-- name: DeleteBeneficialOwner :one
+DELETE FROM beneficial_owners o USING contacts c
+WHERE o.id = @id AND c.id = o.contact_id AND c.org_id = @org_id
+RETURNING o.contact_id;
+
+-- name: SumOtherDocuments :one
+-- A send that is still in flight has issued_at, so it counts.
+SELECT coalesce(sum(total_amount), 0)::numeric FROM documents
+WHERE contact_id = @contact_id AND issued_at >= @issued_from::timestamptz AND id <> @document_id
+    AND status <> 'cancelled' AND doc_type <> 'dispatch'
+    AND (NOT @is_cash_only::boolean OR payment_method = 'cash');
