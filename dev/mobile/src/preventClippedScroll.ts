@@ -3,9 +3,9 @@
 document.addEventListener(
   'scroll',
   ({ target }) => {
-    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
-      target.scrollTop = 0;
-    }
+    // Assigning scrollTop would also cancel a smooth horizontal scroll.
+    if (!(target instanceof HTMLDivElement) || target.scrollTop === 0) return;
+    if (getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
   },
   { capture: true }
 );

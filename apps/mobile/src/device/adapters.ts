@@ -3,10 +3,12 @@ import { createContext, use, type ComponentType, type Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import type { CameraPermission, CardCameraProps } from './camera';
+import type { PickFile } from './filePicker';
 import type { Network } from './network';
 import type { Nfc } from './nfc';
 import type { PhotoDecoder } from './photoDecoder';
 import type { PrivateFiles } from './privateFiles';
+import type { QrScanner } from './qrScanner';
 import type { SecureStorage } from './secureStorage';
 import type { DeviceSecurity } from './security';
 import type { Sharing } from './sharing';
@@ -24,6 +26,8 @@ export interface Adapters {
   readonly network: Network;
   readonly nfc: Nfc;
   readonly privateFiles: PrivateFiles;
+  readonly pickFile: PickFile;
+  readonly qrScanner: QrScanner;
   readonly secureStorage: SecureStorage;
   readonly security: DeviceSecurity;
   readonly sharing: Sharing;

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Menu from 'lucide-react-native/icons/menu';
 
 import type { TranslationKey } from '@/i18n';
@@ -17,5 +18,6 @@ export const tabs: readonly TabDefinition[] = [
   { routeName: 'index', icon: House, labelKey: 'home.tab' },
   { routeName: 'verifications', icon: IdCard, labelKey: 'verifications.title' },
   { routeName: 'documents', icon: FileText, labelKey: 'documents.title' },
+  { routeName: 'bank', icon: Landmark, labelKey: 'bank.tab' },
   { routeName: 'menu', icon: Menu, labelKey: 'menu.title' },
 ];

@@ -30,6 +30,8 @@ export function createTestAdapters(): Adapters {
     network: { subscribe: () => jest.fn() },
     nfc: createTestNfc(),
     privateFiles: createMemoryFiles(),
+    pickFile: () => Promise.resolve({ status: 'cancelled' }),
+    qrScanner: { Camera: () => null, scanGalleryImage: () => Promise.resolve(undefined) },
     secureStorage: createMemorySecureStorage(),
     security: {
       authenticateUser: () => Promise.resolve('accepted'),

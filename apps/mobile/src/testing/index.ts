@@ -5,6 +5,7 @@ export * from './documents';
 export * from './mockApi';
 export * from './nfc';
 export * from './profiles';
+export * from './qrScanner';
 export * from './records';
 export * from './render';
 export * from './sanctions';

@@ -4,11 +4,13 @@ import type { Adapters } from '@/device/adapters';
 
 import { apiUrl } from '../apiUrl';
 import { cameraPermission, CardCamera } from './CardCamera';
+import { pickFile } from './filePicker';
 import { network } from './network';
 import { nfc } from './nfc';
 import { loadOnnxRuntime } from './onnxRuntime';
 import { decodePhoto } from './photoDecoder';
 import { privateFiles } from './privateFiles';
+import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
 import { security } from './security';
 import { sharing } from './sharing';
@@ -24,6 +26,8 @@ export const devAdapters: Adapters = {
   network,
   nfc,
   privateFiles,
+  pickFile,
+  qrScanner,
   secureStorage,
   security,
   sharing,

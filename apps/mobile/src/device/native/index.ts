@@ -5,10 +5,12 @@ import { Platform } from 'react-native';
 import type { Adapters } from '../adapters';
 import { getApiUrl } from './apiUrl';
 import { cameraPermission, CardCamera } from './CardCamera';
+import { pickFile } from './filePicker';
 import { network } from './network';
 import { nfc } from './nfc';
 import { decodePhoto } from './photoDecoder';
 import { privateFiles } from './privateFiles';
+import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
 import { security } from './security';
 import { sharing } from './sharing';
@@ -25,6 +27,8 @@ export const nativeAdapters: Adapters = {
   network,
   nfc,
   privateFiles,
+  pickFile,
+  qrScanner,
   secureStorage,
   security,
   sharing,

@@ -3,11 +3,13 @@ import Gem from 'lucide-react-native/icons/gem';
 import Hash from 'lucide-react-native/icons/hash';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Landmark from 'lucide-react-native/icons/landmark';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Plug from 'lucide-react-native/icons/plug';
 import Scale from 'lucide-react-native/icons/scale';
 import ScanFace from 'lucide-react-native/icons/scan-face';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Store from 'lucide-react-native/icons/store';
 import UserCog from 'lucide-react-native/icons/user-cog';
@@ -19,11 +21,13 @@ const records: readonly NavigationEntry[] = [
   // Lists that the business keeps.
   { icon: Users, labelKey: 'contacts.title', href: '/contacts' },
   { icon: Gem, labelKey: 'stock.title', href: '/products' },
+  { icon: Landmark, labelKey: 'bank.accounts.title', href: '/bank-accounts' },
 ];
 
 const lookups: readonly NavigationEntry[] = [
   // Searches in outside registries.
   { icon: ShieldAlert, labelKey: 'sanctions.title', href: '/sanctions' },
+  { icon: ScanLine, labelKey: 'kmts.title', href: '/kmts' },
 ];
 
 const management: readonly NavigationEntry[] = [

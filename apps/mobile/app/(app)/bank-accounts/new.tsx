@@ -1,0 +1,1 @@
+export { AccountEditorScreen as default } from '@/features/bank/accounts/AccountEditorScreen';

@@ -1,0 +1,1 @@
+export { KmtsHistoryScreen as default } from '@/features/kmts/KmtsHistoryScreen';

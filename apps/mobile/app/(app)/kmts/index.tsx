@@ -1,0 +1,1 @@
+export { KmtsScreen as default } from '@/features/kmts/KmtsScreen';

@@ -1,0 +1,2 @@
+export { HomeAccounts } from './accounts/HomeAccounts';
+export { useBankAttention } from './movements/useBankAttention';

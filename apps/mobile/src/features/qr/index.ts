@@ -1,0 +1,2 @@
+export { QrViewfinder } from './QrViewfinder';
+export { useGalleryScan } from './useGalleryScan';

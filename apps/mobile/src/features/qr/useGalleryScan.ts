@@ -1,0 +1,18 @@
+import { useAdapters } from '@/device/adapters';
+import { showToast } from '@/feedback';
+import { useTranslation } from '@/i18n';
+
+/** Returns a function that reads the one QR code of a chosen image and passes it to `onScan`. */
+export function useGalleryScan(onScan: (payload: string) => void): () => Promise<void> {
+  const { t } = useTranslation();
+  const { qrScanner } = useAdapters();
+
+  return async () => {
+    const payloads = await qrScanner.scanGalleryImage();
+    if (payloads === undefined) return;
+    const [payload] = payloads;
+    if (payload === undefined) showToast(t('qr.noCode'), 'error');
+    else if (new Set(payloads).size > 1) showToast(t('qr.severalCodes'), 'error');
+    else onScan(payload);
+  };
+}
