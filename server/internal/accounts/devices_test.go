@@ -69,3 +69,10 @@ func TestRevokedDeviceIsNotListed(t *testing.T) {
 
 	assert.NotContains(t, listDevices(server.Manager), server.Shop.Staff.SessionID)
 }
+
+func TestManagerSeesOnlyDevicesWithinTheirBranches(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	assert.Equal(t, []uuid.UUID{server.Shop.OtherBranchManager.SessionID}, lo.Keys(listDevices(server.OtherBranchManager)))
+}

@@ -3,7 +3,7 @@ import type { LiveEventType } from '@/api';
 /** The first segments of the query keys that each event makes stale. */
 export const resourcesByEventType: Record<LiveEventType, readonly string[]> = {
   bank_account: ['bank-accounts', 'bank-movements'],
-  contact: ['contacts'],
+  contact: ['contacts', 'bank-movements'],
   document: ['documents', 'bulk-invoices', 'bank-movements'],
   heartbeat: [],
   product: ['products'],

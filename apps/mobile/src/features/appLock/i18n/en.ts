@@ -18,5 +18,5 @@ export const en = {
     title: 'Miyar is locked',
     message: 'Unlock with your face, fingerprint or phone passcode.',
   },
-  customer: { title: 'Thank you', message: 'Please hand the phone back to the member of staff.' },
+  customer: { title: 'Thank you', message: 'Please hand the phone back to our staff.' },
 };

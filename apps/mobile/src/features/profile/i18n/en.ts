@@ -27,7 +27,7 @@ export const en = {
     },
   },
   errors: {
-    password_wrong: 'The password is wrong for this number. Attempts left: {{attempts_left}}.',
+    password_wrong: 'Wrong password. Attempts left: {{attempts_left}}.',
     password_locked: 'Too many wrong passwords. Sign in by SMS, or try again in 15 minutes.',
   },
 };

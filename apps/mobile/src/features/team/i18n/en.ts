@@ -74,7 +74,7 @@ export const en = {
     revocation: {
       action: 'Sign out {{user}} on {{device}}',
       title: 'Sign out this device?',
-      message: '{{user}} signed in on {{device}} on {{time}}. They will have to sign in again.',
+      message: '{{user}} signed in with {{device}} on {{time}}. They will have to sign in again.',
       confirm: 'Sign out',
       done: 'Device signed out',
     },
