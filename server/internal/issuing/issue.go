@@ -82,10 +82,10 @@ func (s *Service) issueDraft(ctx context.Context, actor access.Actor, draft docu
 		}
 	}
 	for {
-		if err := s.waitForLease(ctx, plan.series.ID, deadline, func(store.SendLease) bool { return true }); err != nil {
+		if err := s.numberAndSend(ctx, plan); !errors.Is(err, errLeaseTaken) {
 			return err
 		}
-		if err := s.numberAndSend(ctx, plan); !errors.Is(err, errLeaseTaken) {
+		if err := s.waitForLease(ctx, plan.series.ID, deadline, func(store.SendLease) bool { return true }); err != nil {
 			return err
 		}
 	}

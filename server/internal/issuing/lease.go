@@ -22,7 +22,7 @@ const (
 	leaseMargin      = 10 * time.Second
 )
 
-// errLeaseTaken reports that another instance took the lease first.
+// errLeaseTaken reports that the series has an unresolved send.
 var errLeaseTaken = errors.New("send lease is taken")
 
 func newSeriesBusyError(seriesID uuid.UUID) error {
