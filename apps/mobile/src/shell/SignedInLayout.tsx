@@ -17,10 +17,10 @@ export function SignedInLayout() {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
         </Stack>
+        {Object.entries(sessionServices).map(([name, Service]) => (
+          <Service key={name} />
+        ))}
       </BottomSheetModalProvider>
-      {Object.entries(sessionServices).map(([name, Service]) => (
-        <Service key={name} />
-      ))}
     </AppLock>
   );
 }

@@ -27,11 +27,17 @@ test('a rejected key shows the cause', async () => {
 
   await submitAccessKey();
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('Mysoft did not accept the access key.');
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Mysoft did not accept the access key.'
+  );
 });
 
 test('the card names the connected company', async () => {
-  mockApi('get', '/integrations/einvoice', { einvoice_integrator: 'mysoft', company_name: 'Örnek Kuyumculuk', connected_at: '2027-01-08T09:00:00Z' });
+  mockApi('get', '/integrations/einvoice', {
+    einvoice_integrator: 'mysoft',
+    company_name: 'Örnek Kuyumculuk',
+    connected_at: '2027-01-08T09:00:00Z',
+  });
 
   await renderScreen(<MysoftCard />);
 

@@ -39,11 +39,20 @@ export function BulkProgressScreen() {
   );
 }
 
+/** Stops when the user declines a question. */
+async function retryRows(rows: readonly DocumentListItem[]): Promise<void> {
+  for (const row of rows) {
+    if (!(await issueDocument(row))) return;
+  }
+}
+
 function ProgressCard({ rows }: { readonly rows: readonly DocumentListItem[] }) {
   const { t } = useTranslation();
   const pendingCount = rows.filter(isInProgress).length;
   const issuedCount = rows.filter(({ send_state }) => send_state === 'accepted').length;
-  const failedCount = rows.filter(({ status }) => status === 'failed').length;
+  const failedRows = rows.filter(({ status }) => status === 'failed');
+  const failedCount = failedRows.length;
+  const retryAll = useMutation({ mutationFn: retryRows });
   const title = t('documents.bulk.progress', { issuedCount, rowCount: rows.length });
 
   return (
@@ -61,6 +70,16 @@ function ProgressCard({ rows }: { readonly rows: readonly DocumentListItem[] }) 
         <Text variant="caption" color="error">
           {t('documents.failed.count', { count: failedCount })}
         </Text>
+      )}
+      {failedCount > 1 && (
+        <Button
+          label={t('documents.bulk.retryAll')}
+          variant="secondary"
+          size="small"
+          onPress={() => retryAll.mutateAsync(failedRows)}
+          isLoading={retryAll.isPending}
+          requiresConnection
+        />
       )}
     </Card>
   );

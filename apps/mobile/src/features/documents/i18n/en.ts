@@ -225,6 +225,7 @@ export const en = {
     buyer: 'Buyer {{number}}',
     sender: 'Sender: {{name}}',
     addRow: 'Add row',
+    retryAll: 'Retry all',
     removeRow: 'Remove row {{number}}',
     applyBranch: 'Apply branch to all',
     invalidRow: 'Check row {{number}}.',

@@ -225,6 +225,7 @@ export const tr: typeof en = {
     buyer: '{{number}}. alıcı',
     sender: 'Gönderen: {{name}}',
     addRow: 'Satır ekle',
+    retryAll: 'Tümünü tekrar dene',
     removeRow: '{{number}}. satırı kaldır',
     applyBranch: 'Şubeyi tümüne uygula',
     invalidRow: '{{number}}. satırı kontrol edin.',
