@@ -29,6 +29,15 @@ test('Contacts', async ({ app, page, t, saveScreenshot }) => {
   await saveScreenshot('contacts-editor');
 });
 
+test('A contact from a verification', async ({ app, api, page, t, saveScreenshot }) => {
+  const { items } = await api.get('/verifications', { query: { search: 'derya' } });
+  await app.open(`/verifications/${items[0]?.id}`);
+  await page
+    .getByRole('button', { name: t('contacts.verification.create') })
+    .scrollIntoViewIfNeeded();
+  await saveScreenshot('contacts-from-verification');
+});
+
 test.describe('A new shop', () => {
   test.use({ organisationOptions: {} });
 

@@ -14,6 +14,18 @@ test('Series', async ({ app, page, t, saveScreenshot }) => {
   await saveScreenshot('series-new');
 });
 
+test('Series in an invoice', async ({ app, page, t, saveScreenshot }) => {
+  await app.open('/documents/new?doc_type=invoice');
+  await page.getByRole('radio', { name: t('series.modes.other') }).click();
+  await page.getByRole('button', { name: t('series.add') }).click();
+  await page.getByLabel(t('series.prefix')).fill('B');
+  await saveScreenshot('series-field-new');
+
+  await page.getByRole('button', { name: t('series.saveAndSelect') }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await saveScreenshot('series-field');
+});
+
 test.describe('A new shop', () => {
   test.use({ organisationOptions: {} });
 

@@ -50,6 +50,28 @@ test.describe('in the sample shop', () => {
     await expect(page.getByRole('heading', { name: 'Derya Karagöz' })).toBeVisible();
   });
 
+  test('an invoice in the account opens its document', async ({ app, page }) => {
+    await app.open('/contacts');
+
+    await page.getByRole('button', { name: 'Altınbaşak' }).click();
+    await page
+      .getByRole('button', { name: /^Invoice/ })
+      .first()
+      .click();
+    await page.getByRole('button', { name: 'Open document' }).click();
+
+    await expect(page).toHaveURL(/\/documents\/[\da-f-]{36}/);
+  });
+
+  test('a new invoice from a contact has that buyer', async ({ app, page }) => {
+    await app.open('/contacts');
+
+    await page.getByRole('button', { name: 'Burak Işık' }).click();
+    await page.getByRole('button', { name: 'New invoice' }).click();
+
+    await expect(page.getByRole('button', { name: 'Buyer: Burak Işık' })).toBeVisible();
+  });
+
   test('the registration check reports a registered company', async ({ app, api, page }) => {
     const { id } = await api.post('/contacts', {
       body: { id: randomUUID(), name: 'Ege Altın A.Ş.', tax_id: '6271036106' },

@@ -35,7 +35,7 @@ export function ValueRow({
         weight="medium"
         color={value === '' ? 'textTertiary' : valueColor}
         isMonospaced={isMonospaced}
-        className="flex-1 text-right">
+        className="min-w-0 flex-1 text-right">
         {value === '' ? '—' : value}
       </Text>
       {trailing}

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { router } from 'expo-router';
 
 import { api, invalidateResources, type AccountEntry } from '@/api';
 import { Button, RowGroup, Sheet, ValueRow } from '@/components';
@@ -35,6 +36,11 @@ function EntryDetails({ entry, onClose }: Required<AccountEntrySheetProps>) {
   const branch = useProfile().branches.find(({ id }) => id === entry.branch_id);
   const isReversible =
     useIsManager() && entry.document_id === undefined && !entry.is_reversal && !entry.is_reversed;
+
+  function openDocument() {
+    onClose();
+    router.push(`/documents/${entry.document_id}`);
+  }
 
   async function reverseEntry() {
     const isConfirmed = await requestConfirmation({
@@ -74,6 +80,13 @@ function EntryDetails({ entry, onClose }: Required<AccountEntrySheetProps>) {
         <ValueRow label={t('common.branch')} value={branch?.name} />
         <ValueRow label={t('contacts.account.createdBy')} value={entry.created_by_name} />
       </RowGroup>
+      {entry.document_id !== undefined && (
+        <Button
+          label={t('contacts.account.openDocument')}
+          variant="secondary"
+          onPress={openDocument}
+        />
+      )}
       {isReversible && (
         <Button
           label={t('contacts.account.reverse')}

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
@@ -46,13 +47,26 @@ export function ContactScreen() {
     <StackScreen
       title={t('contacts.contact')}
       actions={
-        <IconButton
-          icon={Pencil}
-          variant="subtle"
-          label={t('common.edit')}
-          onPress={() => router.push(`/contacts/${contact.id}/edit`)}
-          className="-mr-2.5"
-        />
+        <>
+          <IconButton
+            icon={FilePlus}
+            variant="subtle"
+            label={t('contacts.account.newInvoice')}
+            onPress={() =>
+              router.push({
+                pathname: '/documents/new',
+                params: { doc_type: 'invoice', contact_id: contact.id },
+              })
+            }
+          />
+          <IconButton
+            icon={Pencil}
+            variant="subtle"
+            label={t('common.edit')}
+            onPress={() => router.push(`/contacts/${contact.id}/edit`)}
+            className="-mr-2.5"
+          />
+        </>
       }
       layout={tab === 'account' ? 'fill' : 'scroll'}
       onRefresh={query.refetch}

@@ -4,7 +4,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import Users from 'lucide-react-native/icons/users';
 
 import { api, invalidateResources, useIsOnline, type Verification } from '@/api';
-import { NavigationRow, RowGroup, Spinner } from '@/components';
+import { NavigationRow, RowGroup, Section, Spinner } from '@/components';
 import { showErrorToast, showToast } from '@/feedback';
 import { useTranslation } from '@/i18n';
 
@@ -27,25 +27,27 @@ export function VerificationContactRow({ verification }: { readonly verification
   });
 
   return (
-    <RowGroup>
-      {contactId === undefined ? (
-        <NavigationRow
-          icon={UserRoundPlus}
-          tone="accent"
-          title={t('contacts.verification.create')}
-          subtitle={t(isOnline ? 'contacts.verification.createHint' : 'common.needsConnection')}
-          trailing={isPending && <Spinner />}
-          isDisabled={isPending || !isOnline}
-          onPress={() => mutate()}
-        />
-      ) : (
-        <NavigationRow
-          icon={Users}
-          title={t('contacts.verification.open')}
-          subtitle={t('contacts.verification.openHint')}
-          onPress={() => router.push(`/contacts/${contactId}`)}
-        />
-      )}
-    </RowGroup>
+    <Section label={t('contacts.contact')}>
+      <RowGroup>
+        {contactId === undefined ? (
+          <NavigationRow
+            icon={UserRoundPlus}
+            tone="accent"
+            title={t('contacts.verification.create')}
+            subtitle={t(isOnline ? 'contacts.verification.createHint' : 'common.needsConnection')}
+            trailing={isPending && <Spinner />}
+            isDisabled={isPending || !isOnline}
+            onPress={() => mutate()}
+          />
+        ) : (
+          <NavigationRow
+            icon={Users}
+            title={t('contacts.verification.open')}
+            subtitle={t('contacts.verification.openHint')}
+            onPress={() => router.push(`/contacts/${contactId}`)}
+          />
+        )}
+      </RowGroup>
+    </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { View } from 'react-native';
@@ -31,6 +32,11 @@ export function StockMoveRow({ move, unit }: StockMoveRowProps) {
       }
       title={t(`stock.moves.titles.${move.source}.${move.direction}`)}
       subtitle={move.document_number ?? `${formatTime(move.created_at)} · ${move.created_by_name}`}
+      onPress={
+        move.document_id === undefined
+          ? undefined
+          : () => router.push(`/documents/${move.document_id}`)
+      }
       trailing={
         <View className="items-end">
           <Text weight="medium" color={isIncoming ? 'success' : 'textPrimary'}>

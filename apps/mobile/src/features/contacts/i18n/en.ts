@@ -49,6 +49,8 @@ export const en = {
     credit: 'Credit',
     date: 'Date',
     document: 'Document',
+    openDocument: 'Open document',
+    newInvoice: 'New invoice',
     createdBy: 'Entered by',
     reversalOf: '{{kind}} reversal',
     reversed: 'Reversed',

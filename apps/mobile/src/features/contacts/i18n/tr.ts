@@ -51,6 +51,8 @@ export const tr: typeof en = {
     credit: 'Alacak',
     date: 'Tarih',
     document: 'Belge',
+    openDocument: 'Belgeyi aç',
+    newInvoice: 'Yeni fatura',
     createdBy: 'Kaydeden',
     reversalOf: '{{kind}} iptali',
     reversed: 'İptal edildi',
