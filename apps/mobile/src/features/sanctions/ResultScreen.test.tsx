@@ -48,6 +48,12 @@ test('the absence of the MASAK list is a warning', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/MASAK list is not loaded/);
 });
 
+test('a name in Arabic script gets a warning', async () => {
+  await renderResult({ ...noMatch, terms: { name: 'حسين مثالي' } });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Latin letters/);
+});
+
 test('omitted hits are announced', async () => {
   await renderResult({ ...sampleSanctionsQuery, hit_count: 40 });
 

@@ -27,6 +27,13 @@ import { formatListNames, formatTerms } from './labels';
 import { hasMasakList, MasakAbsentNotice } from './MasakAbsentNotice';
 import { useSearchResult } from './queries';
 
+/** Hebrew, Arabic and the scripts of South and East Asia, which transliterate unreliably. */
+const UNRELIABLE_SCRIPT_PATTERN = /[\u0590-\u109f\u2e80-\ud7af]/;
+
+function hasUnreliableScript({ terms }: SanctionsQuery): boolean {
+  return Object.values(terms).some((term) => UNRELIABLE_SCRIPT_PATTERN.test(term));
+}
+
 interface ResultProps {
   readonly result: SanctionsQuery;
 }
@@ -43,6 +50,9 @@ export function ResultScreen() {
             <Summary result={result} />
             <MasakAbsentNotice lists={result.lists} />
             <StaleListsNotice lists={result.lists} />
+            {hasUnreliableScript(result) && (
+              <Notice tone="warning" message={t('sanctions.result.useLatin')} />
+            )}
             {result.hit_count > 0 && <Hits result={result} />}
             <ListDates lists={result.lists} />
           </>
@@ -52,10 +62,12 @@ export function ResultScreen() {
   );
 }
 
-/** "No match" is green only if the lists were complete and current. */
-function getSummaryTile({ hit_count, lists }: SanctionsQuery) {
+/** "No match" is green only if no warning qualifies it. */
+function getSummaryTile(result: SanctionsQuery) {
+  const { hit_count, lists } = result;
   if (hit_count > 0) return { icon: ShieldAlert, tone: 'warning' } as const;
-  const isConclusive = hasMasakList(lists) && !lists.some((list) => list.is_stale);
+  const isConclusive =
+    hasMasakList(lists) && !lists.some((list) => list.is_stale) && !hasUnreliableScript(result);
   return { icon: ShieldCheck, tone: isConclusive ? 'success' : 'neutral' } as const;
 }
 

@@ -7,11 +7,12 @@ import type { searchSchema } from './schema';
 
 interface SearchFieldsProps {
   readonly kind: SanctionsSearchKind;
-  readonly control: SchemaForm<typeof searchSchema>['control'];
+  readonly form: SchemaForm<typeof searchSchema>;
   readonly onSubmit: () => void;
 }
 
-export function SearchFields({ kind, control, onSubmit }: SearchFieldsProps) {
+/** A name or a number is required, so typing the number validates the name again. */
+export function SearchFields({ kind, form: { control, trigger }, onSubmit }: SearchFieldsProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const inputProps = {
@@ -40,6 +41,7 @@ export function SearchFields({ kind, control, onSubmit }: SearchFieldsProps) {
           <TextField
             {...numberProps}
             name="terms.id_number"
+            onChangeText={() => void trigger('terms.name')}
             label={t('sanctions.search.idNumber')}
           />
         </>
@@ -55,6 +57,7 @@ export function SearchFields({ kind, control, onSubmit }: SearchFieldsProps) {
           <TextField
             {...numberProps}
             name="terms.registry_number"
+            onChangeText={() => void trigger('terms.trade_name')}
             label={t('sanctions.search.registryNumber')}
           />
           {countryField}

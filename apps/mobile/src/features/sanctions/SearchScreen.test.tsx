@@ -55,6 +55,15 @@ test.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
+test('typing a number clears the error of the empty name', async () => {
+  const { user } = await searchName(' ');
+  await screen.findByText('Enter a name or a number.');
+
+  await user.paste(screen.getByLabelText('National ID or passport number'), 'N0012345');
+
+  await waitFor(() => expect(screen.queryByText('Enter a name or a number.')).toBeNull());
+});
+
 test('a failed search shows an error and opens no result', async () => {
   mockApi('post', '/sanctions/search', new ApiError('sanctions_unavailable', { status: 503 }));
 

@@ -69,7 +69,7 @@ export function SearchScreen() {
           form.clearErrors();
         }}
       />
-      <SearchFields key={kind} kind={kind} control={form.control} onSubmit={submit} />
+      <SearchFields key={kind} kind={kind} form={form} onSubmit={submit} />
       <Notice message={t(`sanctions.search.hints.${kind}`)} />
       <RecentSearches />
     </StackScreen>

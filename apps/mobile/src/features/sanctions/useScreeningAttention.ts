@@ -15,7 +15,8 @@ export function useScreeningAttention(): AttentionItem[] | undefined {
   const count = records.length;
   return [
     {
-      ...screeningTiles.possible_match,
+      icon: screeningTiles.possible_match.icon,
+      tone: 'error',
       title: t('sanctions.pending.count', { count, amount: hasNextPage ? `${count}+` : count }),
       subtitle: t('sanctions.pending.hint'),
       href: '/screenings',

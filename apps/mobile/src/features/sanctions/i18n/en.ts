@@ -38,6 +38,7 @@ export const en = {
     truncated: 'Only the closest {{count}} are shown. Add detail to narrow the search.',
     listDates: 'Lists and last updates',
     stale: 'Not updated for over three days: {{lists}}. Recent listings may be missing.',
+    useLatin: 'The lists are mostly in Latin letters. Search for the passport spelling too.',
     masakAbsent: 'The MASAK list is not loaded, so Turkish asset freezes were not checked.',
   },
   history: {

@@ -40,6 +40,7 @@ export const tr: typeof en = {
     truncated: 'En yakın {{count}} kayıt gösteriliyor. Sorguyu daraltmak için ayrıntı ekleyin.',
     listDates: 'Listeler ve son güncelleme',
     stale: 'Üç günden uzun süredir güncellenmedi: {{lists}}. Yeni kayıtlar eksik olabilir.',
+    useLatin: 'Listeler çoğunlukla Latin harflidir. Pasaporttaki yazımla da arayın.',
     masakAbsent: 'MASAK listesi yüklü değil; malvarlığı dondurma kararlarına bakılamadı.',
   },
   history: {
