@@ -135,10 +135,11 @@ CREATE TRIGGER protect_sealed BEFORE UPDATE OR DELETE ON verifications
 CREATE TABLE verification_name_prefixes (
     branch_id       uuid NOT NULL,
     prefix          text COLLATE "C" NOT NULL,
+    status          text COLLATE "C" NOT NULL,
     created_at      timestamptz NOT NULL,
     verification_id uuid NOT NULL REFERENCES verifications ON DELETE CASCADE,
     folded_name     text COLLATE "C" NOT NULL,
-    PRIMARY KEY (branch_id, prefix, created_at, verification_id) INCLUDE (folded_name)
+    PRIMARY KEY (branch_id, prefix, status, created_at, verification_id) INCLUDE (folded_name)
 );
 CREATE INDEX ON verification_name_prefixes (verification_id);
 

@@ -152,12 +152,13 @@ CREATE TRIGGER protect_issued_from_insert BEFORE INSERT ON document_lines FOR EA
 -- One row per search term of a document, in list order, so that a search reads only matching rows.
 CREATE TABLE document_search_prefixes (
     branch_id   uuid NOT NULL,
-    doc_type    text NOT NULL,
+    doc_type    text COLLATE "C" NOT NULL,
     prefix      text COLLATE "C" NOT NULL,
+    status      text COLLATE "C" NOT NULL,
     edited_at   timestamptz NOT NULL,
     document_id uuid NOT NULL REFERENCES documents ON DELETE CASCADE,
     search_text text COLLATE "C" NOT NULL,
-    PRIMARY KEY (branch_id, doc_type, prefix, edited_at, document_id) INCLUDE (search_text)
+    PRIMARY KEY (prefix, branch_id, doc_type, status, edited_at, document_id) INCLUDE (search_text)
 );
 CREATE INDEX ON document_search_prefixes (document_id);
 

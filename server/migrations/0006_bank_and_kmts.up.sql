@@ -51,6 +51,8 @@ CREATE INDEX ON bank_movements (account_id, date, sort_order);
 CREATE INDEX ON bank_movements (account_id, date, sort_order) WHERE is_transfer;
 CREATE INDEX ON bank_movements (account_id, date, sort_order) WHERE needs_document AND amount > 0;
 CREATE INDEX ON bank_movements (counterparty_iban) WHERE counterparty_iban <> '';
+CREATE INDEX ON bank_movements (counterparty_tax_id);
+CREATE INDEX ON bank_movements (document_id);
 
 ALTER TABLE documents ADD CONSTRAINT documents_bank_movement_exists
     FOREIGN KEY (bank_movement_id) REFERENCES bank_movements;

@@ -67,7 +67,7 @@ func (s *Service) listRows(ctx context.Context, orgID uuid.UUID, term string, pa
 
 // indexContact rewrites the rows by which a search finds the contact.
 func indexContact(ctx context.Context, tx pgx.Tx, row store.Contact) error {
-	queries, searchText := store.New(tx), buildSearchText(row)
+	queries, searchText := store.New(tx), BuildSearchText(row.Name, row.TaxID, lo.FromPtr(row.Phone))
 	if err := queries.DeleteSearchPrefixes(ctx, row.ID); err != nil {
 		return fmt.Errorf("delete search prefixes of contact %s: %w", row.ID, err)
 	}
@@ -80,10 +80,11 @@ func indexContact(ctx context.Context, tx pgx.Tx, row store.Contact) error {
 	return nil
 }
 
-// buildSearchText lists a Turkish phone number in three forms: 90532…, 0532… and 532….
-func buildSearchText(row store.Contact) string {
-	words := []string{row.Name, row.TaxID, lo.FromPtr(row.Phone)}
-	if nationalNumber, isTurkish := strings.CutPrefix(lo.FromPtr(row.Phone), turkishCallingCode); isTurkish {
+// BuildSearchText returns the folded words by which a search finds a contact. It lists a
+// Turkish phone number in three forms: 90532…, 0532… and 532….
+func BuildSearchText(name, taxID, phoneE164 string) string {
+	words := []string{name, taxID, phoneE164}
+	if nationalNumber, isTurkish := strings.CutPrefix(phoneE164, turkishCallingCode); isTurkish {
 		words = append(words, "0"+nationalNumber, nationalNumber)
 	}
 	return turkish.FoldText(strings.Join(words, " "))

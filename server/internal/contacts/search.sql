@@ -24,6 +24,12 @@ INSERT INTO contact_search_prefixes (org_id, prefix, sort_key, contact_id, searc
 SELECT @org_id, unnest(@prefixes::text[]), @sort_key, @contact_id, @search_text;
 
 -- name: ListPartyCandidates :many
-SELECT * FROM contacts
-WHERE org_id = @org_id
-    AND (folded_name = ANY(@folded_names::text[]) OR (tax_id = ANY(@tax_ids::text[]) AND tax_id <> '11111111111'));
+-- Two contacts are enough to show that a name is ambiguous.
+SELECT c.* FROM contacts c
+WHERE c.id IN (
+    SELECT named.id FROM unnest(@folded_names::text[]) AS party_name, LATERAL (
+        SELECT n.id FROM contacts n WHERE n.org_id = @org_id AND n.folded_name = party_name LIMIT 2
+    ) named
+    UNION ALL
+    SELECT t.id FROM contacts t WHERE t.org_id = @org_id AND t.tax_id = ANY(@tax_ids::text[]) AND t.tax_id <> '11111111111'
+);

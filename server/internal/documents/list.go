@@ -10,6 +10,7 @@ import (
 	"miyar.app/server/internal/access"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/documents/store"
+	"miyar.app/server/internal/namesearch"
 	"miyar.app/server/internal/paging"
 )
 
@@ -19,6 +20,11 @@ const maxSummaryCount = 100
 var allDocumentTypes = []string{
 	string(api.DocumentTypeInvoice), string(api.DocumentTypeExpenseVoucher),
 	string(api.DocumentTypeEExpense), string(api.DocumentTypeDispatch),
+}
+
+var allStatuses = []string{
+	string(api.DocumentStatusDraft), string(api.DocumentStatusIssued),
+	string(api.DocumentStatusFailed), string(api.DocumentStatusCancelled),
 }
 
 // ListDocuments returns one page of the actor's documents, last edited first.
@@ -66,14 +72,18 @@ func (s *Service) listIDs(ctx context.Context, actor access.Actor, filter api.Li
 	if filter.DocType != nil {
 		docTypes = []string{string(*filter.DocType)}
 	}
-	queries, status, search := store.New(s.Pool), (*string)(filter.Status), parseSearch(lo.FromPtr(filter.Search))
+	queries, status, search := store.New(s.Pool), (*string)(filter.Status), namesearch.ParseQuery(lo.FromPtr(filter.Search))
 	if search.Prefix == "" {
 		return queries.ListDocumentIDs(ctx, store.ListDocumentIDsParams{
 			BranchIds: branchIDs, DocTypes: docTypes, Status: status, AfterTime: after.Time, AfterID: after.ID, RowLimit: rowLimit,
 		})
 	}
+	statuses := allStatuses
+	if status != nil {
+		statuses = []string{*status}
+	}
 	return queries.SearchDocumentIDs(ctx, store.SearchDocumentIDsParams{
 		Prefix: search.Prefix, Patterns: search.Patterns,
-		BranchIds: branchIDs, DocTypes: docTypes, Status: status, AfterTime: after.Time, AfterID: after.ID, RowLimit: rowLimit,
+		BranchIds: branchIDs, DocTypes: docTypes, Statuses: statuses, AfterTime: after.Time, AfterID: after.ID, RowLimit: rowLimit,
 	})
 }

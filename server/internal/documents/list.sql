@@ -15,12 +15,10 @@ LIMIT @row_limit::integer;
 
 -- name: SearchDocumentIDs :many
 SELECT page.id
-FROM branches b, unnest(@doc_types::text[]) AS listed_type, LATERAL (
+FROM branches b, unnest(@doc_types::text[]) AS listed_type, unnest(@statuses::text[]) AS listed_status, LATERAL (
     SELECT p.document_id AS id, p.edited_at FROM document_search_prefixes p
-    WHERE p.branch_id = b.id AND p.doc_type = listed_type AND p.prefix = @prefix
+    WHERE p.branch_id = b.id AND p.doc_type = listed_type AND p.status = listed_status AND p.prefix = @prefix
         AND ' ' || p.search_text LIKE ALL(@patterns::text[])
-        AND (sqlc.narg(status)::text IS NULL
-            OR sqlc.narg(status) = (SELECT d.status FROM documents d WHERE d.id = p.document_id))
         AND (p.edited_at, p.document_id) < (@after_time::timestamptz, @after_id::uuid)
     ORDER BY p.edited_at DESC, p.document_id DESC
     LIMIT @row_limit::integer
@@ -36,5 +34,8 @@ SELECT * FROM documents WHERE id = ANY(@ids::uuid[]) ORDER BY array_position(@id
 DELETE FROM document_search_prefixes WHERE document_id = @document_id;
 
 -- name: InsertSearchPrefixes :exec
-INSERT INTO document_search_prefixes (branch_id, doc_type, prefix, edited_at, document_id, search_text)
-SELECT @branch_id, @doc_type, unnest(@prefixes::text[]), @edited_at, @document_id, @search_text;
+INSERT INTO document_search_prefixes (branch_id, doc_type, prefix, status, edited_at, document_id, search_text)
+SELECT @branch_id, @doc_type, unnest(@prefixes::text[]), @status, @edited_at, @document_id, @search_text;
+
+-- name: UpdateSearchStatus :exec
+UPDATE document_search_prefixes SET status = @status WHERE document_id = @document_id AND status <> @status;

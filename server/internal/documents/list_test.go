@@ -74,6 +74,16 @@ func TestSearchFindsADocumentByPartyOrNumber(t *testing.T) {
 	}
 }
 
+func TestSearchByStatusFollowsAnIssue(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewInvoicingServer(t)
+
+	invoice := server.IssueDocument(server.CreateDraft(api.DocumentTypeInvoice))
+
+	assert.Empty(t, listIDs(server.Staff, "status=draft&search=gulsah"))
+	assert.Equal(t, []uuid.UUID{invoice.ID}, listIDs(server.Staff, "status=issued&search=gulsah"))
+}
+
 func TestSummaryCountsFailedDocuments(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewInvoicingServer(t)

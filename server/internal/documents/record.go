@@ -86,7 +86,7 @@ func LockRecord(ctx context.Context, tx pgx.Tx, actor access.Actor, id uuid.UUID
 	return GetRecord(ctx, tx, actor, id)
 }
 
-// SaveState writes a locked document without its lines and search terms, and announces the change.
+// SaveState writes a locked document without its lines and search text, and announces the change.
 func (s *Service) SaveState(ctx context.Context, tx pgx.Tx, record Record) error {
 	err := store.New(tx).SaveDocument(ctx, store.SaveDocumentParams(record.Document))
 	if database.ViolatesConstraint(err, "documents_bank_movement") {
@@ -95,6 +95,9 @@ func (s *Service) SaveState(ctx context.Context, tx pgx.Tx, record Record) error
 	}
 	if err != nil {
 		return fmt.Errorf("save document %s: %w", record.ID, err)
+	}
+	if err := store.New(tx).UpdateSearchStatus(ctx, string(record.Status), record.ID); err != nil {
+		return fmt.Errorf("update search terms of document %s: %w", record.ID, err)
 	}
 	if err := runWriteHooks(ctx, tx, s.Hooks.AfterSave, record); err != nil {
 		return err

@@ -33,6 +33,7 @@ func (s *Service) indexRecord(ctx context.Context, tx pgx.Tx, record Record) err
 	err := queries.InsertNamePrefixes(ctx, store.InsertNamePrefixesParams{
 		BranchID:       record.BranchID,
 		Prefixes:       namesearch.ListPrefixes(foldedName),
+		Status:         record.Status,
 		CreatedAt:      record.CreatedAt,
 		VerificationID: record.ID,
 		FoldedName:     foldedName,

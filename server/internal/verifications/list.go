@@ -20,6 +20,8 @@ import (
 // maxSummaryCount keeps the cost of the summary independent of the number of records.
 const maxSummaryCount = 100
 
+var allStatuses = []string{string(api.VerificationStatusDraft), string(api.VerificationStatusPendingSeal), string(api.VerificationStatusSealed)}
+
 // ListVerifications returns one page of the actor's records, newest first.
 func (s *Service) ListVerifications(ctx context.Context, actor access.Actor, params api.ListVerificationsParams) (api.VerificationPage, error) {
 	branchIDs, err := actor.SelectBranches(params.BranchID)
@@ -50,9 +52,13 @@ func (s *Service) listSortKeys(ctx context.Context, branchIDs []uuid.UUID, param
 			return paging.TimeKey{Time: row.CreatedAt, ID: row.ID}
 		}), err
 	}
+	statuses := allStatuses
+	if status != nil {
+		statuses = []string{*status}
+	}
 	rows, err := queries.SearchVerificationKeys(ctx, store.SearchVerificationKeysParams{
 		Prefix: search.Prefix, Patterns: search.Patterns,
-		BranchIds: branchIDs, Status: status, AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit(),
+		BranchIds: branchIDs, Statuses: statuses, AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit(),
 	})
 	return lo.Map(rows, func(row store.SearchVerificationKeysRow, _ int) paging.TimeKey {
 		return paging.TimeKey{Time: row.CreatedAt, ID: row.ID}

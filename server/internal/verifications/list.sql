@@ -16,12 +16,10 @@ LIMIT @row_limit::integer;
 
 -- name: SearchVerificationKeys :many
 SELECT page.id, page.created_at
-FROM branches b, LATERAL (
+FROM branches b, unnest(@statuses::text[]) AS listed_status, LATERAL (
     SELECT p.verification_id AS id, p.created_at FROM verification_name_prefixes p
-    WHERE p.branch_id = b.id AND p.prefix = @prefix
+    WHERE p.branch_id = b.id AND p.prefix = @prefix AND p.status = listed_status
         AND ' ' || p.folded_name LIKE ALL(@patterns::text[])
-        AND (sqlc.narg(status)::text IS NULL
-            OR sqlc.narg(status) = (SELECT v.status FROM verifications v WHERE v.id = p.verification_id))
         AND (p.created_at, p.verification_id) < (@after_time::timestamptz, @after_id::uuid)
     ORDER BY p.created_at DESC, p.verification_id DESC
     LIMIT @row_limit::integer

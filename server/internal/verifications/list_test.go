@@ -79,6 +79,16 @@ func TestStatusFilterAppliesWithAndWithoutASearch(t *testing.T) {
 	assert.Len(t, listVerifications(server.Staff, "status=draft&search=gulsah").Items, 1)
 }
 
+func TestSearchByStatusFollowsASeal(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	server.SealVerification(server.CreateVerification())
+
+	assert.Empty(t, listVerifications(server.Staff, "status=pending_seal&search=gulsah").Items)
+	assert.Len(t, listVerifications(server.Staff, "status=sealed&search=gulsah").Items, 1)
+}
+
 func TestUnfilteredListOmitsOtherBranches(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

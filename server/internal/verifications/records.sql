@@ -24,6 +24,7 @@ SET version = version + 1, method = @method, status = @status, missing = @missin
 WHERE id = @id;
 
 -- name: SealVerification :exec
+WITH prefixes AS (UPDATE verification_name_prefixes SET status = 'sealed' WHERE verification_id = @id)
 UPDATE verifications
 SET version = version + 1, status = 'sealed', sealed_by = @sealed_by, sealed_at = @sealed_at,
     seal_signature_valid = @seal_signature_valid, encrypted_manifest = @encrypted_manifest,
@@ -41,8 +42,8 @@ SELECT org_id FROM deleted_verifications WHERE id = @id;
 DELETE FROM verification_name_prefixes WHERE verification_id = @verification_id;
 
 -- name: InsertNamePrefixes :exec
-INSERT INTO verification_name_prefixes (branch_id, prefix, created_at, verification_id, folded_name)
-SELECT @branch_id, unnest(@prefixes::text[]), @created_at, @verification_id, @folded_name;
+INSERT INTO verification_name_prefixes (branch_id, prefix, status, created_at, verification_id, folded_name)
+SELECT @branch_id, unnest(@prefixes::text[]), @status, @created_at, @verification_id, @folded_name;
 
 -- name: UpsertPerson :exec
 INSERT INTO verification_persons (verification_id, org_id, person_digest)
