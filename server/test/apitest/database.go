@@ -19,7 +19,6 @@ import (
 )
 
 // CreateDatabase returns the URL of a migrated database that is dropped when the test passes.
-// TEST_DATABASE_URL names the PostgreSQL server.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
 	return createDatabase(t, migrator{})
@@ -31,10 +30,17 @@ func CreateEmptyDatabase(t testing.TB) string {
 	return createDatabase(t, pgtestdb.NoopMigrator{})
 }
 
-func createDatabase(t testing.TB, templateMigrator pgtestdb.Migrator) string {
+// GetDatabaseServerURL returns TEST_DATABASE_URL or its default.
+func GetDatabaseServerURL(t testing.TB) *url.URL {
 	t.Helper()
 	serverURL, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), fixture.FormatLocalDatabaseURL("postgres")))
 	require.NoError(t, err)
+	return serverURL
+}
+
+func createDatabase(t testing.TB, templateMigrator pgtestdb.Migrator) string {
+	t.Helper()
+	serverURL := GetDatabaseServerURL(t)
 	password, _ := serverURL.User.Password()
 	return pgtestdb.Custom(t, pgtestdb.Config{
 		DriverName:                "pgx",

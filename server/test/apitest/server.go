@@ -41,7 +41,13 @@ type Server struct {
 // NewServer creates an instance. Each override changes the dependencies before they are wired.
 func NewServer(t testing.TB, overrides ...func(*app.Dependencies)) *Server {
 	t.Helper()
-	pool, err := database.Open(t.Context(), CreateDatabase(t))
+	return OpenServer(t, CreateDatabase(t), overrides...)
+}
+
+// OpenServer is NewServer on an existing database, to which it adds a shop.
+func OpenServer(t testing.TB, databaseURL string, overrides ...func(*app.Dependencies)) *Server {
+	t.Helper()
+	pool, err := database.Open(t.Context(), databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 
@@ -53,12 +59,17 @@ func NewServer(t testing.TB, overrides ...func(*app.Dependencies)) *Server {
 		override(&server.Dependencies)
 	}
 	server.App = server.AddInstance()
-	server.Shop = server.CreateShop(fixture.ShopOptions{})
 	server.Anonymous = server.NewClient("")
-	server.Staff = server.NewClient(server.Shop.Staff.Token)
-	server.Manager = server.NewClient(server.Shop.Manager.Token)
-	server.OtherBranchManager = server.NewClient(server.Shop.OtherBranchManager.Token)
+	server.SelectShop(server.CreateShop(fixture.ShopOptions{}))
 	return server
+}
+
+// SelectShop makes the server's clients and helpers act in another shop.
+func (s *Server) SelectShop(shop fixture.Shop) {
+	s.Shop = shop
+	s.Staff = s.NewClient(shop.Staff.Token)
+	s.Manager = s.NewClient(shop.Manager.Token)
+	s.OtherBranchManager = s.NewClient(shop.OtherBranchManager.Token)
 }
 
 // AddInstance wires another instance from the server's current Dependencies.

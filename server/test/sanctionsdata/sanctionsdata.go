@@ -35,13 +35,15 @@ type Query struct {
 	Variant          string `json:"variant"`
 }
 
+// IsAvailable reports whether the files can be read. Otherwise each loader skips its test.
+func IsAvailable() bool { return os.Getenv("REFERENCE_DATA_DIRECTORY") != "" }
+
 func readFile(t testing.TB, name string) []byte {
 	t.Helper()
-	directory := os.Getenv("REFERENCE_DATA_DIRECTORY")
-	if directory == "" {
+	if !IsAvailable() {
 		t.Skip("REFERENCE_DATA_DIRECTORY is not set")
 	}
-	content, err := fs.ReadFile(os.DirFS(directory), "sanctions/"+name)
+	content, err := fs.ReadFile(os.DirFS(os.Getenv("REFERENCE_DATA_DIRECTORY")), "sanctions/"+name)
 	require.NoError(t, err)
 	return content
 }

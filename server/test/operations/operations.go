@@ -1,4 +1,5 @@
-package access_test
+// Package operations lists the operations of the OpenAPI document, with a valid request for each.
+package operations
 
 import (
 	"fmt"
@@ -15,34 +16,37 @@ import (
 	"miyar.app/server"
 )
 
-type operation struct {
+// Operation is an operation with its route and its x-access value.
+type Operation struct {
 	*openapi3.Operation
-	method, pathPattern, access string
+	Method, PathPattern, Access string
 }
 
-func listOperations(t *testing.T) []operation {
+// ListAll returns every operation in ID order.
+func ListAll(t *testing.T) []Operation {
 	t.Helper()
 	document, err := openapi3.NewLoader().LoadFromData(server.OpenAPI)
 	require.NoError(t, err)
-	var operations []operation
+	var operations []Operation
 	for pathPattern, item := range document.Paths.Map() {
 		for method, definition := range item.Operations() {
 			access, _ := definition.Extensions["x-access"].(string)
-			operations = append(operations, operation{Operation: definition, method: method, pathPattern: pathPattern, access: access})
+			operations = append(operations, Operation{Operation: definition, Method: method, PathPattern: pathPattern, Access: access})
 		}
 	}
-	slices.SortFunc(operations, func(a, b operation) int { return strings.Compare(a.OperationID, b.OperationID) })
+	slices.SortFunc(operations, func(a, b Operation) int { return strings.Compare(a.OperationID, b.OperationID) })
 	return operations
 }
 
-func listProtectedOperations(t *testing.T) []operation {
+// ListProtected returns the operations that need a session.
+func ListProtected(t *testing.T) []Operation {
 	t.Helper()
-	return lo.Filter(listOperations(t), func(o operation, _ int) bool { return o.access != "public" })
+	return lo.Filter(ListAll(t), func(o Operation, _ int) bool { return o.Access != "public" })
 }
 
-// buildSamplePath fills each required parameter with a value of its type.
-func (o operation) buildSamplePath() string {
-	path, query := o.pathPattern, url.Values{}
+// BuildSamplePath fills each required parameter with a value of its type.
+func (o Operation) BuildSamplePath() string {
+	path, query := o.PathPattern, url.Values{}
 	for _, reference := range o.Parameters {
 		parameter := reference.Value
 		value := formatSampleValue(parameter.Schema.Value)
