@@ -27,6 +27,7 @@ func TestFiltersSelectMovements(t *testing.T) {
 
 	for query, expected := range map[string][]string{
 		"":                                     {"garanti", "second", "virman", "first"},
+		"?account=&bank=&transfer=":            {"garanti", "second", "virman", "first"},
 		"?account=" + firstAccount.ID.String(): {"virman", "first"},
 		"?bank=ziraat+bankasi":                 {"second", "virman", "first"},
 		"?bank=00062":                          {"garanti"},

@@ -22,6 +22,7 @@ const (
 	fieldCredit
 	fieldDirection
 	fieldBalance
+	fieldBalanceDirection
 	fieldCurrency
 	fieldDescription
 	fieldType
@@ -57,6 +58,7 @@ var headerRules = []headerRule{
 	{fieldDate, regexp.MustCompile(`^(muh|muhasebe|kayit|dekont|fis|booking|posting) (tar|date)`)},
 	{fieldDate, regexp.MustCompile(`\b(tarih|tarihi|date|valor)\b`)},
 	{fieldTime, regexp.MustCompile(`\b(saat|saati|time)$`)},
+	{fieldBalanceDirection, regexp.MustCompile(`^(bakiye|balance) (b a|d c|yonu?|` + bothSides + `)$`)},
 	{fieldBalance, regexp.MustCompile(`^(bakiye|balance|kalan)$`)},
 	{fieldBalance, regexp.MustCompile(`\b(yeni|kalan|guncel|son|sonrasi|hesap|running|closing) (bakiye|balance)`)},
 	{fieldBalance, regexp.MustCompile(`\b(bakiye|balance|kalan tutar)`)},
@@ -84,7 +86,10 @@ var headerRules = []headerRule{
 	{fieldReference, regexp.MustCompile(`^(fis|belge|evrak|sorgu) (no|numarasi)$`)},
 }
 
-var liraSuffixPattern = regexp.MustCompile(` (tl|try)$`)
+var (
+	liraAffixPattern = regexp.MustCompile(`^(tl|try) | (tl|try)$`)
+	camelCasePattern = regexp.MustCompile(`(\p{Ll})(\p{Lu})`)
+)
 
 // columnRange is the cells under one header. It includes the unnamed columns to the right, because
 // a merged header keeps its text in the first column while the values may be in another.
@@ -127,7 +132,7 @@ func findHeaderRule(header string) int {
 	if header == "" || len(header) > maxHeaderLength || strings.HasSuffix(header, ":") {
 		return -1
 	}
-	folded := liraSuffixPattern.ReplaceAllString(turkish.FoldText(header), "")
+	folded := liraAffixPattern.ReplaceAllString(turkish.FoldText(camelCasePattern.ReplaceAllString(header, "$1 $2")), "")
 	return slices.IndexFunc(headerRules, func(rule headerRule) bool { return rule.pattern.MatchString(folded) })
 }
 

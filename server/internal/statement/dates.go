@@ -16,9 +16,11 @@ import (
 )
 
 const (
-	minYear    = 1990
-	maxYear    = 2099
-	timeSuffix = `(?:[ T,/-]+\d{1,2}[:.]\d{2}[\d:.+ APMZ-]*)?$`
+	minYear = 1990
+	maxYear = 2099
+	// maxPeriodRatio is well below 30, the ratio when consecutive days are misread as months.
+	maxPeriodRatio = 8
+	timeSuffix     = `(?:[ T,/-]+\d{1,2}[:.]\d{2}[\d:.+ APMZ-]*)?$`
 )
 
 var (
@@ -102,8 +104,8 @@ func rejectImplausibleYear(date time.Time) time.Time {
 
 // parseDates reads the date of each row, in the one order of day and month that fits them all.
 //
-// When both orders fit, the Turkish one is used if it gives the shorter period. Otherwise the file
-// may have been saved by an American spreadsheet, and it is rejected.
+// When both orders fit, the Turkish one is used, unless a far longer period or missing leading zeros
+// suggest that an American spreadsheet saved the file. Such a file is rejected.
 func (t table) parseDates(rows []spreadsheet.Row) ([]time.Time, error) {
 	newDateError := func(index int, code api.ErrorCode, reason string) error {
 		return newCellError(code, rows[index], t.getCell(rows[index], fieldDate), reason)
@@ -124,7 +126,7 @@ func (t table) parseDates(rows []spreadsheet.Row) ([]time.Time, error) {
 
 	fitsDayFirst, fitsMonthFirst := !slices.ContainsFunc(dayFirst, time.Time.IsZero), !slices.ContainsFunc(monthFirst, time.Time.IsZero)
 	dayFirstPeriod, monthFirstPeriod := measurePeriod(dayFirst), measurePeriod(monthFirst)
-	isDayFirstLikely := dayFirstPeriod < monthFirstPeriod || dayFirstPeriod == monthFirstPeriod && !hasUnpaddedDate
+	isDayFirstLikely := dayFirstPeriod < monthFirstPeriod || !hasUnpaddedDate && dayFirstPeriod/maxPeriodRatio <= monthFirstPeriod
 	switch {
 	case ambiguousIndex < 0, fitsDayFirst && (!fitsMonthFirst || isDayFirstLikely):
 		return dayFirst, nil

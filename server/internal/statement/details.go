@@ -58,6 +58,9 @@ var descriptionPatterns = []descriptionPattern{
 	{keyword: "tr", expression: regexp.MustCompile(`TR\d{24} ?- ?(?P<name>[^/]+?)(?:(?:/| - )(?P<note>.*))?$`)},
 	// NAME*BANK CODE or IBAN*note*…
 	{keyword: "*", expression: regexp.MustCompile(`^(?P<name>[^*]+)\*(?:\d{4}|TR\d{24})\*(?P<note>[^*]*)`)},
+	// NAME / IBAN / note
+	{keyword: "tr", expression: regexp.MustCompile(`^(?P<name>[^-,/]+)[-,/] ?TR\d{24}(?P<note>.*)$`)},
+	{keyword: " from ", isOpenEnded: true, expression: regexp.MustCompile(`(?i)` + channelWords + ` from (?P<sender>.+)$`)},
 	// CHANNEL-HVL-note-NAME
 	{keyword: "-", expression: regexp.MustCompile(`(?i)^(?:cep sube|cep|int|internet|mobil|sube)-` + channelWords + `-(?P<note>.*)-(?P<name>[^-]+)$`)},
 	// NAME-note-FAST-…

@@ -25,6 +25,8 @@ func TestSenderAndNoteAreFoundInEachDescriptionShape(t *testing.T) {
 		"IŞIL ÖRNEKOĞLU tarafından gönderilen FAST: kolye bedeli",
 		"IŞIL ÖRNEKOĞLU*0010*kolye bedeli*9000000101*FAST",
 		"IŞIL ÖRNEKOĞLU-kolye bedeli-FAST-9000201",
+		"IŞIL ÖRNEKOĞLU / " + otherIBAN + " / kolye bedeli",
+		"Incoming transfer from IŞIL ÖRNEKOĞLU, kolye bedeli",
 		"INT-HVL-kolye bedeli-IŞIL ÖRNEKOĞLU",
 		"kolye bedeli IŞIL ÖRNEKOĞLU Ziraat Mobil Havale",
 		"kolye bedeli (01.12.2026 tarihli 9 sorgu no’lu Akbank T.A.Ş. IŞIL ÖRNEKOĞLU hesabından ÖRNEK KUYUMCULUK hesabına gelen FAST ödemesi)",

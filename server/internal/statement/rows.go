@@ -25,8 +25,8 @@ var (
 	summaryLabelPattern = regexp.MustCompile(`^((onceki (donemden|gunden) )?(devir|devreden)( bakiye\w*| tutar\w*)?` +
 		`|(onceki|acilis|kapanis|baslangic|(donem|gun) (basi|sonu)|opening|closing) (bakiye\w*|balance)` +
 		`|((genel|ara|grand) )?(toplam|total))$`)
-	debitMarkerPattern  = regexp.MustCompile(`^(b|d|dr|` + outflowWords + `)$`)
-	creditMarkerPattern = regexp.MustCompile(`^(a|c|g|cr|` + inflowWords + `)$`)
+	debitMarkerPattern  = regexp.MustCompile(`^(b|d|dr|(para )?` + outflowWords + `i?( ` + channelWords + `| para)?)$`)
+	creditMarkerPattern = regexp.MustCompile(`^(a|c|g|cr|(para )?` + inflowWords + `i?( ` + channelWords + `| para)?)$`)
 )
 
 func parseTable(t table) (Statement, error) {
@@ -120,6 +120,7 @@ type rowReader struct {
 	decimalSeparators string
 	// hasPositiveDebits is false where the bank writes the debit column with minus signs.
 	hasPositiveDebits bool
+	hasSignedAmounts  bool
 }
 
 func newRowReader(t table, rows []spreadsheet.Row) rowReader {
@@ -127,6 +128,10 @@ func newRowReader(t table, rows []spreadsheet.Row) rowReader {
 		columns:           t.columns,
 		headerWidth:       lo.Max(lo.Map(t.titleRows, func(row spreadsheet.Row, _ int) int { return len(row.Cells) })),
 		decimalSeparators: t.findDecimalSeparators(rows),
+		hasSignedAmounts: slices.ContainsFunc(rows, func(row spreadsheet.Row) bool {
+			amount, _ := parseAmount(t.getCell(row, fieldAmount), "")
+			return amount.IsNegative()
+		}),
 		hasPositiveDebits: t.hasDebitAndCredit() && slices.ContainsFunc(rows, func(row spreadsheet.Row) bool {
 			debit, _ := parseAmount(t.getCell(row, fieldDebit), "")
 			return debit.IsPositive()
@@ -146,6 +151,9 @@ func (r rowReader) readMovement(row spreadsheet.Row) (Movement, error) {
 	balance, err := r.readOptionalAmount(row, fieldBalance)
 	if err != nil {
 		return Movement{}, err
+	}
+	if balance != nil && debitMarkerPattern.MatchString(turkish.FoldText(r.getCell(row, fieldBalanceDirection))) {
+		balance = new(balance.Abs().Neg())
 	}
 	movement := Movement{
 		Amount:       amount,
@@ -172,7 +180,11 @@ func (r rowReader) readSignedAmount(row spreadsheet.Row) (decimal.Decimal, error
 		return amount, newAmountError(row, text)
 	}
 	direction := r.getCell(row, fieldDirection)
-	marker := turkish.FoldText(cmp.Or(direction, r.getCell(row, fieldType)))
+	marker := turkish.FoldText(direction)
+	// Where amounts have signs, a positive "Giden EFT" is a refund.
+	if direction == "" && !r.hasSignedAmounts {
+		marker = turkish.FoldText(r.getCell(row, fieldType))
+	}
 	switch {
 	// Folding would turn Ç (çıkış, outgoing) into C (credit).
 	case direction == "-", direction == "Ç", debitMarkerPattern.MatchString(marker):

@@ -95,6 +95,10 @@ func TestEveryLayoutGivesTheSameMovements(t *testing.T) {
 		"fee column":                          "Tarih;Komisyon Tutarı;Açıklama;Net Tutar\n01.12.2026;1;kolye;1250,5\n02.12.2026;1;ücret;-40",
 		"reversal in the debit column":        "Tarih;Açıklama;Borç;Alacak\n01.12.2026;kolye;-1250,5;\n02.12.2026;ücret;40;",
 		"dated balance rows":                  "Tarih;Açıklama;Tutar;Bakiye\n30.11.2026;Önceki Dönem Hesap Bakiyesi;;1000\n01.12.2026;kolye;1250,5;2250,5\n02.12.2026;ücret;-40;2210,5",
+		"direction in words":                  "Tarih;Açıklama;Giriş/Çıkış;Miktar\n01.12.2026;kolye;Para Girişi;1250,5\n02.12.2026;ücret;Para Çıkışı;40",
+		"direction in a transfer type":        "Tarih;İşlem Tipi;Açıklama;Tutar\n01.12.2026;Gelen EFT;kolye;1250,5\n02.12.2026;Giden EFT;ücret;40",
+		"refund of an outgoing transfer":      "Tarih;İşlem Tipi;Açıklama;Tutar\n01.12.2026;Giden EFT;kolye;1250,5\n02.12.2026;Giden EFT;ücret;-40",
+		"headers without spaces":              "IslemTarihi,Aciklama,IslemTutari\n01.12.2026,kolye,1250.5\n02.12.2026,ücret,-40",
 		"newest first":                        "Tarih;Açıklama;Tutar\n02.12.2026;ücret;-40\n01.12.2026;kolye;1250,5",
 		"header in two rows":                  "Tarih;Açıklama;Tutar;\n;;Borç;Alacak\n01.12.2026;kolye;;1250,5\n02.12.2026;ücret;40;",
 		"header on each page":                 "Tarih;Açıklama;Tutar\n01.12.2026;kolye;1250,5\nSayfa 1/2\nTarih;Açıklama;Tutar\n02.12.2026;ücret;-40",
@@ -117,6 +121,12 @@ func TestTimesOrderADayWithoutBalances(t *testing.T) {
 	actual := summarizeMovements(t, "Tarih;Açıklama;Tutar\n01.12.2026 14:00;second;-40\n01.12.2026 9:30;first;100")
 
 	assert.Equal(t, []string{"2026-12-01 100.00 first", "2026-12-01 -40.00 second"}, actual)
+}
+
+func TestOverdrawnBalanceIsNegative(t *testing.T) {
+	actual := parseStatement(t, "Tarih;Tutar;Bakiye;Bakiye B/A\n01.12.2026;-300;200;B").Movements[0]
+
+	assert.Equal(t, "-200", actual.BalanceAfter.String())
 }
 
 func TestMissingRowIsCountedAsABalanceGap(t *testing.T) {

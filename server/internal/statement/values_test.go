@@ -50,3 +50,9 @@ func TestOneDateDecidesTheOrderOfDayAndMonthForAll(t *testing.T) {
 
 	assert.Equal(t, "2026-12-01", actual.Date.Format(time.DateOnly))
 }
+
+func TestPaddedDatesOverTwoMonthsAreDayFirst(t *testing.T) {
+	actual := parseStatement(t, "Tarih;Tutar\n02/11/2026;5\n03/11/2026;5\n03/12/2026;5").Movements[0]
+
+	assert.Equal(t, "2026-11-02", actual.Date.Format(time.DateOnly))
+}

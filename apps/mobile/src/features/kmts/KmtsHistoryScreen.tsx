@@ -1,5 +1,4 @@
 import History from 'lucide-react-native/icons/history';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 
 import type { KmtsQuery } from '@/api';
@@ -24,8 +23,6 @@ export function KmtsHistoryScreen() {
         getSectionLabel={(label) => formatDay(label.queried_at)}
         renderRow={(label) => (
           <Row
-            icon={ScanLine}
-            tone="accent"
             title={`${label.product} · ${formatGrams(label.weight_g)}`}
             subtitle={`${formatTime(label.queried_at)} · ${label.refinery}`}
             trailing={<ActivationTag isActivated={label.activated} />}
