@@ -43,6 +43,7 @@ export * from './screens/useBottomPadding';
 export * from './states/EmptyState';
 export * from './states/Illustration';
 export * from './states/offline';
+export * from './states/InlineQueryView';
 export * from './states/QueryView';
 export * from './states/Skeleton';
 export * from './states/useRefreshControl';

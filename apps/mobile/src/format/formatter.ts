@@ -37,6 +37,8 @@ export function createFormatter({ language, t }: Translator) {
     formatTime,
     /** `8 Ocak 2027` */
     formatLongDate,
+    /** `Ocak 2027` */
+    formatMonth: (source: DateSource) => formatWithPattern(source, 'MMMM yyyy'),
     /** `8 Ocak 2027, 10:20` */
     formatDateTime: (source: DateSource) => `${formatLongDate(source)}, ${formatTime(source)}`,
     /** `8 Oca 14:05` */

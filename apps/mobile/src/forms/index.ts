@@ -6,3 +6,4 @@ export * from './selectionFields';
 export * from './textFields';
 export * from './useSchemaForm';
 export * from './useSubmit';
+export * from './PeriodFields';

@@ -39,6 +39,7 @@ export function createTestAdapters(): Adapters {
     },
     sharing: {
       shareFile: jest.fn(() => Promise.resolve()),
+      downloadFile: jest.fn(() => Promise.reject(new Error('sharing.downloadFile is not mocked'))),
       shareText: jest.fn(() => Promise.resolve()),
     },
     SheetTextInput: TextInput,

@@ -1,6 +1,8 @@
-import type { SharedFile, Sharing } from '@/device/sharing';
+import axios from 'axios';
 
-function downloadFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
+import type { Download, DownloadedFile, SharedFile, Sharing } from '@/device/sharing';
+
+function saveFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: mimeType }));
   link.download = name;
@@ -9,11 +11,35 @@ function downloadFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
   return Promise.resolve();
 }
 
+/** Unlike a phone, the browser holds the file in memory. */
+async function downloadFile({
+  url,
+  headers,
+  signal,
+  onProgress,
+  ...file
+}: Download): Promise<DownloadedFile> {
+  const { data } = await axios.get<ArrayBuffer>(url, {
+    headers,
+    signal,
+    responseType: 'arraybuffer',
+    onDownloadProgress: ({ loaded }) => onProgress(loaded),
+  });
+  const bytes = new Uint8Array(data);
+  return {
+    byteCount: bytes.length,
+    readLastBytes: (byteCount) => bytes.slice(-byteCount),
+    share: () => saveFile({ ...file, bytes }),
+    delete: () => void bytes.fill(0),
+  };
+}
+
 /** Whatever the app shares becomes a browser download. */
 export const sharing: Sharing = {
-  shareFile: downloadFile,
+  shareFile: saveFile,
+  downloadFile,
   shareText: (text) =>
-    downloadFile({
+    saveFile({
       name: 'shared.txt',
       mimeType: 'text/plain',
       bytes: new TextEncoder().encode(text),

@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 
 import { sharing } from './sharing';
 
+jest.mock('expo-keep-awake');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 async function sharePdf(name: string): Promise<File> {
@@ -28,4 +29,35 @@ test('deletes the previous file at the next share', async () => {
   await sharePdf('second.pdf');
 
   expect(firstFile.exists).toBe(false);
+});
+
+function downloadZip() {
+  return sharing.downloadFile({
+    name: 'export.zip',
+    mimeType: 'application/zip',
+    url: 'https://api.test/export',
+    headers: {},
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+  });
+}
+
+test('reads the end of a downloaded file', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce((_, destination) => {
+    const file = new File(destination.uri);
+    file.write(Uint8Array.of(1, 2, 3));
+    return Promise.resolve(file);
+  });
+
+  const file = await downloadZip();
+
+  expect(file.readLastBytes(2)).toEqual(Uint8Array.of(2, 3));
+});
+
+test('a failed download leaves no file', async () => {
+  const download = jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error('reset'));
+
+  await expect(downloadZip()).rejects.toThrow('reset');
+
+  expect(download.mock.lastCall?.[1].exists).toBe(false);
 });

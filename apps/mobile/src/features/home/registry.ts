@@ -6,6 +6,7 @@ import type { ComponentType } from 'react';
 
 import { HomeAccounts, useBankAttention } from '@/features/bank';
 import { useFailedDocumentItems } from '@/features/documents';
+import { useErasureAttention } from '@/features/privacy';
 import { useScreeningAttention } from '@/features/sanctions';
 import { SetupList } from '@/features/team';
 import { NewVerificationCard, useVerificationAttention } from '@/features/verifications';
@@ -33,5 +34,6 @@ export function useAttentionGroups(): (readonly AttentionItem[] | undefined)[] {
     useVerificationAttention(),
     useBankAttention(),
     useFailedDocumentItems(),
+    useErasureAttention(),
   ];
 }

@@ -1,4 +1,6 @@
 import Building2 from 'lucide-react-native/icons/building-2';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Gem from 'lucide-react-native/icons/gem';
 import Hash from 'lucide-react-native/icons/hash';
 import Info from 'lucide-react-native/icons/info';
@@ -9,7 +11,9 @@ import Plug from 'lucide-react-native/icons/plug';
 import Scale from 'lucide-react-native/icons/scale';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Shredder from 'lucide-react-native/icons/shredder';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Store from 'lucide-react-native/icons/store';
 import UserCog from 'lucide-react-native/icons/user-cog';
@@ -28,6 +32,14 @@ const lookups: readonly NavigationEntry[] = [
   // Searches in outside registries.
   { icon: ShieldAlert, labelKey: 'sanctions.title', href: '/sanctions' },
   { icon: ScanLine, labelKey: 'kmts.title', href: '/kmts' },
+];
+
+const oversight: readonly NavigationEntry[] = [
+  // Exports and legal duties. Only managers see this section.
+  { icon: FileArchive, labelKey: 'evidence.inspection.title', href: '/inspection' },
+  { icon: FileSpreadsheet, labelKey: 'reports.title', href: '/monthly-report' },
+  { icon: ScrollText, labelKey: 'audit.title', href: '/audit-log' },
+  { icon: Shredder, labelKey: 'privacy.erasable.title', href: '/erasable-records' },
 ];
 
 const management: readonly NavigationEntry[] = [
@@ -52,6 +64,7 @@ const account: readonly NavigationEntry[] = [
 export const menuSections = [
   { labelKey: 'menu.sections.records', entries: records, isManagerOnly: false },
   { labelKey: 'menu.sections.lookups', entries: lookups, isManagerOnly: false },
+  { labelKey: 'menu.sections.oversight', entries: oversight, isManagerOnly: true },
   { labelKey: 'menu.sections.management', entries: management, isManagerOnly: true },
   { labelKey: 'menu.sections.account', entries: account, isManagerOnly: false },
 ] as const;

@@ -1,1 +1,2 @@
 export { SetupList } from './SetupList';
+export { useUsers } from './queries';

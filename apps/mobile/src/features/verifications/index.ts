@@ -1,6 +1,11 @@
 // Nothing here may import registry.ts, which imports the features that use this one.
 export { CheckRow } from './CheckRow';
 export { NewVerificationCard, useVerificationAttention } from './homeEntries';
-export { storeVerification, useVerification, useVerificationList } from './queries';
+export {
+  invalidateVerificationLists,
+  storeVerification,
+  useVerification,
+  useVerificationList,
+} from './queries';
 export { openVerification } from './routes';
 export { statusTiles } from './status';

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { Verification } from '@/api';
 import { ChipNotice, ChipSection, ChipTag } from '@/features/chip';
 import { VerificationContactRow } from '@/features/contacts';
+import { EvidenceSection, ShareEvidenceButton } from '@/features/evidence';
+import { PrivacySection } from '@/features/privacy';
 import { ScreeningNotice, ScreeningSection, ScreeningTag } from '@/features/sanctions';
 
 type DetailComponent = ComponentType<{ readonly verification: Verification }>;
@@ -24,8 +26,11 @@ export const detailSections: readonly DetailComponent[] = [
   ChipSection,
   ScreeningSection,
   VerificationContactRow,
+  EvidenceSection,
+  PrivacySection,
 ];
 
 export const sealSheetActions: readonly ComponentType<{ readonly verificationId: string }>[] = [
   // Buttons at the end of a sealed record's sheet.
+  ShareEvidenceButton,
 ];

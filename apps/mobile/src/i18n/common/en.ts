@@ -32,6 +32,18 @@ export const en = {
   yes: 'Yes',
   yesterday: 'Yesterday',
   datePlaceholder: 'DD.MM.YYYY',
+  period: {
+    startDate: 'First day',
+    endDate: 'Last day',
+    reversed: 'This is before the first day.',
+    presets: {
+      today: 'Today',
+      thisMonth: 'This month',
+      lastMonth: 'Last month',
+      thisYear: 'This year',
+      lastYear: 'Last year',
+    },
+  },
   branch: 'Branch',
   branchChip: 'Branch: {{name}}',
   roles: { staff: 'Staff', manager: 'Manager' },

@@ -34,6 +34,18 @@ export const tr: typeof en = {
   yes: 'Evet',
   yesterday: 'Dün',
   datePlaceholder: 'GG.AA.YYYY',
+  period: {
+    startDate: 'İlk gün',
+    endDate: 'Son gün',
+    reversed: 'İlk günden önce olamaz.',
+    presets: {
+      today: 'Bugün',
+      thisMonth: 'Bu ay',
+      lastMonth: 'Geçen ay',
+      thisYear: 'Bu yıl',
+      lastYear: 'Geçen yıl',
+    },
+  },
   branch: 'Şube',
   branchChip: 'Şube: {{name}}',
   roles: { staff: 'Personel', manager: 'Yönetici' },

@@ -49,7 +49,7 @@ test("a rejection shows the integrator's reason", async () => {
 });
 
 test('the PDF is shared under the document number', async () => {
-  const sharing = { shareFile: jest.fn(), shareText: jest.fn() };
+  const sharing = { shareFile: jest.fn(), shareText: jest.fn(), downloadFile: jest.fn() };
   mockApi('get', '/documents/{id}/pdf', new Uint8Array([1]));
   const { user } = await renderDocument(buildDocument(), { adapters: { sharing } });
 

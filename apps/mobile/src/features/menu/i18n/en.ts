@@ -3,6 +3,7 @@ export const en = {
   sections: {
     records: 'Records',
     lookups: 'Lookups',
+    oversight: 'Inspection and reports',
     management: 'Management',
     account: 'Account',
     preferences: 'Preferences',

@@ -5,6 +5,7 @@ export const tr: typeof en = {
   sections: {
     records: 'Kayıtlar',
     lookups: 'Sorgular',
+    oversight: 'Denetim ve raporlar',
     management: 'Yönetim',
     account: 'Hesap',
     preferences: 'Tercihler',

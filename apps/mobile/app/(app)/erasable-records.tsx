@@ -1,0 +1,1 @@
+export { ErasableRecordsScreen as default } from '@/features/privacy/ErasableRecordsScreen';

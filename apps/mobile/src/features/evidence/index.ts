@@ -1,0 +1,3 @@
+export { EvidenceSection } from './EvidenceSection';
+export { ShareEvidenceButton } from './ShareEvidenceButton';
+export { SharePdfRow } from './SharePdfRow';
