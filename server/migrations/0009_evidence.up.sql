@@ -45,3 +45,11 @@ CREATE INDEX ON retained_verifications (branch_id, last_activity_at, verificatio
 INSERT INTO legal_settings (name, effective_from, value) VALUES
     ('obliged_retention_years', '2006-10-18', 8),
     ('general_retention_years', '1961-01-01', 5);
+
+-- The record that a contact was linked to when its document was issued. A company's link changes
+-- with its representative, whose record must still be kept for the earlier documents.
+CREATE TABLE identified_documents (
+    document_id     uuid PRIMARY KEY REFERENCES documents ON DELETE CASCADE,
+    verification_id uuid NOT NULL REFERENCES verifications ON DELETE CASCADE
+);
+CREATE INDEX ON identified_documents (verification_id);

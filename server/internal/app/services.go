@@ -100,7 +100,6 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 	s.Evidence = &evidence.Service{Pool: d.Pool, Clock: d.Clock, Signer: d.Signer, Audit: s.Audit, Verifications: s.Verifications}
 	s.Reports = &reports.Service{Pool: d.Pool, Clock: d.Clock, Audit: s.Audit, Mail: d.Mail}
 	s.Retention = &retention.Service{Pool: d.Pool, Clock: d.Clock, Jobs: runner, Verifications: s.Verifications}
-	retention.RegisterHooks(&s.Verifications.Hooks)
 
 	s.Rates = &rates.Service{Pool: d.Pool, Clock: d.Clock}
 	s.Documents = &documents.Service{Pool: d.Pool, Clock: d.Clock}
@@ -116,6 +115,7 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 	s.LegalSettings = &legalsettings.Service{Pool: d.Pool, Clock: d.Clock}
 	s.Compliance = &compliance.Service{Pool: d.Pool, Clock: d.Clock, Verifications: s.Verifications}
 	s.Issuing.Hooks.BeforeNumbering = append(s.Issuing.Hooks.BeforeNumbering, s.Compliance.CheckIssue)
+	retention.RegisterHooks(&s.Verifications.Hooks, &s.Issuing.Hooks)
 
 	return s
 }

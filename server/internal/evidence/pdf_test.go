@@ -5,6 +5,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
@@ -130,6 +131,17 @@ func TestPersonalDataListsTheContactAndItsTransactions(t *testing.T) {
 	for _, expected := range []string{"Cari kart Ad soyad Gülşah Çetinkaya", *invoice.Number, "Tahsilat 500,00 TL", "Gelen: Bilezik bedeli"} {
 		assert.Contains(t, text, expected)
 	}
+}
+
+func TestPersonalDataNamesTheCompaniesThatThePersonOwns(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	verification := server.CreateVerification()
+	company := server.CreateContact(func(request *api.NewContact) { request.Name, request.TaxID = "Altınbaşak Ltd.", "4540536920" })
+	owner := api.BeneficialOwner{ID: uuid.New(), Name: "Gülşah Çetinkaya", NationalID: verification.Fields.Identity.NationalID}
+	server.Manager.Post("/contacts/"+company.ID.String()+"/beneficial-owners", owner).RequireSuccess()
+
+	assert.Contains(t, readPersonalData(server.Manager, verification), "Şirket Altınbaşak Ltd.")
 }
 
 func TestPersonalDataDisclosesNoScreening(t *testing.T) {

@@ -45,6 +45,9 @@ func (s *Service) ExportPersonalData(ctx context.Context, actor access.Actor, id
 	if err := s.addContacts(ctx, page, actor, person); err != nil {
 		return nil, err
 	}
+	if err := s.addOwnedCompanies(ctx, page, actor, identity.NationalID); err != nil {
+		return nil, fmt.Errorf("list companies of verification %s: %w", id, err)
+	}
 	if err := s.addTransactions(ctx, page, export, person, identity.NationalID); err != nil {
 		return nil, fmt.Errorf("list transactions of verification %s: %w", id, err)
 	}
@@ -70,6 +73,21 @@ func (s *Service) addContacts(ctx context.Context, page pdf.Document, actor acce
 		addOptionalField(page, "E-posta", lo.FromPtr(contact.Email))
 		addOptionalField(page, "Adres", strings.Join(lo.Compact(lo.FromSlicePtr([]*string{contact.Address, contact.District, contact.City})), ", "))
 		addOptionalField(page, "Vergi dairesi", lo.FromPtr(contact.TaxOffice))
+	}
+	return nil
+}
+
+func (s *Service) addOwnedCompanies(ctx context.Context, page pdf.Document, actor access.Actor, nationalID *string) error {
+	companies, err := store.New(s.Pool).ListOwnedCompanies(ctx, actor.OrgID, nationalID)
+	if err != nil || len(companies) == 0 {
+		return err
+	}
+	page.AddHeading("Gerçek faydalanıcısı olduğu şirketler")
+	for _, company := range companies {
+		page.AddField("Şirket", company.Name)
+		if company.SharePercent != nil {
+			page.AddField("Pay", "%"+turkish.FormatDecimal(*company.SharePercent, 2))
+		}
 	}
 	return nil
 }

@@ -33,3 +33,9 @@ JOIN bank_movements m ON m.account_id = a.id
 WHERE a.branch_id = ANY(@branch_ids::uuid[])
     AND (m.counterparty_tax_id = sqlc.narg(national_id) OR m.document_id = ANY(@document_ids::uuid[]))
 ORDER BY m.date, m.sort_order;
+
+-- name: ListOwnedCompanies :many
+SELECT c.name, o.share_percent FROM beneficial_owners o
+JOIN contacts c ON c.id = o.contact_id
+WHERE c.org_id = @org_id AND o.national_id = sqlc.narg(national_id)
+ORDER BY c.name;

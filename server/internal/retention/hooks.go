@@ -7,15 +7,24 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"miyar.app/server/internal/api"
+	"miyar.app/server/internal/issuing"
 	"miyar.app/server/internal/problem"
 	"miyar.app/server/internal/retention/store"
 	"miyar.app/server/internal/verifications"
 )
 
 // RegisterHooks tracks each saved record and protects those that back a document from deletion.
-func RegisterHooks(hooks *verifications.Hooks) {
+func RegisterHooks(hooks *verifications.Hooks, issuingHooks *issuing.Hooks) {
 	hooks.AfterSave = append(hooks.AfterSave, trackRecord)
 	hooks.BeforeDelete = append(hooks.BeforeDelete, checkDeletable)
+	issuingHooks.BeforeNumbering = append(issuingHooks.BeforeNumbering, linkDocument)
+}
+
+func linkDocument(ctx context.Context, tx pgx.Tx, attempt issuing.Attempt) error {
+	if err := store.New(tx).CopyContactLink(ctx, attempt.Record.ID, attempt.Contact.ID); err != nil {
+		return fmt.Errorf("link document %s to its verification: %w", attempt.Record.ID, err)
+	}
+	return nil
 }
 
 func trackRecord(ctx context.Context, tx pgx.Tx, record verifications.Record) error {

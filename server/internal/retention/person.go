@@ -15,8 +15,9 @@ import (
 
 // Person lists the rows of all branches that concern the person whom a record identifies.
 type Person struct {
-	RecordIDs   []uuid.UUID
-	ContactIDs  []uuid.UUID
+	RecordIDs  []uuid.UUID
+	ContactIDs []uuid.UUID
+	// DocumentIDs includes the documents of a company while the person represented it.
 	DocumentIDs []uuid.UUID
 	// LastActivityAt is the time of the latest verification, numbered document or account entry.
 	LastActivityAt time.Time
@@ -35,7 +36,7 @@ func LoadPerson(ctx context.Context, db database.Querier, record verifications.R
 	if err != nil {
 		return Person{}, fmt.Errorf("list contacts of verification %s: %w", record.ID, err)
 	}
-	documentIDs, err := queries.ListPersonDocumentIDs(ctx, contactIDs)
+	documentIDs, err := queries.ListPersonDocumentIDs(ctx, contactIDs, recordIDs)
 	if err != nil {
 		return Person{}, fmt.Errorf("list documents of verification %s: %w", record.ID, err)
 	}
@@ -55,7 +56,7 @@ func lockPerson(ctx context.Context, tx pgx.Tx, record verifications.Record) (Pe
 	if err != nil {
 		return Person{}, err
 	}
-	if err := store.New(tx).LockContacts(ctx, person.ContactIDs); err != nil {
+	if err := store.New(tx).LockContacts(ctx, person.ContactIDs, person.RecordIDs); err != nil {
 		return Person{}, fmt.Errorf("lock contacts of verification %s: %w", record.ID, err)
 	}
 	return LoadPerson(ctx, tx, record)

@@ -4,12 +4,21 @@ JOIN verification_persons p ON p.org_id = own.org_id AND p.person_digest = own.p
 WHERE own.verification_id = @verification_id;
 
 -- name: ListPersonContactIDs :many
+-- All foreigners share the tax ID 11111111111. A company that the person represents is left out.
 SELECT c.id FROM contacts c WHERE c.org_id = @org_id AND c.tax_id = sqlc.narg(national_id) AND c.tax_id <> '11111111111'
 UNION
-SELECT c.id FROM contacts c WHERE c.verification_id = ANY(@record_ids::uuid[]);
+SELECT c.id FROM contacts c WHERE c.verification_id = ANY(@record_ids::uuid[])
+UNION
+SELECT c.id FROM contact_verifications l
+JOIN contacts c ON c.id = l.contact_id
+WHERE l.verification_id = ANY(@record_ids::uuid[]) AND c.tax_id = '11111111111';
 
 -- name: LockContacts :exec
-SELECT id FROM contacts WHERE id = ANY(@ids::uuid[]) ORDER BY id FOR SHARE;
+SELECT c.id FROM contacts c
+WHERE c.id = ANY(@contact_ids::uuid[]
+    || ARRAY(SELECT l.contact_id FROM contact_verifications l WHERE l.verification_id = ANY(@record_ids::uuid[])))
+ORDER BY c.id
+FOR SHARE;
 
 -- name: GetLastActivityTime :one
 SELECT greatest(
@@ -19,7 +28,14 @@ SELECT greatest(
 )::timestamptz;
 
 -- name: ListPersonDocumentIDs :many
-SELECT d.id FROM documents d WHERE d.contact_id = ANY(@contact_ids::uuid[]);
+SELECT d.id FROM documents d WHERE d.contact_id = ANY(@contact_ids::uuid[])
+UNION
+SELECT i.document_id FROM identified_documents i WHERE i.verification_id = ANY(@record_ids::uuid[]);
+
+-- name: CopyContactLink :exec
+INSERT INTO identified_documents (document_id, verification_id)
+SELECT @document_id::uuid, l.verification_id FROM contact_verifications l WHERE l.contact_id = @contact_id
+ON CONFLICT (document_id) DO UPDATE SET verification_id = excluded.verification_id;
 
 -- name: IsRecordBackingDocument :one
 -- An incomplete record backs no document for which the person already had a complete one.
@@ -57,5 +73,7 @@ LIMIT @row_limit::integer;
 -- name: DeleteRecordReferences :exec
 -- A sealed row outlives its erasure, so its foreign keys do not cascade.
 WITH screening AS (DELETE FROM screenings s WHERE s.verification_id = @id::uuid),
+    contact_link AS (DELETE FROM contact_verifications l WHERE l.verification_id = @id::uuid),
+    document_link AS (DELETE FROM identified_documents i WHERE i.verification_id = @id::uuid),
     contact AS (UPDATE contacts c SET verification_id = NULL WHERE c.verification_id = @id::uuid)
 DELETE FROM retained_verifications r WHERE r.verification_id = @id::uuid;

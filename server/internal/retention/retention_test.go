@@ -75,6 +75,24 @@ func TestCollectionFromAContactWithTheSameNationalIDMovesTheDate(t *testing.T) {
 	assert.Equal(t, "2036-01-08", getRetentionDate(server, verification))
 }
 
+func TestCompanyInvoiceMovesTheDateOfItsRepresentativeAtThatTime(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewInvoicingServer(t)
+	company := server.CreateContact(func(request *api.NewContact) { request.TaxID = "4540536920" })
+	former := server.CreateVerification()
+	current := server.CreateVerification(func(request *api.NewVerification) { request.Fields.Identity = fixture.NewPassportIdentity() })
+
+	for index, representative := range []api.Verification{former, current} {
+		server.SetTimeAndSignIn(oneYearLater.AddDate(index, 0, 0))
+		server.SetReferenceRate("6800")
+		server.Manager.Put("/contacts/"+company.ID.String()+"/identification", api.VerificationLink{VerificationID: representative.ID}).RequireSuccess()
+		server.IssueDocument(server.CreateDraft(api.DocumentTypeInvoice, func(request *api.NewDocument) { request.Fields.ContactID = company.ID }))
+	}
+
+	assert.Equal(t, "2036-01-08", getRetentionDate(server, former))
+	assert.Equal(t, "2037-01-08", getRetentionDate(server, current))
+}
+
 func TestLaterVerificationOfThePersonMovesTheDate(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
