@@ -7,6 +7,13 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).last().click();
 }
 
+test('Evidence on the lock sheet', async ({ app, page, t, saveScreenshot }) => {
+  await app.open('/verifications');
+  await pressButton(page, 'Ayşe Yıldırım');
+  await page.getByRole('button', { name: t('evidence.share') }).waitFor();
+  await saveScreenshot('evidence-lock-sheet');
+});
+
 test('Inspection file', async ({ app, page, t, saveScreenshot }) => {
   const fileUrl = `${apiUrl}/inspection-export/file?*`;
   await app.open('/inspection');

@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/api';
 import type { DownloadedFile } from '@/device/sharing';
-import { mockApi, renderScreen } from '@/testing';
+import { advanceTime, mockApi, renderScreen } from '@/testing';
 
 import { InspectionScreen } from './InspectionScreen';
+
+const DOWNLOAD_DURATION_MS = 10_000;
 
 function createFile(...lastBytes: number[]): DownloadedFile {
   return {
@@ -15,12 +17,16 @@ function createFile(...lastBytes: number[]): DownloadedFile {
   };
 }
 
-async function prepareFile(download: Promise<DownloadedFile>) {
+async function startDownload(file: DownloadedFile) {
   mockApi('get', '/inspection-export', { record_count: 3, sealed_count: 3 });
   const { user, adapters } = await renderScreen(<InspectionScreen />, {
     params: { verificationId: 'record-1', name: 'Ayşe Işık' },
   });
-  const downloadFile = jest.mocked(adapters.sharing.downloadFile).mockReturnValue(download);
+  const downloadFile = jest
+    .mocked(adapters.sharing.downloadFile)
+    .mockImplementation(
+      () => new Promise((resolve) => setTimeout(() => resolve(file), DOWNLOAD_DURATION_MS))
+    );
   await screen.findByText('3 records');
   await user.press(screen.getByRole('button', { name: 'Prepare file' }));
   return { user, request: downloadFile.mock.lastCall?.[0] };
@@ -28,7 +34,8 @@ async function prepareFile(download: Promise<DownloadedFile>) {
 
 test('a complete download can be shared', async () => {
   const file = createFile(0x50, 0x4b, 0x05, 0x06);
-  const { user } = await prepareFile(Promise.resolve(file));
+  const { user } = await startDownload(file);
+  await advanceTime(DOWNLOAD_DURATION_MS);
 
   await user.press(await screen.findByRole('button', { name: 'Share or save' }));
 
@@ -38,14 +45,15 @@ test('a complete download can be shared', async () => {
 test('a truncated download is deleted and reported', async () => {
   const file = createFile(1, 2, 3, 4);
 
-  await prepareFile(Promise.resolve(file));
+  await startDownload(file);
+  await advanceTime(DOWNLOAD_DURATION_MS);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/could not be completed/);
   expect(file.delete).toHaveBeenCalled();
 });
 
 test('stopping aborts the transfer and keeps the selection', async () => {
-  const { user, request } = await prepareFile(new Promise(jest.fn()));
+  const { user, request } = await startDownload(createFile());
 
   await user.press(await screen.findByRole('button', { name: 'Stop' }));
 
