@@ -29,9 +29,9 @@ func countRowsByStatus(server *apitest.Server, batch api.BulkInvoice) map[api.Do
 
 func waitUntilIssued(t *testing.T, server *apitest.Server, batch api.BulkInvoice) {
 	t.Helper()
-	assert.Eventually(t, func() bool {
+	apitest.WaitUntil(t, func() bool {
 		return countRowsByStatus(server, batch)[api.DocumentStatusIssued] == len(batch.Rows)
-	}, time.Minute, 50*time.Millisecond)
+	})
 }
 
 func TestBackgroundJobIssuesEveryRow(t *testing.T) {

@@ -7,17 +7,13 @@ import (
 	"github.com/shopspring/decimal"
 
 	"miyar.app/server/internal/api"
-	"miyar.app/server/internal/clock"
 	"miyar.app/server/internal/gold"
 	"miyar.app/server/internal/pdf"
 	"miyar.app/server/internal/turkish"
 )
 
-const (
-	voucherTimeLayout = "02.01.2006 15:04"
-	// closingHeight keeps the totals and the signatures on one page, in millimetres.
-	closingHeight = 90
-)
+// closingHeight keeps the totals and the signatures on one page, in millimetres.
+const closingHeight = 90
 
 var (
 	voucherColumnWidths = []float64{50, 24, 16, 22, 30, 32}
@@ -31,10 +27,10 @@ func RenderVoucher(record Record) ([]byte, error) {
 	page := pdf.NewDocument("Gider Pusulası "+*record.Number, *record.IssuedAt)
 	page.AddText(pdf.TitleStyle, "GİDER PUSULASI")
 	if record.CancelledAt != nil {
-		page.AddText(pdf.HeadingStyle, "İPTAL EDİLDİ: "+record.CancelledAt.In(clock.Istanbul).Format(voucherTimeLayout))
+		page.AddText(pdf.HeadingStyle, "İPTAL EDİLDİ: "+turkish.FormatDateTime(*record.CancelledAt))
 	}
 	page.AddField("Seri ve sıra no", *record.Number)
-	page.AddField("Tarih", record.IssuedAt.In(clock.Istanbul).Format(voucherTimeLayout))
+	page.AddField("Tarih", turkish.FormatDateTime(*record.IssuedAt))
 	page.AddField("Ödeme şekli", paymentMethodNames[*record.PaymentMethod])
 	addParty(page, "Düzenleyen (malı alan)", *record.Issuer)
 	addParty(page, "Malı satan", record.Party)

@@ -14,18 +14,10 @@ import (
 	"miyar.app/server/internal/mail"
 	"miyar.app/server/internal/problem"
 	"miyar.app/server/internal/ratelimit"
+	"miyar.app/server/internal/series"
 )
 
 var emailLimit = ratelimit.Limit{Name: "document_emails_per_organisation", MaxCount: 1000, Window: 24 * time.Hour}
-
-// The e-mail is in Turkish, like the document that it carries.
-var documentTitles = map[api.SeriesKind]string{
-	api.SeriesKindEInvoice:       "e-Fatura",
-	api.SeriesKindEArchive:       "e-Arşiv Fatura",
-	api.SeriesKindExpenseVoucher: "Gider Pusulası",
-	api.SeriesKindEExpense:       "e-Gider Pusulası",
-	api.SeriesKindDispatch:       "e-İrsaliye",
-}
 
 // DownloadPDF returns a document's PDF and logs the download.
 func (s *Service) DownloadPDF(ctx context.Context, actor access.Actor, id uuid.UUID) ([]byte, error) {
@@ -40,7 +32,7 @@ func (s *Service) DownloadPDF(ctx context.Context, actor access.Actor, id uuid.U
 	return content, s.Documents.RecordEvent(ctx, s.Pool, actor, api.AuditActionDocumentDownloaded, record)
 }
 
-// EmailPDF sends a document's PDF to an address.
+// EmailPDF sends a document's PDF to an address. The message is in Turkish, like the document.
 func (s *Service) EmailPDF(ctx context.Context, actor access.Actor, id uuid.UUID, address string) error {
 	record, err := documents.GetRecord(ctx, s.Pool, actor, id)
 	if err != nil {
@@ -53,7 +45,7 @@ func (s *Service) EmailPDF(ctx context.Context, actor access.Actor, id uuid.UUID
 	if err != nil {
 		return err
 	}
-	title := documentTitles[*record.SeriesKind]
+	title := series.GetDocumentTitle(*record.SeriesKind)
 	err = s.Mail.SendMessage(ctx, mail.Message{
 		To:      address,
 		Subject: fmt.Sprintf("%s: %s %s", record.Issuer.Name, title, *record.Number),

@@ -77,7 +77,11 @@ function CancellationButton({ record }: { readonly record: Document }) {
           returnKeyType="done"
         />
         {reason ? (
-          <Notice tone="error" message={t('documents.notices.integratorReason', { reason })} />
+          <Notice
+            tone="error"
+            title={t('integrator.errors.integrator_rejected')}
+            message={t('documents.notices.integratorReason', { reason })}
+          />
         ) : (
           <ErrorNotice error={error} />
         )}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { ApiError } from '@/api';
-import { Button, ErrorNotice, Section, StackScreen } from '@/components';
+import { Button, ErrorNotice, Section, StackScreen, Text } from '@/components';
 import { useContact } from '@/features/contacts';
 import { useSubmit } from '@/forms';
 import { useTranslation } from '@/i18n';
@@ -69,6 +69,7 @@ export function EditorStep({
   const footer = (
     <>
       <ErrorNotice error={saving.error ?? preview.error} />
+      <InvalidFieldsNotice control={form.control} />
       <View className="flex-row items-end gap-2">
         <Button
           label={t('documents.saveDraft')}
@@ -97,5 +98,17 @@ export function EditorStep({
       {setup.docType === 'dispatch' && <ShipmentFields control={form.control} />}
       <TermsFields setup={setup} control={form.control} contact={contact} />
     </StackScreen>
+  );
+}
+
+/** The form is longer than the screen, so the field that stopped a submit may be out of view. */
+function InvalidFieldsNotice({ control }: Pick<DocumentForm, 'control'>) {
+  const { t } = useTranslation();
+  const { errors, isSubmitted } = useFormState({ control });
+  if (!isSubmitted || Object.keys(errors).length === 0) return null;
+  return (
+    <Text variant="caption" color="error" className="text-center">
+      {t('documents.invalidFields')}
+    </Text>
   );
 }

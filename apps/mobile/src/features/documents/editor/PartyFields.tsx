@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Contact } from '@/api';
 import { Notice } from '@/components';
-import { ContactField, RegistrationCheck } from '@/features/contacts';
+import { ContactField, PaymentMethodField, RegistrationCheck } from '@/features/contacts';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
 import { BranchField } from '@/session';
@@ -56,6 +56,9 @@ export function PartyFields({ setup: { docType, movement }, form, contact }: Par
         />
         {docType === 'invoice' && contact && <RegistrationCheck contact={contact} />}
       </View>
+      {docType !== 'dispatch' && (
+        <PaymentMethodField control={form.control} name="payment_method" />
+      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { useWatch } from 'react-hook-form';
 
 import type { Contact } from '@/api';
-import { checkRegistration, PaymentMethodField } from '@/features/contacts';
+import { checkRegistration } from '@/features/contacts';
 import { SeriesField } from '@/features/series';
 import { showErrorToast } from '@/feedback';
 import { useFormatter } from '@/format';
@@ -20,7 +20,7 @@ interface TermsFieldsProps {
   readonly contact: Contact | undefined;
 }
 
-/** The payment method, tax options, series and note. */
+/** The tax options, series and note. */
 export function TermsFields({ setup: { docType, rates }, control, contact }: TermsFieldsProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
@@ -33,7 +33,6 @@ export function TermsFields({ setup: { docType, rates }, control, contact }: Ter
 
   return (
     <>
-      {docType !== 'dispatch' && <PaymentMethodField control={control} name="payment_method" />}
       {docType === 'invoice' && (
         <SegmentedField
           control={control}

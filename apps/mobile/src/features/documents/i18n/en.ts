@@ -89,6 +89,7 @@ export const en = {
   fromMovement: 'From a bank movement',
   differsFromMovement: 'The total differs from the bank movement of {{amount}}.',
   belowMetalValue: 'A price is below its bullion value, so that line has no VAT.',
+  invalidFields: 'Check the marked fields.',
   numberHint: 'The number is assigned on issue.',
   preview: 'Preview',
   saveDraft: 'Save draft',
@@ -175,7 +176,7 @@ export const en = {
     unknownTitle: 'Mysoft did not answer in time',
     unknown:
       'The document may have been issued, so do not create another. It completes by itself when Mysoft answers, and Retry is safe.',
-    integratorReason: 'Mysoft: {{reason}}',
+    integratorReason: 'Reason given: {{reason}}',
     cancelledTitle: 'Cancelled on {{time}}',
     cancelledElsewhere: 'It was cancelled or rejected outside the app.',
     undelivered:
