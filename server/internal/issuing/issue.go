@@ -76,13 +76,8 @@ func (s *Service) issueDraft(ctx context.Context, actor access.Actor, draft docu
 	}
 	defer release()
 
-	if draft.IsElectronic() {
-		if err := s.registerSeries(ctx, plan); err != nil {
-			return err
-		}
-	}
 	for {
-		if err := s.numberAndSend(ctx, plan); !errors.Is(err, errLeaseTaken) {
+		if err := s.numberAndSend(ctx, plan, release); !errors.Is(err, errLeaseTaken) {
 			return err
 		}
 		if err := s.waitForLease(ctx, plan.series.ID, deadline, func(store.SendLease) bool { return true }); err != nil {

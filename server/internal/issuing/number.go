@@ -22,7 +22,7 @@ import (
 var errAlreadyNumbered = errors.New("document already has a number")
 
 // numberAndSend commits the number and then sends the document. A paper voucher is complete at the commit.
-func (s *Service) numberAndSend(ctx context.Context, plan issuePlan) error {
+func (s *Service) numberAndSend(ctx context.Context, plan issuePlan, releaseQueue func()) error {
 	// From here on, a client that disconnects must not leave a numbered document unsent.
 	ctx = context.WithoutCancel(ctx)
 	lease := s.newLease(plan.series.ID, plan.documentID)
@@ -42,7 +42,9 @@ func (s *Service) numberAndSend(ctx context.Context, plan issuePlan) error {
 	if err != nil || !record.IsElectronic() {
 		return err
 	}
-	return s.recordOutcome(ctx, lease, record, s.sendDocument(ctx, plan.account, record))
+	result := s.sendDocument(ctx, plan.account, record)
+	result.onLeaseEnd = releaseQueue
+	return s.recordOutcome(ctx, lease, record, result)
 }
 
 // finalizeDraft locks a draft, refreshes its party, issuer and taxes, and runs every check.

@@ -37,6 +37,9 @@ func (s *Service) applyOutcome(ctx context.Context, tx pgx.Tx, lease store.SendL
 	if isHeld, err := s.endLease(ctx, tx, lease, result.state); err != nil || !isHeld {
 		return err
 	}
+	if result.onLeaseEnd != nil {
+		result.onLeaseEnd()
+	}
 	if result.state == api.SendStateAccepted {
 		return s.acceptDocument(ctx, tx, actor, record, movement)
 	}

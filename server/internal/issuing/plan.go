@@ -85,6 +85,12 @@ func (s *Service) planIssue(ctx context.Context, actor access.Actor, draft docum
 	plan.series, err = database.Transact(ctx, s.Pool, func(tx pgx.Tx) (series.Series, error) {
 		return series.ResolveSeries(ctx, tx, draft.OrgID, draft.BranchID, kind, draft.ChosenSeriesID)
 	})
+	if err != nil || !draft.IsElectronic() {
+		return plan, err
+	}
+	_, err, _ = s.registrations.Do(plan.series.ID.String(), func() (any, error) {
+		return nil, s.registerSeries(context.WithoutCancel(ctx), plan)
+	})
 	return plan, err
 }
 

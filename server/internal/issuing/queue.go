@@ -27,13 +27,14 @@ type seriesQueue struct {
 	yieldedAt time.Time
 }
 
-// acquire waits for the series' semaphore until ctx ends, and then returns the cause.
+// acquire waits for the series' semaphore until ctx ends, and then returns the cause. Only the
+// first call of release has an effect.
 func (q *seriesQueues) acquire(ctx context.Context, seriesID uuid.UUID) (release func(), err error) {
 	stored, _ := q.queues.LoadOrStore(seriesID, &seriesQueue{semaphore: make(chan struct{}, 1), yieldedAt: time.Now()})
 	queue := stored.(*seriesQueue)
 	select {
 	case queue.semaphore <- struct{}{}:
-		return queue.release, nil
+		return sync.OnceFunc(queue.release), nil
 	case <-ctx.Done():
 		return nil, context.Cause(ctx)
 	}

@@ -22,6 +22,9 @@ import (
 type outcome struct {
 	state   api.SendState
 	failure *problem.Error
+	// onLeaseEnd, if set, runs before the outcome is committed. The series' next issue can then run
+	// its checks concurrently, and its own lease insert waits for that commit.
+	onLeaseEnd func()
 }
 
 func (s *Service) sendDocument(ctx context.Context, account mysoft.Account, record documents.Record) outcome {

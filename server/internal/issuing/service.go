@@ -13,6 +13,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/singleflight"
 
 	"miyar.app/server/internal/access"
 	"miyar.app/server/internal/api"
@@ -57,5 +58,6 @@ type Service struct {
 	Settings   Settings
 	Hooks      Hooks
 
-	queues seriesQueues
+	queues        seriesQueues
+	registrations singleflight.Group
 }
