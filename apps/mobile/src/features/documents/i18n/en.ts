@@ -2,7 +2,6 @@ export const en = {
   title: 'Documents',
   document: 'Document',
   new: 'New document',
-  documentType: 'Document type',
   searchPlaceholder: 'Search by name or number',
   types: {
     invoice: {

@@ -4,7 +4,6 @@ export const tr: typeof en = {
   title: 'Belgeler',
   document: 'Belge',
   new: 'Yeni belge',
-  documentType: 'Belge türü',
   searchPlaceholder: 'Ad veya belge no ile ara',
   types: {
     invoice: {

@@ -6,11 +6,11 @@ import { useState } from 'react';
 import type { DocumentType } from '@/api';
 import {
   ActionSheet,
+  FilterChips,
   IconButton,
   Notice,
   PagedList,
   SearchInput,
-  SegmentedControl,
   TabScreen,
   useDisclosure,
 } from '@/components';
@@ -40,8 +40,8 @@ export function DocumentsScreen() {
 
   const toolbar = (
     <>
-      <SegmentedControl
-        accessibilityLabel={t('documents.documentType')}
+      <SearchInput placeholder={t('documents.searchPlaceholder')} onSearch={setSearch} />
+      <FilterChips
         options={documentTypes.map((value) => ({
           value,
           label: t(`documents.types.${value}.tab`),
@@ -49,7 +49,6 @@ export function DocumentsScreen() {
         value={docType}
         onChange={setDocType}
       />
-      <SearchInput placeholder={t('documents.searchPlaceholder')} onSearch={setSearch} />
     </>
   );
   const failureNotice = failedCount > 0 && (
