@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { MonthlyTotal } from '@/api';
+import { getMonthPeriod } from '@/format';
 import { mainBranch, mockApi, renderScreen } from '@/testing';
 
 import { MonthlyReportScreen } from './MonthlyReportScreen';
@@ -31,7 +32,7 @@ test('the sales total leaves out purchases', async () => {
 });
 
 test('the selected month is sent to the accountant', async () => {
-  jest.setSystemTime(new Date('2027-01-08T09:00:00Z'));
+  const month = getMonthPeriod(-1).start_date.slice(0, 7);
   const requests = mockApi('post', '/monthly-reports/{month}/email', undefined);
   const { user } = await renderScreen(<MonthlyReportScreen />);
 
@@ -41,8 +42,6 @@ test('the selected month is sent to the accountant', async () => {
   await user.press(screen.getByRole('button', { name: 'Send report' }));
 
   await waitFor(() =>
-    expect(requests).toMatchObject([
-      { path: { month: '2026-12' }, body: { email: 'musavir@example.com' } },
-    ])
+    expect(requests).toMatchObject([{ path: { month }, body: { email: 'musavir@example.com' } }])
   );
 });
