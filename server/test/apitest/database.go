@@ -6,7 +6,6 @@ import (
 	"database/sql"
 	"net/url"
 	"os"
-	"strings"
 	"testing"
 
 	"github.com/peterldowns/pgtestdb"
@@ -33,7 +32,7 @@ func CreateEmptyDatabase(t testing.TB) string {
 // GetDatabaseServerURL returns TEST_DATABASE_URL or its default.
 func GetDatabaseServerURL(t testing.TB) *url.URL {
 	t.Helper()
-	serverURL, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), fixture.FormatLocalDatabaseURL("postgres")))
+	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), fixture.FormatLocalDatabaseURL("postgres")))
 	require.NoError(t, err)
 	return serverURL
 }
@@ -48,7 +47,7 @@ func createDatabase(t testing.TB, templateMigrator pgtestdb.Migrator) string {
 		Port:                      cmp.Or(serverURL.Port(), "5432"),
 		User:                      serverURL.User.Username(),
 		Password:                  password,
-		Database:                  strings.TrimPrefix(serverURL.Path, "/"),
+		Database:                  "postgres",
 		Options:                   serverURL.RawQuery,
 		ForceTerminateConnections: true,
 	}, templateMigrator).URL()
