@@ -70,14 +70,14 @@ func (s *Service) checkCredentials(ctx context.Context, orgID uuid.UUID, request
 		SenderName: turkish.NormalizeText(request.SenderName),
 	}
 	if _, err := provider.GetBalance(ctx, credentials); err != nil {
-		return Credentials{}, convertProviderError(err)
+		return Credentials{}, convertCheckError(err)
 	}
 	approvedNames, err := provider.ListSenderNames(ctx, credentials)
 	if errors.Is(err, errors.ErrUnsupported) {
 		return credentials, nil
 	}
 	if err != nil {
-		return Credentials{}, convertProviderError(err)
+		return Credentials{}, convertCheckError(err)
 	}
 	credentials.SenderName, err = matchSenderName(credentials.SenderName, approvedNames)
 	return credentials, err
@@ -90,7 +90,7 @@ func matchSenderName(typedName string, approvedNames []string) (string, error) {
 	}
 	name, ok := lo.Find(approvedNames, func(name string) bool { return turkish.FoldText(name) == turkish.FoldText(typedName) })
 	if !ok {
-		return "", convertProviderError(ErrSenderNameRejected).WithParam("approved_names", strings.Join(approvedNames, ", "))
+		return "", convertCheckError(ErrSenderNameRejected).WithParam("approved_names", strings.Join(approvedNames, ", "))
 	}
 	return name, nil
 }

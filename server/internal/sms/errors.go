@@ -38,3 +38,12 @@ func convertProviderError(err error) *problem.Error {
 	}
 	return problem.New(problem.ProviderFailed, api.ErrorCodeSmsProviderFailed, "provider failed for an unknown cause").WithCause(err)
 }
+
+// convertCheckError reports the rejection of a value in the request as an invalid request.
+func convertCheckError(err error) *problem.Error {
+	converted := convertProviderError(err)
+	if errors.Is(err, ErrCredentialsRejected) || errors.Is(err, ErrSenderNameRejected) {
+		converted.Kind = problem.Invalid
+	}
+	return converted
+}

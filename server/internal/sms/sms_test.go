@@ -78,7 +78,7 @@ func TestRejectedReplacementKeepsTheFirstAccount(t *testing.T) {
 	server := newConnectedServer(t)
 
 	connectAccount(server, func(c *api.SmsCredentials) { c.Username, c.Password = "ornek", "wrong" }).
-		RequireProblem(http.StatusBadGateway, api.ErrorCodeSmsCredentialsRejected)
+		RequireProblem(http.StatusBadRequest, api.ErrorCodeSmsCredentialsRejected)
 
 	assert.Equal(t, fixture.NewSMSCredentials().Username, findSendingUsername(server, server.Staff))
 }
@@ -111,7 +111,7 @@ func TestUnapprovedSenderNameIsRejectedWithTheApprovedNames(t *testing.T) {
 
 	response := connectAccount(apitest.NewServer(t), func(c *api.SmsCredentials) { c.SenderName = "BASKA" })
 
-	details := response.RequireProblem(http.StatusBadGateway, api.ErrorCodeSmsSenderRejected)
+	details := response.RequireProblem(http.StatusBadRequest, api.ErrorCodeSmsSenderRejected)
 	assert.Equal(t, fake.SMSSenderName, (*details.Params)["approved_names"])
 }
 
