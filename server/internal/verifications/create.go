@@ -18,7 +18,11 @@ import (
 	"miyar.app/server/internal/verifications/store"
 )
 
-const maxCaptureAge = 180 * 24 * time.Hour
+const (
+	maxCaptureAge = 180 * 24 * time.Hour
+	// maxCaptureYear is the last year that RFC 3339 can encode.
+	maxCaptureYear = 9999
+)
 
 // CreateVerification stores a record. Repeating the request returns that record.
 func (s *Service) CreateVerification(ctx context.Context, actor access.Actor, request api.NewVerification) (api.Verification, error) {
@@ -26,6 +30,9 @@ func (s *Service) CreateVerification(ctx context.Context, actor access.Actor, re
 		return api.Verification{}, err
 	}
 	request.CapturedAt = request.CapturedAt.UTC()
+	if year := request.CapturedAt.Year(); year < 0 || year > maxCaptureYear {
+		return api.Verification{}, problem.NewInvalidField("captured_at", api.FieldErrorCodeInvalid)
+	}
 	read, err := s.storeChipRead(ctx, actor, request)
 	if err != nil {
 		return api.Verification{}, err
