@@ -9,11 +9,11 @@ import (
 	"testing"
 
 	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
 	"miyar.app/server"
+	"miyar.app/server/test/mutation"
 )
 
 // Operation is an operation with its route and its x-access value.
@@ -49,7 +49,7 @@ func (o Operation) BuildSamplePath() string {
 	path, query := o.PathPattern, url.Values{}
 	for _, reference := range o.Parameters {
 		parameter := reference.Value
-		value := formatSampleValue(parameter.Schema.Value)
+		value := fmt.Sprint(mutation.BuildSample(parameter.Schema.Value))
 		if parameter.In == openapi3.ParameterInPath {
 			path = strings.Replace(path, "{"+parameter.Name+"}", value, 1)
 		} else if parameter.Required {
@@ -57,19 +57,4 @@ func (o Operation) BuildSamplePath() string {
 		}
 	}
 	return path + "?" + query.Encode()
-}
-
-func formatSampleValue(schema *openapi3.Schema) string {
-	switch {
-	case len(schema.Enum) > 0:
-		return fmt.Sprint(schema.Enum[0])
-	case schema.Format == "uuid":
-		return uuid.NewString()
-	case schema.Format == "date":
-		return "2027-01-08"
-	case schema.Format == "date-time":
-		return "2027-01-08T09:00:00Z"
-	default:
-		return "1"
-	}
 }
