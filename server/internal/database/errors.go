@@ -19,11 +19,14 @@ func ViolatesConstraint(err error, constraintName string) bool {
 	return ok && serverError.ConstraintName == constraintName
 }
 
-// IsConnectionFailure reports whether the server was unreachable or ended the connection.
-func IsConnectionFailure(err error) bool {
+// IsTransientFailure reports whether the server was unreachable or overloaded, ended the connection,
+// or timed out waiting for a lock.
+func IsTransientFailure(err error) bool {
 	if serverError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return pgerrcode.IsOperatorIntervention(serverError.Code) || pgerrcode.IsConnectionException(serverError.Code)
+		code := serverError.Code
+		return pgerrcode.IsOperatorIntervention(code) || pgerrcode.IsConnectionException(code) || pgerrcode.IsInsufficientResources(code) ||
+			code == pgerrcode.LockNotAvailable || code == pgerrcode.IdleInTransactionSessionTimeout
 	}
 	_, isNetworkError := errors.AsType[net.Error](err)
-	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || pgconn.SafeToRetry(err)
+	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) || pgconn.SafeToRetry(err)
 }

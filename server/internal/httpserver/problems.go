@@ -78,7 +78,7 @@ func classifyError(err error) *problem.Error {
 	if expected, ok := errors.AsType[*problem.Error](err); ok {
 		return expected
 	}
-	if database.IsConnectionFailure(err) || errors.Is(err, context.Canceled) {
+	if database.IsTransientFailure(err) || errors.Is(err, context.Canceled) {
 		return problem.NewUnavailable("a dependency", err)
 	}
 	return problem.New(problem.Internal, api.ErrorCodeInternalError, "unexpected error; the log has it under request_id")
