@@ -1,6 +1,6 @@
 version: '2'
 run:
-  build-tags: [bench, conformance, production]
+  build-tags: [bench, conformance, faults, production]
   allow-parallel-runners: true
 linters:
   default: standard

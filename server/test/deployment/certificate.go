@@ -26,6 +26,9 @@ func (d *Deployment) createCertificate() {
 	d.clientTLS.RootCAs.AddCert(lo.Must(x509.ParseCertificate(certificate)))
 }
 
+// NewClientTLSConfig returns a configuration that trusts the servers' certificate.
+func (d *Deployment) NewClientTLSConfig() *tls.Config { return d.clientTLS.Clone() }
+
 func (d *Deployment) writePEMFile(blockType string, content []byte) string {
 	path := filepath.Join(d.t.TempDir(), "tls.pem")
 	lo.Must0(os.WriteFile(path, pem.EncodeToMemory(&pem.Block{Type: blockType, Bytes: content}), 0o600))

@@ -7,6 +7,7 @@ import (
 	"os"
 	"os/exec"
 	"regexp"
+	"syscall"
 
 	"github.com/gorilla/websocket"
 	"github.com/samber/lo"
@@ -16,7 +17,10 @@ import (
 	"miyar.app/server/test/apitest"
 )
 
-var addressPattern = regexp.MustCompile(`"msg":"listening","address":"([^"]+)"`)
+var (
+	addressPattern  = regexp.MustCompile(`"msg":"listening","address":"([^"]+)"`)
+	infoLinePattern = regexp.MustCompile(`.*"level":"INFO".*\n`)
+)
 
 // Server is a running `miyar serve` process. It is killed when the test ends.
 type Server struct {
@@ -43,7 +47,7 @@ func (d *Deployment) StartServer() *Server {
 	d.t.Cleanup(func() {
 		<-server.exited
 		if d.t.Failed() {
-			d.t.Log("server log:\n" + server.ReadLog())
+			d.t.Log("server warnings and errors:\n" + infoLinePattern.ReplaceAllString(server.ReadLog(), ""))
 		}
 	})
 
@@ -62,13 +66,19 @@ func (s *Server) SendSignal(signal os.Signal) int {
 	return s.command.ProcessState.ExitCode()
 }
 
+// SuspendProcess stops the process without closing its connections.
+func (s *Server) SuspendProcess() (resumeProcess func()) {
+	require.NoError(s.deployment.t, s.command.Process.Signal(syscall.SIGSTOP))
+	return func() { require.NoError(s.deployment.t, s.command.Process.Signal(syscall.SIGCONT)) }
+}
+
 // ReadLog returns everything that the process has printed.
 func (s *Server) ReadLog() string { return string(lo.Must(os.ReadFile(s.logPath))) }
 
 // NewClient returns a client that sends the token over HTTPS. A failed connection is a 502.
 func (s *Server) NewClient(token string) apitest.Client {
 	proxy := httputil.NewSingleHostReverseProxy(lo.Must(url.Parse(s.URL)))
-	proxy.Transport = &http.Transport{TLSClientConfig: s.deployment.clientTLS.Clone(), ForceAttemptHTTP2: true}
+	proxy.Transport = &http.Transport{TLSClientConfig: s.deployment.NewClientTLSConfig(), ForceAttemptHTTP2: true}
 	return apitest.NewClient(s.deployment.t, proxy, token)
 }
 

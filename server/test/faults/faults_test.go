@@ -1,0 +1,183 @@
+//go:build faults
+
+// Package faults_test runs two server processes under load while each dependency fails in turn.
+package faults_test
+
+import (
+	"syscall"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"miyar.app/server/test/apitest"
+	"miyar.app/server/test/deployment"
+)
+
+const (
+	// minFailureCount exceeds the attempts that any client library makes for one call.
+	minFailureCount = 8
+	// pendingWorkTimeout covers a batch's stall timeout and the intervals of the periodic tasks.
+	pendingWorkTimeout = 3 * time.Minute
+)
+
+// fault is a function that starts a fault and returns after ending it.
+type fault struct {
+	name   string
+	inject func(*testing.T, *system, *load)
+}
+
+// TestFaults shares one system between its subtests, so the invariants cover every fault before them.
+func TestFaults(t *testing.T) {
+	shop := newShop(startSystem(t))
+	require.NoError(t, shop.issueInvoice(), "the e-mail workload needs an issued invoice")
+	load := startLoad(t, shop.listWorkloads())
+	load.waitForProgress(t)
+
+	for _, fault := range listFaults(shop.providers) {
+		t.Run("load recovers after "+fault.name, func(t *testing.T) {
+			fault.inject(t, shop.system, load)
+			t.Logf("recovery time: %s", load.waitForProgress(t))
+		})
+	}
+	load.stopWorkloads()
+	t.Run("pending work resumes without a request", func(t *testing.T) { testPendingWorkResumes(t, shop) })
+	for _, invariant := range invariants {
+		t.Run(invariant.name, func(t *testing.T) { invariant.check(t, shop) })
+	}
+	t.Logf("attempts: %d, retries: %d", shop.client.attemptCount.Load(), shop.client.retryCount.Load())
+}
+
+func listFaults(p *providers) []fault {
+	faults := []fault{
+		{"each server is killed", killEachServer},
+		{"a server is suspended while it holds a lock", suspendLockHolder},
+		{"PostgreSQL shuts down", newPostgreSQLRestart(syscall.SIGINT)},
+		{"PostgreSQL crashes", newPostgreSQLRestart(syscall.SIGQUIT)},
+		{"Redis is emptied", flushRedis},
+		{"Redis is killed", killRedis},
+		{"Redis hangs", suspendRedis},
+	}
+	for _, provider := range []struct {
+		name     string
+		injector *faultInjector
+	}{
+		{"the bucket", &p.bucket},
+		{"the SMS provider", &p.sms},
+		{"the KMTS gateway", &p.kmts},
+		{"the SMTP server", &p.smtp},
+		{"the integrator", &p.integrator},
+		{"the invoice send", &p.invoiceSends},
+	} {
+		faults = append(faults,
+			fault{provider.name + " fails", provider.injector.failRequests},
+			fault{provider.name + " hangs", provider.injector.withholdResponses})
+	}
+	return faults
+}
+
+func killEachServer(t *testing.T, s *system, load *load) {
+	for index, server := range s.servers {
+		server.SendSignal(syscall.SIGKILL)
+		t.Logf("failover time: %s", load.waitForProgress(t))
+		s.startServer(index)
+		s.client.setTargets(s.servers[:]...)
+	}
+}
+
+// suspendLockHolder simulates a host that loses power or its network, so its connections stay open.
+func suspendLockHolder(t *testing.T, s *system, load *load) {
+	s.client.setTargets(s.servers[0])
+	defer s.client.setTargets(s.servers[:]...)
+	load.waitForProgress(t)
+	connection := s.connectDatabase()
+	defer connection.Close(t.Context())
+	_, err := connection.Exec(t.Context(), "BEGIN; SELECT FROM stock_levels FOR UPDATE")
+	require.NoError(t, err)
+	const waitingSessions = `SELECT pid FROM pg_stat_activity
+		WHERE application_name = 'server-0' AND wait_event_type = 'Lock' AND query LIKE '%stock_levels%'`
+	apitest.WaitUntil(t, func() bool { return len(queryColumn[int](t, s, waitingSessions)) > 0 })
+
+	resumeProcess := s.servers[0].SuspendProcess()
+	defer resumeProcess()
+	s.client.setTargets(s.servers[1])
+	_, err = connection.Exec(t.Context(), "ROLLBACK")
+	require.NoError(t, err)
+
+	t.Logf("failover time: %s", load.waitForProgress(t))
+}
+
+// newPostgreSQLRestart restarts several times, so that the restarts interrupt different statements.
+func newPostgreSQLRestart(signal syscall.Signal) func(*testing.T, *system, *load) {
+	const restartCount = 3
+	return func(t *testing.T, s *system, load *load) {
+		for range restartCount {
+			load.waitForProgress(t)
+			s.postgreSQL.stopProcess(signal)
+			s.postgreSQL.startProcess()
+		}
+	}
+}
+
+func flushRedis(t *testing.T, s *system, _ *load) {
+	require.Equal(t, "OK\n", deployment.RunTool(t, "redis-cli", "-u", s.redis.url, "FLUSHALL"))
+}
+
+func killRedis(t *testing.T, s *system, load *load) {
+	s.redis.stopProcess(syscall.SIGKILL)
+	defer s.redis.startProcess()
+	load.waitForProgress(t)
+}
+
+func suspendRedis(t *testing.T, s *system, load *load) {
+	s.redis.sendSignal(syscall.SIGSTOP)
+	defer s.redis.sendSignal(syscall.SIGCONT)
+	load.waitForProgress(t)
+}
+
+func (i *faultInjector) failRequests(t *testing.T, _ *system, _ *load) {
+	i.isFailing.Store(true)
+	defer i.isFailing.Store(false)
+	apitest.WaitUntil(t, func() bool { return i.failureCount.Load() >= minFailureCount })
+}
+
+func (i *faultInjector) withholdResponses(t *testing.T, _ *system, _ *load) {
+	i.isHanging.Store(true)
+	defer i.isHanging.Store(false)
+	assert.Eventually(t, func() bool { return i.timeoutCount.Load() > 0 }, requestTimeout, pollInterval,
+		"the server's timeout must be shorter than the app's")
+}
+
+// testPendingWorkResumes loses every process and task while the integrator withholds the response
+// to the first row of a batch.
+func testPendingWorkResumes(t *testing.T, s *shop) {
+	const rowCount = 10
+	s.providers.invoiceSends.isHanging.Store(true)
+	previousSendCount := s.providers.mysoft.CountCalls("invoiceOutbox")
+	require.NoError(t, s.queueInvoices(rowCount))
+	apitest.WaitUntil(t, func() bool { return s.providers.mysoft.CountCalls("invoiceOutbox") > previousSendCount })
+	for _, server := range s.servers {
+		server.SendSignal(syscall.SIGKILL)
+	}
+	flushRedis(t, s.system, nil)
+	s.providers.invoiceSends.isHanging.Store(false)
+
+	s.startServer(0)
+	s.client.setTargets(s.servers[0])
+
+	t.Logf("time to issue the batch: %s", waitForNoRows(t, s.system, "documents WHERE send_state IN ('queued', 'sending', 'unknown')"))
+	documentIDs := s.acknowledged.listIDs("documents")
+	assert.Subset(t, queryColumn[uuid.UUID](t, s.system, "SELECT id FROM documents WHERE status = 'issued'"), documentIDs[len(documentIDs)-rowCount:])
+}
+
+func waitForNoRows(t *testing.T, s *system, fromClause string) time.Duration {
+	t.Helper()
+	startedAt := time.Now()
+	for queryColumn[int](t, s, "SELECT count(*) FROM "+fromClause)[0] > 0 {
+		require.Less(t, time.Since(startedAt), pendingWorkTimeout, "rows remain in %s", fromClause)
+		time.Sleep(time.Second)
+	}
+	return time.Since(startedAt).Round(time.Second)
+}
