@@ -10,6 +10,7 @@ import (
 	"io"
 	"net/http"
 	"slices"
+	"strings"
 	"sync/atomic"
 	"testing"
 	"time"
@@ -33,6 +34,8 @@ type client struct {
 	httpClient *http.Client
 	token      string
 	targets    atomic.Pointer[[]*deployment.Server]
+	// isLosingResponses discards the response to each request's first attempt.
+	isLosingResponses atomic.Bool
 
 	attemptCount, retryCount atomic.Int64
 }
@@ -47,13 +50,19 @@ func hasProblemCode(err error, codes ...api.ErrorCode) bool {
 	return ok && slices.Contains(codes, problem.Code)
 }
 
-func (c *client) setTargets(servers ...*deployment.Server) { c.targets.Store(new(slices.Clone(servers))) }
+func (c *client) setTargets(servers ...*deployment.Server) {
+	c.targets.Store(new(slices.Clone(servers)))
+}
 
 func (c *client) selectTargetURL() string { return lo.Sample(*c.targets.Load()).URL }
 
 // sendRequest repeats the same request after a lost response or a 5xx. A 500 also fails the test,
 // because an unavailable dependency must be reported as 502 or 503.
 func sendRequest[Result any](c *client, method, path string, body any) (result Result, err error) {
+	// An SMS code is single-use, so repeating its requests would stop every verification at its first step.
+	if c.isLosingResponses.Load() && !strings.HasPrefix(path, "/auth/") {
+		_, _, _ = c.sendAttempt(method, path, body)
+	}
 	for c.t.Context().Err() == nil {
 		status, content, err := c.sendAttempt(method, path, body)
 		switch {

@@ -14,6 +14,7 @@ import (
 
 	"miyar.app/server/test/apitest"
 	"miyar.app/server/test/deployment"
+	"miyar.app/server/test/fake"
 )
 
 const (
@@ -52,6 +53,7 @@ func TestFaults(t *testing.T) {
 
 func listFaults(p *providers) []fault {
 	faults := []fault{
+		{"responses are lost", loseResponses},
 		{"each server is killed", killEachServer},
 		{"a server is suspended while it holds a lock", suspendLockHolder},
 		{"PostgreSQL shuts down", newPostgreSQLRestart(syscall.SIGINT)},
@@ -59,6 +61,7 @@ func listFaults(p *providers) []fault {
 		{"Redis is emptied", flushRedis},
 		{"Redis is killed", killRedis},
 		{"Redis hangs", suspendRedis},
+		{"the integrator rejects invoices", rejectInvoices},
 	}
 	for _, provider := range []struct {
 		name     string
@@ -76,6 +79,12 @@ func listFaults(p *providers) []fault {
 			fault{provider.name + " hangs", provider.injector.withholdResponses})
 	}
 	return faults
+}
+
+func loseResponses(t *testing.T, s *system, load *load) {
+	s.client.isLosingResponses.Store(true)
+	defer s.client.isLosingResponses.Store(false)
+	load.waitForProgress(t)
 }
 
 func killEachServer(t *testing.T, s *system, load *load) {
@@ -137,6 +146,12 @@ func suspendRedis(t *testing.T, s *system, load *load) {
 	load.waitForProgress(t)
 }
 
+func rejectInvoices(t *testing.T, s *system, _ *load) {
+	s.providers.mysoft.InterceptOperation(sendOperation, fake.RejectRequest("Şema hatası"))
+	defer s.providers.mysoft.InterceptOperation(sendOperation, nil)
+	apitest.WaitUntil(t, func() bool { return countRows(t, s, "documents WHERE send_state = 'rejected'") >= minFailureCount })
+}
+
 func (i *faultInjector) failRequests(t *testing.T, _ *system, _ *load) {
 	i.isFailing.Store(true)
 	defer i.isFailing.Store(false)
@@ -155,9 +170,9 @@ func (i *faultInjector) withholdResponses(t *testing.T, _ *system, _ *load) {
 func testPendingWorkResumes(t *testing.T, s *shop) {
 	const rowCount = 10
 	s.providers.invoiceSends.isHanging.Store(true)
-	previousSendCount := s.providers.mysoft.CountCalls("invoiceOutbox")
+	previousSendCount := s.providers.mysoft.CountCalls(sendOperation)
 	require.NoError(t, s.queueInvoices(rowCount))
-	apitest.WaitUntil(t, func() bool { return s.providers.mysoft.CountCalls("invoiceOutbox") > previousSendCount })
+	apitest.WaitUntil(t, func() bool { return s.providers.mysoft.CountCalls(sendOperation) > previousSendCount })
 	for _, server := range s.servers {
 		server.SendSignal(syscall.SIGKILL)
 	}
@@ -175,7 +190,7 @@ func testPendingWorkResumes(t *testing.T, s *shop) {
 func waitForNoRows(t *testing.T, s *system, fromClause string) time.Duration {
 	t.Helper()
 	startedAt := time.Now()
-	for queryColumn[int](t, s, "SELECT count(*) FROM "+fromClause)[0] > 0 {
+	for countRows(t, s, fromClause) > 0 {
 		require.Less(t, time.Since(startedAt), pendingWorkTimeout, "rows remain in %s", fromClause)
 		time.Sleep(time.Second)
 	}

@@ -24,6 +24,8 @@ import (
 	"miyar.app/server/test/fixture"
 )
 
+const sendOperation = "invoiceOutbox"
+
 var accountIBAN = fixture.GenerateIBAN(fixture.ZiraatBankCode, 1)
 
 // faultInjector is in front of one provider.
@@ -93,7 +95,7 @@ func startProviders(t testing.TB, installation *deployment.Deployment) *provider
 	mysoftRouter := http.NewServeMux()
 	mysoftHandler := &httputil.ReverseProxy{Rewrite: func(r *httputil.ProxyRequest) { r.Out.Body = r.In.Body }, Transport: p.mysoft}
 	mysoftRouter.Handle("/", mysoftHandler)
-	mysoftRouter.Handle("/api/InvoiceOutbox/invoiceOutbox", p.invoiceSends.wrapHandler(mysoftHandler))
+	mysoftRouter.Handle("/api/InvoiceOutbox/"+sendOperation, p.invoiceSends.wrapHandler(mysoftHandler))
 
 	for name, handler := range map[string]http.Handler{
 		"S3_URL":      p.bucket.wrapHandler(httputil.NewSingleHostReverseProxy(lo.Must(url.Parse(variables["S3_URL"])))),

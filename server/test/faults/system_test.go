@@ -100,3 +100,8 @@ func queryColumn[Value any](t *testing.T, s *system, query string) []Value {
 	require.NoError(t, err)
 	return values
 }
+
+func countRows(t *testing.T, s *system, fromClause string) int64 {
+	t.Helper()
+	return queryColumn[int64](t, s, "SELECT count(*) FROM "+fromClause)[0]
+}
