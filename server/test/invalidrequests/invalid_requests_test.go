@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"flag"
 	"fmt"
+	"math/rand/v2"
 	"net/http"
 	"net/url"
 	"slices"
@@ -22,7 +23,10 @@ import (
 	"miyar.app/server/test/operations"
 )
 
-var mutationSeed = flag.Uint64("seed", 1, "seed of the random text and the corrupt bytes in invalid requests")
+// readsPerWrite bounds the test's duration, because some reads render a PDF.
+const readsPerWrite = 2
+
+var seed = flag.Uint64("seed", 1, "seed of the random text, the corrupt bytes and the choice of reads")
 
 // mutatedRequest is an operation's valid request with one change.
 type mutatedRequest struct {
@@ -42,7 +46,8 @@ func TestInvalidRequestsCauseNoServerError(t *testing.T) {
 			require.Contains(t, operations.Cases, operation.OperationID, "the operation has no case in test/operations")
 			server := apitest.NewServer(t)
 			valid := operations.Cases[operation.OperationID](server)
-			generator := mutation.NewGenerator(*mutationSeed)
+			random := rand.New(rand.NewPCG(*seed, 0))
+			generator := mutation.Generator{Random: random}
 			requests := append(mutateParameters(operation, generator, valid), mutateBody(operation, generator, valid)...)
 			restoreDatabase := server.SnapshotDatabase()
 
@@ -53,7 +58,7 @@ func TestInvalidRequestsCauseNoServerError(t *testing.T) {
 				if operation.Method == http.MethodGet || response.Status == http.StatusBadRequest {
 					continue
 				}
-				for _, path := range listReadPaths(operation, allOperations, response) {
+				for _, path := range lo.SamplesBy(listReadPaths(operation, allOperations, response), readsPerWrite, random.IntN) {
 					assert.Less(t, server.Manager.Get(path).Status, http.StatusInternalServerError, "GET %s after %s", path, request.change)
 				}
 				restoreDatabase()

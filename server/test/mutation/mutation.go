@@ -22,10 +22,8 @@ type Mutant[T any] struct {
 
 // Generator returns the same mutants for the same seed.
 type Generator struct {
-	random *rand.Rand
+	Random *rand.Rand
 }
-
-func NewGenerator(seed uint64) Generator { return Generator{random: rand.New(rand.NewPCG(seed, 0))} }
 
 // MutateValue returns the mutants of a decoded JSON value, at every depth. A nil value is an absent
 // optional one, for which a sample is mutated.
@@ -76,8 +74,8 @@ func (g Generator) mutateArray(schema *openapi3.Schema, valid []any) (mutants []
 func (g Generator) CorruptBytes(content []byte) []Mutant[[]byte] {
 	mutants := []Mutant[[]byte]{{Value: []byte{}, Change: " is empty"}, {Value: slices.Repeat(content, 2), Change: " is doubled"}}
 	for range corruptionCount {
-		offset, corrupted := g.random.IntN(len(content)), slices.Clone(content)
-		corrupted[offset] = byte(g.random.Uint32() & 0xFF)
+		offset, corrupted := g.Random.IntN(len(content)), slices.Clone(content)
+		corrupted[offset] = byte(g.Random.Uint32() & 0xFF)
 		mutants = append(mutants,
 			Mutant[[]byte]{Value: content[:offset], Change: fmt.Sprintf(" ends at offset %d", offset)},
 			Mutant[[]byte]{Value: corrupted, Change: fmt.Sprintf(" has byte %#x at offset %d", corrupted[offset], offset)})

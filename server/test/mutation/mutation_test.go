@@ -1,6 +1,7 @@
 package mutation_test
 
 import (
+	"math/rand/v2"
 	"testing"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -13,8 +14,12 @@ import (
 
 var schemas = lo.Must(openapi3.NewLoader().LoadFromData(server.OpenAPI)).Components.Schemas
 
+func newGenerator(seed uint64) mutation.Generator {
+	return mutation.Generator{Random: rand.New(rand.NewPCG(seed, 0))}
+}
+
 func TestMutantsReachTheLimitsOfNestedAndOptionalProperties(t *testing.T) {
-	mutants := mutation.NewGenerator(1).MutateValue(schemas["NewStockBatch"], nil)
+	mutants := newGenerator(1).MutateValue(schemas["NewStockBatch"], nil)
 
 	changes := lo.Map(mutants, func(mutant mutation.Mutant[any], _ int) string { return mutant.Change })
 	assert.Subset(t, changes, []string{`.rows[0].qty = "1000000"`, ".rows[0].qty is absent", ".rows has 501 equal items", `.allow_negative = "x"`})
@@ -22,7 +27,7 @@ func TestMutantsReachTheLimitsOfNestedAndOptionalProperties(t *testing.T) {
 
 func TestSeedDeterminesTheMutants(t *testing.T) {
 	mutateContact := func(seed uint64) []mutation.Mutant[any] {
-		return mutation.NewGenerator(seed).MutateValue(schemas["NewContact"], nil)
+		return newGenerator(seed).MutateValue(schemas["NewContact"], nil)
 	}
 	expected := mutateContact(1)
 

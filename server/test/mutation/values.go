@@ -84,7 +84,7 @@ func (g Generator) listReplacements(reference *openapi3.SchemaRef) []any {
 // generateText returns characters from the scripts, marks and symbols below the CJK blocks.
 func (g Generator) generateText() string {
 	const length, codePointCount = 10, 0x2E00
-	return string(lo.Times(length, func(int) rune { return '¡' + g.random.Int32N(codePointCount) }))
+	return string(lo.Times(length, func(int) rune { return '¡' + g.Random.Int32N(codePointCount) }))
 }
 
 func listBoundaryLengths(limit *uint64) []int {
