@@ -29,7 +29,7 @@ func CreateEmptyDatabase(t testing.TB) string {
 	return createDatabase(t, pgtestdb.NoopMigrator{})
 }
 
-// GetDatabaseServerURL returns TEST_DATABASE_URL or its default.
+// GetDatabaseServerURL returns DATABASE_URL or its default.
 func GetDatabaseServerURL(t testing.TB) *url.URL {
 	t.Helper()
 	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), fixture.FormatLocalDatabaseURL("postgres")))
