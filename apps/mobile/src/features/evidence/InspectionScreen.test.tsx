@@ -29,6 +29,7 @@ async function startDownload(file: DownloadedFile) {
     );
   await screen.findByText('3 records');
   await user.press(screen.getByRole('button', { name: 'Prepare file' }));
+  await advanceTime(0);
   return { user, request: downloadFile.mock.lastCall?.[0] };
 }
 
@@ -56,6 +57,7 @@ test('stopping aborts the transfer and keeps the selection', async () => {
   const { user, request } = await startDownload(createFile());
 
   await user.press(await screen.findByRole('button', { name: 'Stop' }));
+  await advanceTime(0);
 
   expect(request?.signal.aborted).toBe(true);
   expect(await screen.findByRole('button', { name: 'Customer: Ayşe Işık' })).toBeOnTheScreen();

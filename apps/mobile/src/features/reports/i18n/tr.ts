@@ -10,7 +10,7 @@ export const tr: typeof en = {
   withholding: 'Stopaj',
   documentCount_one: '{{count}} belge',
   documentCount_other: '{{count}} belge',
-  share: 'Excel’i paylaş',
+  share: 'Paylaş',
   empty: {
     title: 'Bu ayda belge yok',
     message: 'Kesilen faturalar ve gider pusulaları burada şubeye ve KDV türüne göre toplanır.',
