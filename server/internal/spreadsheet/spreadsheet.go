@@ -9,8 +9,10 @@ import (
 	"io"
 	"strings"
 	"time"
+	"unicode/utf8"
 
 	"github.com/gabriel-vasile/mimetype"
+	"github.com/samber/lo"
 	"golang.org/x/net/html/charset"
 )
 
@@ -67,7 +69,9 @@ func ReadSheets(content []byte, hasHeader func([]Row) bool) ([]Sheet, error) {
 		return nil, ErrUnreadable
 	}
 
-	decoder, err := charset.NewReader(bytes.NewReader(content), mediaType)
+	// The library would decide from the first 1,024 bytes. A byte order mark overrides this label.
+	label := lo.Ternary(utf8.Valid(content), "utf-8", "windows-1254")
+	decoder, err := charset.NewReader(bytes.NewReader(content), "text/plain; charset="+label)
 	if err != nil {
 		return nil, newUnreadableError(err)
 	}

@@ -53,6 +53,12 @@ func TestTurkishTextIsReadInEachEncoding(t *testing.T) {
 	}
 }
 
+func TestTurkishLettersAfterALongASCIIStartAreKept(t *testing.T) {
+	content := append(bytes.Repeat([]byte("a;b\n"), 2000), "IŞIL;yüzüğü\n"...)
+
+	assert.Contains(t, readCells(t, content), []string{"IŞIL", "yüzüğü"})
+}
+
 func TestEveryTextFormatGivesTheSameCells(t *testing.T) {
 	for name, content := range map[string]string{
 		"commas":           "a,b,c\n\"1,5 TL\",,3",
