@@ -139,6 +139,7 @@ CREATE TABLE document_lines (
     withholding_amount numeric(20, 2) NOT NULL,
     PRIMARY KEY (document_id, line_index)
 );
+CREATE INDEX ON document_lines (product_id);
 
 CREATE FUNCTION is_document_accepted(document_id uuid) RETURNS boolean LANGUAGE sql AS $$
     SELECT send_state = 'accepted' FROM documents WHERE id = document_id

@@ -148,11 +148,11 @@ func lockEditableProduct(ctx context.Context, tx pgx.Tx, orgID, id uuid.UUID, re
 	if err != nil {
 		return fmt.Errorf("lock product %s: %w", id, err)
 	}
-	hasMoves, err := queries.HasMoves(ctx, id)
+	hasQuantities, err := queries.HasQuantities(ctx, id)
 	if err != nil {
-		return fmt.Errorf("look for moves of product %s: %w", id, err)
+		return fmt.Errorf("find quantities of product %s: %w", id, err)
 	}
-	if hasMoves && current.Unit != string(request.Unit) {
+	if hasQuantities && current.Unit != string(request.Unit) {
 		return problem.NewInvalidField("unit", api.FieldErrorCodeLocked)
 	}
 	return problem.CheckVersion(request.ExpectedVersion, current.Version)

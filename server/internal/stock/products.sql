@@ -15,8 +15,10 @@ SELECT count(*) FROM products WHERE org_id = $1;
 -- name: LockProduct :one
 SELECT * FROM products WHERE org_id = $1 AND id = $2 FOR UPDATE;
 
--- name: HasMoves :one
-SELECT EXISTS (SELECT 1 FROM stock_levels WHERE product_id = $1);
+-- name: HasQuantities :one
+-- The line of a draft holds its quantity in the product's present unit, and moves stock later.
+SELECT (EXISTS (SELECT FROM stock_levels s WHERE s.product_id = @id)
+    OR EXISTS (SELECT FROM document_lines l WHERE l.product_id = @id))::boolean;
 
 -- name: InsertProduct :execrows
 INSERT INTO products (id, org_id, name, folded_name, unit, unit_grams, metal, purity, tax_treatment)

@@ -114,3 +114,14 @@ func TestTheStarterCatalogueSkipsExistingNames(t *testing.T) {
 
 	assert.Equal(t, expected, listProducts(server.Staff))
 }
+
+func TestTheUnitIsLockedWhileADraftHasTheProduct(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	product := server.CreateProduct()
+	server.CreateDraft(api.DocumentTypeInvoice, func(request *api.NewDocument) { request.Fields.Lines[0].ProductID = product.ID })
+	update := apitest.PrepareProductUpdate(product)
+	update.Unit, update.UnitGrams = api.ProductUnitPiece, apitest.NewDecimal("1.754")
+
+	server.Staff.Put("/products/"+product.ID.String(), update).RequireFieldError("unit", api.FieldErrorCodeLocked)
+}
