@@ -158,15 +158,24 @@ func TestDelistingClearsTheRecordAndKeepsTheDecision(t *testing.T) {
 	assert.Equal(t, expected, result.Matches)
 }
 
-func TestConfirmationAppliesToEveryRecordOfThePerson(t *testing.T) {
+func TestOnlyAManagerChangesTheIdentityOfAConfirmedMatch(t *testing.T) {
 	t.Parallel()
 	server, verification := createPossibleMatch(t)
 	server.DecideMatch(verification, api.ScreeningOutcomeConfirmed)
+	update := api.VerificationUpdate{ExpectedVersion: verification.Version, Fields: api.VerificationFields{Identity: fixture.NewIdentity()}}
+	update.Fields.Identity.LastName = "BULUT"
 
-	isConfirmed, err := screening.HasConfirmedRecord(t.Context(), server.Pool, server.CreateVerification().ID)
+	server.Staff.Put(formatPath(verification), update).RequireProblem(http.StatusConflict, api.ErrorCodeCustomerBlocked)
+	server.Manager.Put(formatPath(verification), update).RequireSuccess()
+}
 
-	require.NoError(t, err)
-	assert.True(t, isConfirmed)
+func TestStaffEditTheOtherFieldsOfAConfirmedMatch(t *testing.T) {
+	t.Parallel()
+	server, verification := createPossibleMatch(t)
+	server.DecideMatch(verification, api.ScreeningOutcomeConfirmed)
+	fields := api.VerificationFields{Identity: fixture.NewIdentity(), Occupation: new("Avukat")}
+
+	server.Staff.Put(formatPath(verification), api.VerificationUpdate{ExpectedVersion: verification.Version, Fields: fields}).RequireSuccess()
 }
 
 func TestPersonIsConfirmedOnlyByAConfirmation(t *testing.T) {

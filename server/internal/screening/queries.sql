@@ -47,11 +47,3 @@ SELECT EXISTS (
     JOIN screenings s ON s.verification_id = p.verification_id
     WHERE p.org_id = @org_id AND p.person_digest = @person_digest AND s.status = 'confirmed_match'
 );
-
--- name: HasConfirmedRecord :one
-SELECT EXISTS (
-    SELECT FROM verification_persons own
-    JOIN verification_persons p ON p.org_id = own.org_id AND p.person_digest = own.person_digest
-    JOIN screenings s ON s.verification_id = p.verification_id
-    WHERE own.verification_id = @verification_id AND s.status = 'confirmed_match'
-);

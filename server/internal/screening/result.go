@@ -44,15 +44,6 @@ func HasConfirmedPerson(ctx context.Context, db database.Querier, orgID uuid.UUI
 	return isConfirmed, nil
 }
 
-// HasConfirmedRecord reports whether a record, or another one of the same person, has a confirmed match.
-func HasConfirmedRecord(ctx context.Context, db database.Querier, verificationID uuid.UUID) (bool, error) {
-	isConfirmed, err := store.New(db).HasConfirmedRecord(ctx, verificationID)
-	if err != nil {
-		return false, fmt.Errorf("find confirmed match of verification %s: %w", verificationID, err)
-	}
-	return isConfirmed, nil
-}
-
 func decodeResult(record verifications.Record, row store.Screening) (api.Screening, error) {
 	matches, err := decryptMatches(record, row)
 	if err != nil {

@@ -38,9 +38,10 @@ type Service struct {
 	rescreenMutex sync.Mutex
 }
 
-// RegisterHooks attaches screening to the saving, sealing and describing of records.
+// RegisterHooks attaches screening to the saving, editing, sealing and describing of records.
 func (s *Service) RegisterHooks(hooks *verifications.Hooks) {
 	hooks.AfterSave = append(hooks.AfterSave, s.screenSavedRecord)
+	hooks.BeforeIdentityChange = append(hooks.BeforeIdentityChange, s.checkIdentityEditable)
 	hooks.BeforeSeal = append(hooks.BeforeSeal, s.checkDecided)
 	hooks.OnDescribe = append(hooks.OnDescribe, addStatus)
 }
@@ -48,6 +49,15 @@ func (s *Service) RegisterHooks(hooks *verifications.Hooks) {
 // RegisterJobs schedules the rescreening. It polls, because an import may run in another process.
 func (s *Service) RegisterJobs(runner *jobs.Runner) {
 	runner.ScheduleTask("screening:rescreen_customers", 15*time.Second, s.RescreenCustomers)
+}
+
+// checkIdentityEditable keeps staff from lifting a confirmed match by editing the name or national ID.
+func (s *Service) checkIdentityEditable(ctx context.Context, tx pgx.Tx, actor access.Actor, record verifications.Record) error {
+	result, err := s.lockCurrentResult(ctx, tx, record)
+	if err == nil && result.Status == api.ScreeningStatusConfirmedMatch && !actor.IsManager() {
+		return problem.New(problem.Conflict, api.ErrorCodeCustomerBlocked, "only a manager changes the identity of verification %s", record.ID)
+	}
+	return err
 }
 
 func (s *Service) checkDecided(ctx context.Context, tx pgx.Tx, record verifications.Record) error {

@@ -55,9 +55,7 @@ func resolveSignedForm(previous Content, fields api.VerificationFields, organisa
 // matchesSignedValues allows adding a value that the form did not show, and no other change.
 func matchesSignedValues(signed Content, fields api.VerificationFields) bool {
 	isUnchanged := func(shown, current *string) bool { return shown == nil || *shown == lo.FromPtr(current) }
-	signedIdentity, identity := signed.Fields.Identity, fields.Identity
-	signedIdentity.TypedFields, identity.TypedFields = nil, nil
-	return reflect.DeepEqual(signedIdentity, identity) &&
+	return isSameIdentity(signed.Fields.Identity, fields.Identity) &&
 		reflect.DeepEqual(signed.Fields.Form, fields.Form) &&
 		isUnchanged(signed.SignedForm.Address, fields.Address) &&
 		isUnchanged(signed.SignedForm.Occupation, fields.Occupation) &&

@@ -5,6 +5,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 
+	"miyar.app/server/internal/access"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/database"
 )
@@ -12,15 +13,19 @@ import (
 // WriteHook runs in the transaction of a write. An error rolls the write back.
 type WriteHook func(ctx context.Context, tx pgx.Tx, record Record) error
 
+// AccessHook is a WriteHook whose result depends on the user.
+type AccessHook func(ctx context.Context, tx pgx.Tx, actor access.Actor, record Record) error
+
 // DescribeHook adds another feature's fields to the API representation of a record.
 type DescribeHook func(ctx context.Context, db database.Querier, record Record, verification *api.Verification) error
 
 // Hooks lets the features that depend on this package take part in its operations.
 type Hooks struct {
-	AfterSave    []WriteHook
-	BeforeSeal   []WriteHook
-	BeforeDelete []WriteHook
-	OnDescribe   []DescribeHook
+	AfterSave            []WriteHook
+	BeforeIdentityChange []AccessHook
+	BeforeSeal           []WriteHook
+	BeforeDelete         []WriteHook
+	OnDescribe           []DescribeHook
 }
 
 func runWriteHooks(ctx context.Context, tx pgx.Tx, hooks []WriteHook, record Record) error {

@@ -1,6 +1,7 @@
 package verifications
 
 import (
+	"reflect"
 	"strings"
 	"time"
 
@@ -25,7 +26,7 @@ func normalizeIdentity(identity api.Identity) api.Identity {
 // checkIdentity applies the rules that depend on the document type or on the capture date.
 func checkIdentity(identity api.Identity, capturedAt time.Time) error {
 	isOldCard := identity.DocumentType == api.IdentityDocumentTypeLegacyIDCard
-	isTurkishCard := isOldCard || identity.DocumentType == api.IdentityDocumentTypeIDCard
+	isTurkishCard := IsTurkishCard(identity)
 	isPassport := identity.DocumentType == api.IdentityDocumentTypePassport
 	newFieldError := func(field api.IdentityField, code api.FieldErrorCode) error {
 		return problem.NewInvalidField("fields.identity."+string(field), code)
@@ -50,6 +51,17 @@ func checkIdentity(identity api.Identity, capturedAt time.Time) error {
 	default:
 		return nil
 	}
+}
+
+// IsTurkishCard reports whether the document is a citizen's ID card, old or new.
+func IsTurkishCard(identity api.Identity) bool {
+	return identity.DocumentType == api.IdentityDocumentTypeIDCard || identity.DocumentType == api.IdentityDocumentTypeLegacyIDCard
+}
+
+// isSameIdentity compares the values and ignores which of them were typed.
+func isSameIdentity(left, right api.Identity) bool {
+	left.TypedFields, right.TypedFields = nil, nil
+	return reflect.DeepEqual(left, right)
 }
 
 // isCardExpired treats a card as valid through its expiry date in Istanbul.

@@ -19,8 +19,7 @@ WHERE v.id = @id;
 
 -- name: UpdateVerification :exec
 UPDATE verifications
-SET version = version + 1, method = @method, status = @status, missing = @missing,
-    encrypted_content = @encrypted_content
+SET version = version + 1, status = @status, missing = @missing, encrypted_content = @encrypted_content
 WHERE id = @id;
 
 -- name: SealVerification :exec

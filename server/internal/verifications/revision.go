@@ -2,7 +2,6 @@ package verifications
 
 import (
 	"context"
-	"reflect"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -79,7 +78,7 @@ func normalizeFields(fields api.VerificationFields) (api.VerificationFields, err
 // checkExpiredCard lets staff complete a record whose expired card a manager has already accepted.
 func checkExpiredCard(actor access.Actor, change revision) error {
 	identity := change.fields.Identity
-	isAccepted := reflect.DeepEqual(identity, change.previous.Fields.Identity)
+	isAccepted := isSameIdentity(identity, change.previous.Fields.Identity)
 	if isCardExpired(identity, change.capturedAt) && !isAccepted && !actor.IsManager() {
 		return problem.New(problem.Forbidden, api.ErrorCodeCardExpired, "doc_expiry is before the capture date; saving needs role manager")
 	}

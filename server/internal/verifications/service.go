@@ -15,11 +15,10 @@ import (
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/audit"
 	"miyar.app/server/internal/auth"
+	"miyar.app/server/internal/changes"
 	"miyar.app/server/internal/chip"
 	"miyar.app/server/internal/clock"
-	"miyar.app/server/internal/database"
 	"miyar.app/server/internal/keys"
-	"miyar.app/server/internal/live"
 	"miyar.app/server/internal/objectstore"
 )
 
@@ -41,24 +40,16 @@ func (s *Service) GetVerification(ctx context.Context, actor access.Actor, id uu
 	if err != nil {
 		return api.Verification{}, err
 	}
-	if err := s.recordEvent(ctx, s.Pool, actor, api.AuditActionVerificationViewed, record); err != nil {
+	if err := audit.RecordEvent(ctx, s.Pool, actor, s.newEvent(api.AuditActionVerificationViewed, record)); err != nil {
 		return api.Verification{}, err
 	}
 	return s.DescribeRecord(ctx, s.Pool, record)
 }
 
-func (s *Service) recordEvent(ctx context.Context, db database.Querier, actor access.Actor, action api.AuditAction, record Record) error {
-	return audit.RecordEvent(ctx, db, actor, audit.Event{
-		Action: action, SubjectID: record.ID, BranchID: record.BranchID, OccurredAt: s.Clock.Now(),
-	})
+func (s *Service) newEvent(action api.AuditAction, record Record) audit.Event {
+	return audit.Event{Action: action, SubjectID: record.ID, BranchID: record.BranchID, OccurredAt: s.Clock.Now()}
 }
 
-// reportChange logs a change and announces it to the other phones of the branch.
 func (s *Service) reportChange(ctx context.Context, tx pgx.Tx, actor access.Actor, action api.AuditAction, record Record) error {
-	if err := s.recordEvent(ctx, tx, actor, action, record); err != nil {
-		return err
-	}
-	return live.PublishEvent(ctx, tx, live.Event{
-		Type: api.LiveEventTypeVerification, ID: record.ID, OrgID: record.OrgID, BranchID: record.BranchID,
-	})
+	return changes.ReportChange(ctx, tx, actor, api.LiveEventTypeVerification, s.newEvent(action, record))
 }

@@ -31,9 +31,11 @@ func (s *Service) UpdateVerification(ctx context.Context, actor access.Actor, id
 		if err != nil {
 			return api.Verification{}, err
 		}
+		if err := s.checkIdentityChange(ctx, tx, actor, record, content.Fields.Identity); err != nil {
+			return api.Verification{}, err
+		}
 		err = store.New(tx).UpdateVerification(ctx, store.UpdateVerificationParams{
 			ID:               id,
-			Method:           record.Method,
 			Status:           string(content.DeriveStatus()),
 			Missing:          convertStrings[string](content.ListMissingItems()),
 			EncryptedContent: encryptContent(record.key, content),
@@ -43,6 +45,18 @@ func (s *Service) UpdateVerification(ctx context.Context, actor access.Actor, id
 		}
 		return s.completeSave(ctx, tx, actor, id, api.AuditActionVerificationUpdated)
 	})
+}
+
+func (s *Service) checkIdentityChange(ctx context.Context, tx pgx.Tx, actor access.Actor, record Record, identity api.Identity) error {
+	if isSameIdentity(record.Content.Fields.Identity, identity) {
+		return nil
+	}
+	for _, hook := range s.Hooks.BeforeIdentityChange {
+		if err := hook(ctx, tx, actor, record); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // completeSave updates everything that is derived from a record that was just written.
