@@ -83,7 +83,7 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 	s.Verifications.RegisterJobs(runner)
 
 	s.Contacts = &contacts.Service{Pool: d.Pool, Clock: d.Clock, Verifications: s.Verifications}
-	s.Verifications.Hooks.OnDescribe = append(s.Verifications.Hooks.OnDescribe, contacts.DescribeVerification)
+	contacts.RegisterHooks(&s.Verifications.Hooks)
 
 	s.Rules = &rules.Service{Pool: d.Pool, Clock: d.Clock}
 	s.Series = &series.Service{Pool: d.Pool, Clock: d.Clock}

@@ -30,7 +30,7 @@ func (s *Service) CreateBatch(ctx context.Context, actor access.Actor, request a
 			return isReplay, err
 		}
 		// One batch per organisation at a time, because each locks its bank movements in row order.
-		if err := database.LockID(ctx, tx, uuid.NewSHA1(actor.OrgID, []byte("bulk_invoices"))); err != nil {
+		if err := database.LockName(ctx, tx, actor.OrgID, "bulk_invoices"); err != nil {
 			return false, err
 		}
 		return false, s.insertBatch(ctx, tx, actor, request)

@@ -47,6 +47,3 @@ FROM account_entries e
 JOIN users u ON u.id = e.created_by
 WHERE e.id = ANY(@ids::uuid[])
 ORDER BY e.sequence_no DESC;
-
--- name: HasEntries :one
-SELECT EXISTS (SELECT 1 FROM account_balances WHERE contact_id = $1);

@@ -27,9 +27,37 @@ UPDATE contacts SET einvoice_registered = $3, checked_at = $4 WHERE org_id = $1 
 -- name: DeleteContact :exec
 DELETE FROM contacts WHERE id = $1;
 
--- name: FindVerificationContact :one
-SELECT * FROM contacts
-WHERE org_id = @org_id AND tax_id = @tax_id AND (tax_id <> '11111111111' OR verification_id = @verification_id);
+-- name: FindContactByNationalID :one
+SELECT * FROM contacts WHERE org_id = @org_id AND tax_id = @national_id;
+
+-- name: FindForeignerContact :one
+-- Finds the contact that was created from, or linked to, any record of the same person.
+WITH person_records AS (
+    SELECT p.verification_id FROM verification_persons own
+    JOIN verification_persons p ON p.org_id = own.org_id AND p.person_digest = own.person_digest
+    WHERE own.verification_id = @verification_id
+)
+SELECT c.* FROM contacts c
+WHERE c.tax_id = '11111111111' AND c.id IN (
+    SELECT created.id FROM contacts created JOIN person_records r ON r.verification_id = created.verification_id
+    UNION ALL
+    SELECT l.contact_id FROM contact_verifications l JOIN person_records r ON r.verification_id = l.verification_id
+)
+ORDER BY c.created_at, c.id
+LIMIT 1;
+
+-- name: RelinkContact :exec
+-- Changes nothing if the person has no other record without a contact.
+UPDATE contacts c SET verification_id = other.verification_id
+FROM verification_persons own
+JOIN verification_persons other ON other.org_id = own.org_id AND other.person_digest = own.person_digest
+WHERE own.verification_id = @verification_id::uuid AND c.verification_id = own.verification_id
+    AND NOT EXISTS (SELECT FROM contacts linked WHERE linked.verification_id = other.verification_id);
 
 -- name: UnlinkVerification :exec
 UPDATE contacts SET verification_id = NULL WHERE verification_id = $1;
+
+-- name: HasTransactions :one
+-- A numbered document counts before its entry is posted, which waits for the integrator's answer.
+SELECT (EXISTS (SELECT FROM account_balances b WHERE b.contact_id = @id)
+    OR EXISTS (SELECT FROM documents d WHERE d.contact_id = @id AND d.issued_at IS NOT NULL))::boolean;

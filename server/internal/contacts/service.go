@@ -27,11 +27,20 @@ import (
 	"miyar.app/server/internal/verifications"
 )
 
+// TransactionHook runs while the contact is locked. An error stops the collection or payment.
+type TransactionHook func(ctx context.Context, tx pgx.Tx, actor access.Actor, contactID uuid.UUID, request api.NewCustomerTransaction) error
+
+// Hooks lets the features that depend on this package take part in its operations.
+type Hooks struct {
+	BeforeTransaction []TransactionHook
+}
+
 // Service implements the contact and current account operations.
 type Service struct {
 	Pool          *pgxpool.Pool
 	Clock         clock.Clock
 	Verifications *verifications.Service
+	Hooks         Hooks
 }
 
 // GetContact returns a contact of the actor's organisation.
@@ -109,11 +118,11 @@ func (s *Service) UpdateContact(ctx context.Context, actor access.Actor, id uuid
 
 // checkTaxIDChange keeps one taxpayer's entries from moving to another.
 func checkTaxIDChange(ctx context.Context, tx pgx.Tx, id uuid.UUID, taxID string) error {
-	hasEntries, err := store.New(tx).HasEntries(ctx, id)
+	hasTransactions, err := store.New(tx).HasTransactions(ctx, id)
 	if err != nil {
-		return fmt.Errorf("look for entries of contact %s: %w", id, err)
+		return fmt.Errorf("find transactions of contact %s: %w", id, err)
 	}
-	if hasEntries {
+	if hasTransactions {
 		return problem.NewInvalidField("tax_id", api.FieldErrorCodeLocked)
 	}
 	return checkTaxID(taxID)

@@ -124,6 +124,16 @@ func TestTheTaxIDIsLockedOnceTheAccountHasAnEntry(t *testing.T) {
 	server.Staff.Put(formatPath(contact), prepareUpdate(contact)).RequireFieldError("tax_id", api.FieldErrorCodeLocked)
 }
 
+func TestTheTaxIDIsLockedWhileASendIsUnresolved(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewInvoicingServer(t)
+	contact := server.CreateContact()
+	server.IssueWithLostResponse(server.CreateDraft(api.DocumentTypeInvoice, func(request *api.NewDocument) { request.Fields.ContactID = contact.ID }))
+	contact.TaxID = "4540536920"
+
+	server.Staff.Put(formatPath(contact), prepareUpdate(contact)).RequireFieldError("tax_id", api.FieldErrorCodeLocked)
+}
+
 func createRegisteredContact(t *testing.T, server *apitest.Server) api.Contact {
 	t.Helper()
 	contact, err := contacts.SaveRegistration(t.Context(), server.Pool, server.Shop.OrgID, server.CreateContact().ID, true, apitest.StartTime)

@@ -17,6 +17,12 @@ import (
 	"miyar.app/server/internal/verifications"
 )
 
+// RegisterHooks adds contact_id to a record, and keeps a contact linked when a record is deleted.
+func RegisterHooks(hooks *verifications.Hooks) {
+	hooks.OnDescribe = append(hooks.OnDescribe, addContactID)
+	hooks.BeforeDelete = append(hooks.BeforeDelete, relinkContact)
+}
+
 // EnsureVerificationContact returns the contact of a verification's customer. If there is none, it
 // creates one from the record. An existing contact is never changed.
 func (s *Service) EnsureVerificationContact(ctx context.Context, actor access.Actor, verificationID uuid.UUID) (api.Contact, error) {
@@ -26,6 +32,9 @@ func (s *Service) EnsureVerificationContact(ctx context.Context, actor access.Ac
 		}
 		record, err := s.Verifications.GetRecord(ctx, tx, actor, verificationID)
 		if err != nil {
+			return api.Contact{}, err
+		}
+		if err := lockPerson(ctx, tx, record); err != nil {
 			return api.Contact{}, err
 		}
 		existing, err := findVerificationContact(ctx, tx, record)
@@ -40,8 +49,21 @@ func (s *Service) EnsureVerificationContact(ctx context.Context, actor access.Ac
 	})
 }
 
-// DescribeVerification is the verifications.DescribeHook that sets contact_id.
-func DescribeVerification(ctx context.Context, db database.Querier, record verifications.Record, verification *api.Verification) error {
+// lockPerson keeps parallel requests for two records of one person from creating two contacts.
+func lockPerson(ctx context.Context, tx pgx.Tx, record verifications.Record) error {
+	return database.LockName(ctx, tx, record.OrgID, "person/"+verifications.FormatPersonIdentifier(record.Content.Fields.Identity))
+}
+
+// relinkContact moves the contact of a record to another record of the same person. That link is
+// all that identifies a foreigner's contact.
+func relinkContact(ctx context.Context, tx pgx.Tx, record verifications.Record) error {
+	if err := store.New(tx).RelinkContact(ctx, record.ID); err != nil {
+		return fmt.Errorf("relink the contact of verification %s: %w", record.ID, err)
+	}
+	return nil
+}
+
+func addContactID(ctx context.Context, db database.Querier, record verifications.Record, verification *api.Verification) error {
 	contact, err := findVerificationContact(ctx, db, record)
 	if contact != nil {
 		verification.ContactID = &contact.ID
@@ -49,11 +71,15 @@ func DescribeVerification(ctx context.Context, db database.Querier, record verif
 	return err
 }
 
-// findVerificationContact matches by national ID, or by the record itself if it has none.
+// findVerificationContact matches by national ID, or by the person's records if they have none.
 func findVerificationContact(ctx context.Context, db database.Querier, record verifications.Record) (*api.Contact, error) {
-	row, err := store.New(db).FindVerificationContact(ctx, store.FindVerificationContactParams{
-		OrgID: record.OrgID, VerificationID: &record.ID, TaxID: getTaxID(record),
-	})
+	var row store.Contact
+	var err error
+	if nationalID := record.Content.Fields.Identity.NationalID; nationalID != nil {
+		row, err = store.New(db).FindContactByNationalID(ctx, record.OrgID, *nationalID)
+	} else {
+		row, err = store.New(db).FindForeignerContact(ctx, record.ID)
+	}
 	if database.IsNoRows(err) {
 		return nil, nil
 	}
@@ -63,18 +89,14 @@ func findVerificationContact(ctx context.Context, db database.Querier, record ve
 	return new(convertContact(row)), nil
 }
 
-func getTaxID(record verifications.Record) string {
-	return lo.FromPtrOr(record.Content.Fields.Identity.NationalID, ForeignTaxID)
-}
-
 func buildContact(record verifications.Record) api.Contact {
 	fields := record.Content.Fields
 	// Cards print names in capitals, and only in a Turkish name is "I" the capital of "ı".
-	nameLanguage := lo.Ternary(fields.Identity.NationalID == nil, language.Und, language.Turkish)
+	nameLanguage := lo.Ternary(verifications.IsTurkishCard(fields.Identity), language.Turkish, language.Und)
 	return api.Contact{
 		ID:             uuid.New(),
 		Name:           cases.Title(nameLanguage).String(fields.Identity.FirstName + " " + fields.Identity.LastName),
-		TaxID:          getTaxID(record),
+		TaxID:          lo.FromPtrOr(fields.Identity.NationalID, ForeignTaxID),
 		Phone:          fields.Phone,
 		Address:        fields.Address,
 		VerificationID: &record.ID,

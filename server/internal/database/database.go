@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -58,9 +59,14 @@ func Transact[T any](ctx context.Context, pool *pgxpool.Pool, operation func(tx 
 }
 
 // LockID serialises the transactions that work on one ID, whether or not its row exists yet.
-func LockID(ctx context.Context, tx pgx.Tx, id fmt.Stringer) error {
+func LockID(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {
 	if _, err := tx.Exec(ctx, "SELECT pg_advisory_xact_lock(hashtextextended($1, 0))", id.String()); err != nil {
 		return fmt.Errorf("lock ID %s: %w", id, err)
 	}
 	return nil
+}
+
+// LockName serialises the transactions of one organisation that pass the same name.
+func LockName(ctx context.Context, tx pgx.Tx, orgID uuid.UUID, name string) error {
+	return LockID(ctx, tx, uuid.NewSHA1(orgID, []byte(name)))
 }

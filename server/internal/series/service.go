@@ -106,7 +106,7 @@ func applyUpdate(ctx context.Context, queries *store.Queries, actor access.Actor
 
 // lockSeriesSettings serialises the changes to one organisation's series and defaults.
 func lockSeriesSettings(ctx context.Context, tx pgx.Tx, orgID uuid.UUID) error {
-	return database.LockID(ctx, tx, uuid.NewSHA1(orgID, []byte("series")))
+	return database.LockName(ctx, tx, orgID, "series")
 }
 
 func insertSeries(ctx context.Context, tx pgx.Tx, orgID uuid.UUID, series Series, defaultBranchIDs []uuid.UUID) error {

@@ -8,6 +8,7 @@ import (
 
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/app"
+	"miyar.app/server/test/fake"
 	"miyar.app/server/test/fixture"
 )
 
@@ -73,6 +74,15 @@ func (c Client) RequestIssue(document api.Document) Response {
 func (s *Server) IssueDocument(document api.Document) api.Document {
 	s.t.Helper()
 	return DecodeBody[api.Document](s.Manager.RequestIssue(document))
+}
+
+// IssueWithLostResponse leaves an invoice numbered and accepted by the integrator, with an unknown outcome.
+func (s *Server) IssueWithLostResponse(invoice api.Document) api.Document {
+	s.t.Helper()
+	const sendOperation = "invoiceOutbox"
+	s.Fakes.Mysoft.InterceptOperation(sendOperation, fake.DropResponse)
+	defer s.Fakes.Mysoft.InterceptOperation(sendOperation, nil)
+	return s.IssueDocument(invoice)
 }
 
 // GetDocument returns a document as the manager.

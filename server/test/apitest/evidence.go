@@ -30,7 +30,7 @@ func (s *Server) SetTimeAndSignIn(now time.Time) {
 func (s *Server) InvoiceCustomer(verification api.Verification, edits ...func(*api.NewDocument)) api.Document {
 	s.t.Helper()
 	s.SetReferenceRate("6800")
-	contact := DecodeBody[api.Contact](s.Manager.Post("/verifications/"+verification.ID.String()+"/contact", nil))
+	contact := s.EnsureContact(verification)
 	setContact := func(request *api.NewDocument) { request.Fields.ContactID = contact.ID }
 	return s.IssueDocument(s.CreateDraft(api.DocumentTypeInvoice, append(edits, setContact)...))
 }

@@ -31,3 +31,14 @@ func (s *Server) SealVerification(verification api.Verification) api.Verificatio
 	path := "/verifications/" + verification.ID.String() + "/seal"
 	return DecodeBody[api.Verification](s.Manager.Post(path, api.VersionedRequest{ExpectedVersion: verification.Version}))
 }
+
+// UsePassport is an edit that makes the customer a tourist with no national ID.
+func UsePassport(request *api.NewVerification) {
+	request.Fields.Identity = fixture.NewPassportIdentity()
+}
+
+// EnsureContact returns the contact of a record's customer, after creating it if there is none.
+func (s *Server) EnsureContact(verification api.Verification) api.Contact {
+	s.t.Helper()
+	return DecodeBody[api.Contact](s.Manager.Post("/verifications/"+verification.ID.String()+"/contact", nil))
+}
