@@ -3621,6 +3621,46 @@ components:
       type: object
       required:
         - expected_version
+    NewCustomerTransaction:
+      properties:
+        confirms_cash_limit:
+          type: boolean
+          description: Posts a cash transaction although the day's cash total is above the limit.
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        branch_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        kind:
+          $ref: "#/components/schemas/CustomerTransactionKind"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        amount:
+          $ref: "#/components/schemas/Decimal"
+          x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=2
+          x-oapi-codegen-extra-tags:
+            validate: required,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=2
+        payment_method:
+          $ref: "#/components/schemas/PaymentMethod"
+          x-oapi-codegen-extra-tags:
+            validate: required,enum
+        note:
+          type: string
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: omitempty,max=200,text
+      type: object
+      required:
+        - id
+        - branch_id
+        - kind
+        - amount
+        - payment_method
     IdentificationState:
       type: string
       enum:
@@ -3882,43 +3922,6 @@ components:
       enum:
         - collection
         - payment
-    NewCustomerTransaction:
-      type: object
-      required:
-        - id
-        - branch_id
-        - kind
-        - amount
-        - payment_method
-      properties:
-        id:
-          type: string
-          format: uuid
-          x-oapi-codegen-extra-tags:
-            validate: required
-        branch_id:
-          type: string
-          format: uuid
-          x-oapi-codegen-extra-tags:
-            validate: required
-        kind:
-          $ref: "#/components/schemas/CustomerTransactionKind"
-          x-oapi-codegen-extra-tags:
-            validate: required,enum
-        amount:
-          $ref: "#/components/schemas/Decimal"
-          x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=2
-          x-oapi-codegen-extra-tags:
-            validate: required,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=2
-        payment_method:
-          $ref: "#/components/schemas/PaymentMethod"
-          x-oapi-codegen-extra-tags:
-            validate: required,enum
-        note:
-          type: string
-          maxLength: 200
-          x-oapi-codegen-extra-tags:
-            validate: omitempty,max=200,text
     AccountEntryKind:
       type: string
       enum:

@@ -64,6 +64,11 @@ components:
         confirms_cash_limit:
           type: boolean
           description: Issues a cash document although the day's cash total is above the limit.
+    NewCustomerTransaction:
+      properties:
+        confirms_cash_limit:
+          type: boolean
+          description: Posts a cash transaction although the day's cash total is above the limit.
     IdentificationState:
       type: string
       enum: [verified, incomplete, unverified]

@@ -114,6 +114,7 @@ func newServices(d Dependencies, runner *jobs.Runner) Services {
 
 	s.LegalSettings = &legalsettings.Service{Pool: d.Pool, Clock: d.Clock}
 	s.Compliance = &compliance.Service{Pool: d.Pool, Clock: d.Clock, Verifications: s.Verifications}
+	s.Contacts.Hooks.BeforeTransaction = append(s.Contacts.Hooks.BeforeTransaction, s.Compliance.CheckTransaction)
 	s.Issuing.Hooks.BeforeNumbering = append(s.Issuing.Hooks.BeforeNumbering, s.Compliance.CheckIssue)
 	retention.RegisterHooks(&s.Verifications.Hooks, &s.Issuing.Hooks)
 

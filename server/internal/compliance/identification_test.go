@@ -76,7 +76,7 @@ func TestForeignerIsLinkedOnlyToARecordWithTheirLastName(t *testing.T) {
 	server := apitest.NewServer(t)
 	tourist := createContact(server, customerTaxID)
 	server.ExecuteSQL("UPDATE contacts SET tax_id = $1", contacts.ForeignTaxID)
-	ownRecord := server.CreateVerification(func(r *api.NewVerification) { r.Fields.Identity = fixture.NewPassportIdentity() })
+	ownRecord := server.CreateVerification(apitest.UsePassport)
 
 	linkVerification(server, tourist, server.CreateVerification()).RequireProblem(http.StatusConflict, api.ErrorCodeVerificationLinkMismatch)
 	linkVerification(server, tourist, ownRecord).RequireSuccess()

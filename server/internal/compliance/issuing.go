@@ -12,8 +12,6 @@ import (
 
 	"miyar.app/server/internal/accounts"
 	"miyar.app/server/internal/api"
-	"miyar.app/server/internal/audit"
-	"miyar.app/server/internal/clock"
 	"miyar.app/server/internal/compliance/store"
 	"miyar.app/server/internal/issuing"
 	"miyar.app/server/internal/legalsettings"
@@ -24,33 +22,20 @@ import (
 const (
 	identificationThreshold = legalsettings.Name(api.LegalSettingNameIdentificationThreshold)
 	linkedWindowHours       = legalsettings.Name(api.LegalSettingNameLinkedWindowHours)
-	cashLimit               = legalsettings.Name(api.LegalSettingNameCashLimit)
 )
 
 // CheckIssue is an issuing.IssueHook. The contact is locked, so parallel documents see each other.
 func (s *Service) CheckIssue(ctx context.Context, tx pgx.Tx, attempt issuing.Attempt) error {
-	orgID := attempt.Actor.OrgID
-	if err := s.checkSanctions(ctx, tx, orgID, attempt.Contact); err != nil {
+	if err := s.checkSanctions(ctx, tx, attempt.Actor.OrgID, attempt.Contact); err != nil {
 		return err
 	}
 	if attempt.Record.DocType == api.DocumentTypeDispatch {
 		return nil
 	}
-	organisation, err := accounts.GetOrganisation(ctx, tx, orgID)
-	if err != nil {
+	if err := s.checkThreshold(ctx, tx, attempt); err != nil {
 		return err
 	}
-	settings, err := legalsettings.GetValues(ctx, tx, orgID, s.Clock.Now())
-	if err != nil {
-		return err
-	}
-	if accounts.IsObligedSector(organisation.Sector) {
-		if err := s.checkThreshold(ctx, tx, attempt, settings); err != nil {
-			return err
-		}
-	}
-	// VUK communiqué 459 allows car rental firms no cash at all.
-	return s.checkCash(ctx, tx, attempt, lo.Ternary(organisation.Sector == api.SectorCarRental, decimal.Zero, settings[cashLimit]))
+	return s.checkCashDocument(ctx, tx, attempt)
 }
 
 // checkSanctions fails if the contact, its representative or a beneficial owner has a confirmed match.
@@ -97,7 +82,15 @@ func (s *Service) listRelatedPersons(ctx context.Context, tx pgx.Tx, orgID uuid.
 	return personDigests, nil
 }
 
-func (s *Service) checkThreshold(ctx context.Context, tx pgx.Tx, attempt issuing.Attempt, settings map[legalsettings.Name]decimal.Decimal) error {
+func (s *Service) checkThreshold(ctx context.Context, tx pgx.Tx, attempt issuing.Attempt) error {
+	organisation, err := accounts.GetOrganisation(ctx, tx, attempt.Actor.OrgID)
+	if err != nil || !accounts.IsObligedSector(organisation.Sector) {
+		return err
+	}
+	settings, err := legalsettings.GetValues(ctx, tx, organisation.ID, s.Clock.Now())
+	if err != nil {
+		return err
+	}
 	threshold := settings[identificationThreshold]
 	window := time.Duration(settings[linkedWindowHours].Ceil().IntPart()) * time.Hour
 	linkedTotal, err := sumDocuments(ctx, tx, attempt, store.SumOtherDocumentsParams{IssuedFrom: s.Clock.Now().Add(-window)})
@@ -112,27 +105,6 @@ func (s *Service) checkThreshold(ctx context.Context, tx pgx.Tx, attempt issuing
 		"linked total %s reaches threshold %s without a complete verification", linkedTotal, threshold).
 		WithParam("total", linkedTotal).WithParam("limit", threshold).
 		WithParam("contact_id", attempt.Contact.ID).WithParam("branch_id", attempt.Record.BranchID)
-}
-
-// checkCash adds up one customer's cash documents of the same business date.
-func (s *Service) checkCash(ctx context.Context, tx pgx.Tx, attempt issuing.Attempt, limit decimal.Decimal) error {
-	if lo.FromPtr(attempt.Record.PaymentMethod) != api.PaymentMethodCash {
-		return nil
-	}
-	now := s.Clock.Now()
-	year, month, day := clock.ToBusinessDate(now).Date()
-	startOfDay := time.Date(year, month, day, 0, 0, 0, 0, clock.Istanbul)
-	cashTotal, err := sumDocuments(ctx, tx, attempt, store.SumOtherDocumentsParams{IssuedFrom: startOfDay, IsCashOnly: true})
-	if err != nil || cashTotal.LessThanOrEqual(limit) {
-		return err
-	}
-	if !lo.FromPtr(attempt.Request.ConfirmsCashLimit) {
-		return problem.New(problem.Conflict, api.ErrorCodeCashLimitExceeded, "cash total %s is above limit %s", cashTotal, limit).
-			WithParam("total", cashTotal).WithParam("limit", limit)
-	}
-	return audit.RecordEvent(ctx, tx, attempt.Actor, audit.Event{
-		Action: api.AuditActionCashLimitConfirmed, SubjectID: attempt.Record.ID, BranchID: attempt.Record.BranchID, OccurredAt: now,
-	})
 }
 
 // sumDocuments returns the amount of the attempt plus that of its contact's documents that match filter.

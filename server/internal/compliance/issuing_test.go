@@ -31,8 +31,6 @@ func useSecondBranch(server *apitest.Server) documentEdit {
 	return func(document *api.NewDocument) { document.Fields.BranchID = server.Shop.Branches[1].ID }
 }
 
-func payInCash(document *api.NewDocument) { document.Fields.PaymentMethod = new(api.PaymentMethodCash) }
-
 func newServerWithCustomer(t *testing.T) (*apitest.Server, api.Contact) {
 	t.Helper()
 	server := apitest.NewInvoicingServer(t)
@@ -70,6 +68,15 @@ func TestPurchasesAddUpWithSales(t *testing.T) {
 	issueSale(server, customer, "345000", func(d *api.NewDocument) { d.DocType = api.DocumentTypeExpenseVoucher }).RequireSuccess()
 
 	issueSale(server, customer, "45000").RequireProblem(http.StatusConflict, api.ErrorCodeIdentificationRequired)
+}
+
+func TestSalesFromTwoRecordsOfOnePassportAddUp(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewInvoicingServer(t)
+	first, second := server.CreateVerification(apitest.UsePassport, omitAddress), server.CreateVerification(apitest.UsePassport, omitAddress)
+	issueSale(server, server.EnsureContact(first), "345000").RequireSuccess()
+
+	issueSale(server, server.EnsureContact(second), "45000").RequireProblem(http.StatusConflict, api.ErrorCodeIdentificationRequired)
 }
 
 func TestSaleOutsideTheWindowIsNotLinked(t *testing.T) {
@@ -113,24 +120,6 @@ func TestManagersThresholdReplacesTheStatutoryOne(t *testing.T) {
 	issueSale(server, customer, "1000").RequireProblem(http.StatusConflict, api.ErrorCodeIdentificationRequired)
 }
 
-func TestCashOfOneDayAddsUpAgainstTheLimit(t *testing.T) {
-	t.Parallel()
-	server, customer := newServerWithCustomer(t)
-	issueSale(server, customer, "30000", payInCash).RequireSuccess()
-
-	issueSale(server, customer, "1", payInCash).RequireProblem(http.StatusConflict, api.ErrorCodeCashLimitExceeded)
-}
-
-func TestConfirmedCashSaleIsIssued(t *testing.T) {
-	t.Parallel()
-	server, customer := newServerWithCustomer(t)
-	draft := createSale(server, customer, "40000", payInCash)
-
-	response := server.Staff.Post(apitest.FormatDocumentPath(draft.ID)+"/issue", api.IssueRequest{ExpectedVersion: draft.Version, ConfirmsCashLimit: new(true)})
-
-	assert.Equal(t, api.DocumentStatusIssued, apitest.DecodeBody[api.Document](response).Status)
-}
-
 func TestConfirmedSanctionsMatchStopsASaleOfAnyAmount(t *testing.T) {
 	t.Parallel()
 	server, customer := newServerWithCustomer(t)
@@ -156,7 +145,7 @@ func TestStaffCannotReplaceASanctionedRepresentative(t *testing.T) {
 	server := apitest.NewServer(t)
 	company := createContact(server, companyTaxID)
 	linkVerification(server, company, confirmSanctionsMatch(server)).RequireSuccess()
-	otherPerson := server.CreateVerification(func(r *api.NewVerification) { r.Fields.Identity = fixture.NewPassportIdentity() })
+	otherPerson := server.CreateVerification(apitest.UsePassport)
 
 	linkVerification(server, company, otherPerson).RequireProblem(http.StatusConflict, api.ErrorCodeCustomerBlocked)
 }

@@ -54,9 +54,8 @@ func checkNewOwner(ctx context.Context, tx pgx.Tx, contact api.Contact, newOwner
 	if err != nil {
 		return err
 	}
-	if len(owners) >= maxOwnerCount {
-		return problem.New(problem.Conflict, api.ErrorCodeItemLimitReached, "contact %s has %d beneficial owners", contact.ID, len(owners)).
-			WithParam("limit", maxOwnerCount)
+	if err := problem.CheckItemLimit("beneficial owner", int64(len(owners)+1), maxOwnerCount); err != nil {
+		return err
 	}
 	totalShare := lo.FromPtr(newOwner.SharePercent)
 	for _, owner := range owners {

@@ -36,3 +36,8 @@ SELECT coalesce(sum(total_amount), 0)::numeric FROM documents
 WHERE contact_id = @contact_id AND issued_at >= @issued_from::timestamptz AND id <> @document_id
     AND status <> 'cancelled' AND doc_type <> 'dispatch'
     AND (NOT @is_cash_only::boolean OR payment_method = 'cash');
+
+-- name: SumCashTransactions :one
+SELECT coalesce(sum(abs(e.amount)), 0)::numeric FROM account_entries e
+WHERE e.contact_id = @contact_id AND e.payment_method = 'cash' AND e.created_at >= @created_from
+    AND e.reversed_entry_id IS NULL AND NOT EXISTS (SELECT FROM account_entries r WHERE r.reversed_entry_id = e.id);

@@ -54,11 +54,14 @@ func (s *Service) CreateCustomerTransaction(ctx context.Context, actor access.Ac
 	if err := actor.CheckBranch(request.BranchID); err != nil {
 		return api.AccountEntry{}, err
 	}
+	// The confirmation is not content: the retry after a lost response starts without it.
+	content := request
+	content.ConfirmsCashLimit = nil
 	return database.Transact(ctx, s.Pool, func(tx pgx.Tx) (api.AccountEntry, error) {
 		if _, err := LockContact(ctx, tx, actor.OrgID, contactID); err != nil {
 			return api.AccountEntry{}, err
 		}
-		isReplay, err := idempotency.ClaimID(ctx, tx, actor.OrgID, request.ID, []any{contactID, request})
+		isReplay, err := idempotency.ClaimID(ctx, tx, actor.OrgID, request.ID, []any{contactID, content})
 		if err != nil {
 			return api.AccountEntry{}, err
 		}
@@ -76,6 +79,11 @@ func (s *Service) CreateCustomerTransaction(ctx context.Context, actor access.Ac
 }
 
 func (s *Service) postTransaction(ctx context.Context, tx pgx.Tx, actor access.Actor, contactID uuid.UUID, request api.NewCustomerTransaction) error {
+	for _, hook := range s.Hooks.BeforeTransaction {
+		if err := hook(ctx, tx, actor, contactID, request); err != nil {
+			return err
+		}
+	}
 	postedCount, err := store.New(tx).PostEntry(ctx, store.PostEntryParams{
 		ID:            request.ID,
 		ContactID:     contactID,

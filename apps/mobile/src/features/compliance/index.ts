@@ -1,4 +1,4 @@
 export { IdentificationSections } from './IdentificationSections';
 export { IdentificationTag } from './IdentificationTag';
-export { confirmCashLimit, offerVerification } from './issuePrompts';
+export { confirmCashLimit, confirmCashTransaction, offerVerification } from './issuePrompts';
 export { linkVerification } from './queries';

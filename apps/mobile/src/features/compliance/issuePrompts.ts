@@ -6,7 +6,11 @@ import { getTranslator } from '@/i18n';
 import { fetchIdentification } from './queries';
 import { startVerification } from './startVerification';
 
-function confirmLimit(name: 'threshold' | 'cashLimit', { params }: ApiError): Promise<boolean> {
+function confirmLimit(
+  name: 'threshold' | 'cashLimit',
+  { params }: ApiError,
+  confirmLabel?: string
+): Promise<boolean> {
   const { t } = getTranslator();
   const { formatMoney } = createFormatter(getTranslator());
   const amounts = {
@@ -16,7 +20,7 @@ function confirmLimit(name: 'threshold' | 'cashLimit', { params }: ApiError): Pr
   return requestConfirmation({
     title: t(`compliance.${name}.title`),
     message: t(`compliance.${name}.message`, amounts),
-    confirmLabel: t(`compliance.${name}.action`),
+    confirmLabel: confirmLabel ?? t(`compliance.${name}.action`),
     kind: 'warning',
   });
 }
@@ -33,4 +37,8 @@ export async function offerVerification(error: ApiError): Promise<null> {
 
 export async function confirmCashLimit(error: ApiError) {
   return (await confirmLimit('cashLimit', error)) ? { confirms_cash_limit: true } : null;
+}
+
+export function confirmCashTransaction(error: ApiError): Promise<boolean> {
+  return confirmLimit('cashLimit', error, getTranslator().t('compliance.cashLimit.saveAction'));
 }

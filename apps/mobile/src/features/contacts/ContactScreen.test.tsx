@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { AccountEntry } from '@/api';
+import { type AccountEntry, ApiError } from '@/api';
 import {
   buildContact,
   mainBranch,
@@ -117,6 +117,39 @@ it('collects the whole balance in the chosen branch', async () => {
       branch_id: secondBranch.id,
     })
   );
+});
+
+async function submitCashAboveLimit() {
+  const limitError = new ApiError('cash_limit_exceeded', {
+    status: 409,
+    params: { total: '31500.5', limit: '30000' },
+  });
+  mockApi('post', '/contacts/{id}/transactions', limitError);
+  const { user } = await renderScreen(<TransactionScreen />, { params });
+  await user.press(await screen.findByRole('button', { name: 'Whole balance' }));
+  await user.press(screen.getByRole('button', { name: 'Payment method' }));
+  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'cash');
+  await user.press(screen.getByRole('button', { name: 'Done' }));
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('Above the cash limit');
+  return { user, requests: mockApi('post', '/contacts/{id}/transactions', payment) };
+}
+
+it('saves cash above the limit after a confirmation', async () => {
+  const { user, requests } = await submitCashAboveLimit();
+
+  await user.press(screen.getByRole('button', { name: 'Save anyway' }));
+
+  await waitFor(() => expect(requests[0]?.body).toMatchObject({ confirms_cash_limit: true }));
+});
+
+it('saves nothing when the cash warning is cancelled', async () => {
+  const { user, requests } = await submitCashAboveLimit();
+
+  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
+  expect(requests).toHaveLength(0);
 });
 
 it('saves a foreign customer with their placeholder tax ID', async () => {

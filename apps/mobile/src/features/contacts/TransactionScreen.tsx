@@ -4,8 +4,9 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { api, invalidateResources } from '@/api';
+import { api, ApiError, invalidateResources, type NewCustomerTransaction } from '@/api';
 import { Avatar, Row, RowGroup, TextButton } from '@/components';
+import { confirmCashTransaction } from '@/features/compliance';
 import { showToast } from '@/feedback';
 import { useFormatter } from '@/format';
 import {
@@ -34,6 +35,22 @@ const transactionSchema = z.object({
   branch_id: requiredSchema,
   note: allowEmpty(createTextSchema(200)),
 });
+
+/** Returns false if the user declines to exceed the cash limit. */
+async function saveTransaction(contactId: string, body: NewCustomerTransaction): Promise<boolean> {
+  const path = { id: contactId };
+  try {
+    await api.post('/contacts/{id}/transactions', { path, body });
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'cash_limit_exceeded')) throw error;
+    if (!(await confirmCashTransaction(error))) return false;
+    await api.post('/contacts/{id}/transactions', {
+      path,
+      body: { ...body, confirms_cash_limit: true },
+    });
+  }
+  return true;
+}
 
 export function TransactionScreen() {
   const { t } = useTranslation();
@@ -66,10 +83,7 @@ export function TransactionScreen() {
       title={t('contacts.transaction.title')}
       form={form}
       onSubmit={async (fields, leaveScreen) => {
-        await api.post('/contacts/{id}/transactions', {
-          path: { id: params.id },
-          body: { ...fields, id },
-        });
+        if (!(await saveTransaction(params.id, { ...fields, id }))) return;
         invalidateResources('contacts');
         showToast(t('common.saved'));
         leaveScreen();

@@ -15,6 +15,7 @@ export const en = {
     message:
       'Today’s cash with this customer totals {{total}}. Above {{limit}}, payment must go through a bank or card, or both sides can be fined.',
     action: 'Issue anyway',
+    saveAction: 'Save anyway',
   },
   owners: {
     title: 'Beneficial owners',

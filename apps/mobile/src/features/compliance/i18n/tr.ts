@@ -17,6 +17,7 @@ export const tr: typeof en = {
     message:
       'Bu müşteriyle bugünkü nakit toplamı {{total}}. {{limit}} üzeri banka ya da kartla ödenmelidir; yoksa iki tarafa da ceza kesilebilir.',
     action: 'Yine de kes',
+    saveAction: 'Yine de kaydet',
   },
   owners: {
     title: 'Gerçek faydalanıcılar',
