@@ -7,7 +7,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
-	"miyar.app/server/internal/access"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/bank/store"
 	"miyar.app/server/internal/database"
@@ -23,8 +22,8 @@ func (s *Service) RegisterHooks(service *documents.Service) {
 }
 
 // LockMovement implements documents.BankMovementSource.
-func (s *Service) LockMovement(ctx context.Context, tx pgx.Tx, actor access.Actor, id uuid.UUID) (documents.BankMovement, error) {
-	row, err := store.New(tx).LockMovement(ctx, id, actor.BranchIDs)
+func (s *Service) LockMovement(ctx context.Context, tx pgx.Tx, orgID, id uuid.UUID) (documents.BankMovement, error) {
+	row, err := store.New(tx).LockMovement(ctx, id, orgID)
 	if database.IsNoRows(err) {
 		return documents.BankMovement{}, problem.NewNotFound("bank movement", id)
 	}

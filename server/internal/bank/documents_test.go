@@ -11,6 +11,7 @@ import (
 
 	"miyar.app/server/internal/api"
 	"miyar.app/server/test/apitest"
+	"miyar.app/server/test/fixture"
 )
 
 func newServerWithPayment(t *testing.T) (*apitest.Server, api.BankMovement) {
@@ -102,6 +103,28 @@ func TestMovementOfAnotherBranchCannotBeInvoiced(t *testing.T) {
 	request.Fields.BranchID = server.Shop.Branches[2].ID
 
 	server.OtherBranchManager.Post("/documents", request).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+}
+
+func TestMovementOfAnotherOrganisationCannotBeInvoiced(t *testing.T) {
+	t.Parallel()
+	server, movement := newServerWithPayment(t)
+
+	server.SelectShop(server.CreateShop(fixture.ShopOptions{}))
+
+	server.Manager.Post("/documents", prepareInvoice(server, movement)).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+}
+
+func TestSendIsResolvedAfterItsAccountMovesToAnotherBranch(t *testing.T) {
+	t.Parallel()
+	server, movement := newServerWithPayment(t)
+	invoice := server.IssueWithLostResponse(createInvoiceDraft(server, movement))
+	account := listAccounts(server.Manager)[0]
+	account.BranchID = server.Shop.Branches[1].ID
+	server.Manager.Put(formatAccountPath(account), prepareUpdate(account)).RequireSuccess()
+
+	require.NoError(t, server.Issuing.ResolveSends(t.Context()))
+
+	assert.Equal(t, api.DocumentStatusIssued, server.GetDocument(invoice.ID).Status)
 }
 
 func TestAccountWithADocumentCannotBeDeleted(t *testing.T) {

@@ -37,7 +37,7 @@ RETURNING id, account_id;
 -- name: LockMovement :one
 SELECT a.branch_id, m.amount, m.description
 FROM bank_movements m JOIN bank_accounts a ON a.id = m.account_id
-WHERE m.id = @id AND a.branch_id = ANY(@branch_ids::uuid[])
+WHERE m.id = @id AND a.org_id = @org_id
 FOR NO KEY UPDATE OF m;
 
 -- name: DeleteMovements :exec

@@ -38,7 +38,7 @@ func (s *Service) MatchWarnings(ctx context.Context, tx pgx.Tx, actor access.Act
 	}
 	var warnings []api.RuleWarning
 	for _, record := range records {
-		movement, err := s.LockMovement(ctx, tx, actor, record)
+		movement, err := s.LockMovement(ctx, tx, record)
 		if err != nil {
 			return nil, err
 		}
@@ -159,10 +159,12 @@ func (s *Service) checkMovement(ctx context.Context, tx pgx.Tx, actor access.Act
 	if record.BankMovementID == nil {
 		return nil
 	}
-	movement, err := s.LockMovement(ctx, tx, actor, record)
+	movement, err := s.LockMovement(ctx, tx, record)
 	switch {
 	case err != nil:
 		return err
+	case actor.CheckBranch(movement.BranchID) != nil:
+		return problem.NewNotFound("bank movement", *record.BankMovementID)
 	case record.DocType == api.DocumentTypeDispatch || record.IsPurchase() != movement.Amount.IsNegative():
 		return problem.NewInvalidField("bank_movement_id", api.FieldErrorCodeInvalid)
 	case record.BranchID != movement.BranchID:

@@ -26,9 +26,10 @@ type BankMovement struct {
 	Amount decimal.Decimal
 }
 
-// BankMovementSource locks a movement until the transaction ends. One that the actor may not see is a 404.
+// BankMovementSource locks a movement until the transaction ends. It checks only the organisation,
+// because a document must still be resolved and cancelled after its account moves to another branch.
 type BankMovementSource interface {
-	LockMovement(ctx context.Context, tx pgx.Tx, actor access.Actor, id uuid.UUID) (BankMovement, error)
+	LockMovement(ctx context.Context, tx pgx.Tx, orgID, id uuid.UUID) (BankMovement, error)
 }
 
 // WriteHook runs in the transaction of a write. An error rolls the write back.
@@ -63,11 +64,11 @@ func (s *Service) RecordEvent(ctx context.Context, db database.Querier, actor ac
 }
 
 // LockMovement returns the document's bank movement, or the zero value if it has none.
-func (s *Service) LockMovement(ctx context.Context, tx pgx.Tx, actor access.Actor, record Record) (BankMovement, error) {
+func (s *Service) LockMovement(ctx context.Context, tx pgx.Tx, record Record) (BankMovement, error) {
 	if record.BankMovementID == nil {
 		return BankMovement{}, nil
 	}
-	return s.BankMovements.LockMovement(ctx, tx, actor, *record.BankMovementID)
+	return s.BankMovements.LockMovement(ctx, tx, record.OrgID, *record.BankMovementID)
 }
 
 func runWriteHooks(ctx context.Context, tx pgx.Tx, hooks []WriteHook, record Record) error {

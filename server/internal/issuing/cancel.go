@@ -93,7 +93,7 @@ func (s *Service) updateIssuedRecord(ctx context.Context, actor access.Actor, id
 // reverseDocument marks a locked document as cancelled and reverses its account and stock entries.
 // An actor without a user ID is the status check, whose entries name the user who issued the document.
 func (s *Service) reverseDocument(ctx context.Context, tx pgx.Tx, actor access.Actor, record documents.Record) error {
-	if _, err := s.lockContactAndMovement(ctx, tx, actor, record); err != nil {
+	if _, err := s.lockContactAndMovement(ctx, tx, record); err != nil {
 		return err
 	}
 	now, userID := s.Clock.Now(), cmp.Or(actor.UserID, *record.IssuedBy)

@@ -30,7 +30,7 @@ func (s *Service) recordOutcome(ctx context.Context, lease store.SendLease, reco
 // document that is not yet accepted, so record is current unless the lease was taken over.
 func (s *Service) applyOutcome(ctx context.Context, tx pgx.Tx, lease store.SendLease, record documents.Record, result outcome) error {
 	actor := record.NewJobActor(*record.IssuedBy)
-	movement, err := s.lockContactAndMovement(ctx, tx, actor, record)
+	movement, err := s.lockContactAndMovement(ctx, tx, record)
 	if err != nil {
 		return err
 	}
@@ -54,11 +54,11 @@ func (s *Service) applyOutcome(ctx context.Context, tx pgx.Tx, lease store.SendL
 	return s.Documents.SaveEdit(ctx, tx, &record)
 }
 
-func (s *Service) lockContactAndMovement(ctx context.Context, tx pgx.Tx, actor access.Actor, record documents.Record) (documents.BankMovement, error) {
+func (s *Service) lockContactAndMovement(ctx context.Context, tx pgx.Tx, record documents.Record) (documents.BankMovement, error) {
 	if _, err := contacts.LockContact(ctx, tx, record.OrgID, record.ContactID); err != nil {
 		return documents.BankMovement{}, err
 	}
-	return s.Documents.LockMovement(ctx, tx, actor, record)
+	return s.Documents.LockMovement(ctx, tx, record)
 }
 
 func (s *Service) acceptDocument(ctx context.Context, tx pgx.Tx, actor access.Actor, record documents.Record, movement documents.BankMovement) error {
