@@ -101,6 +101,7 @@ components:
   schemas:
     ErrorCode:
       enum:
+        - business_details_required
         - buyer_not_registered
         - buyer_registered
         - seller_confirmation_required

@@ -70,6 +70,9 @@ func (s *Service) finalizeDraft(ctx context.Context, tx pgx.Tx, plan issuePlan) 
 	if err != nil {
 		return record, err
 	}
+	if err := checkIssuer(organisation, plan, record); err != nil {
+		return record, err
+	}
 	record.Party, record.Issuer, record.HasMailbox = documents.NewParty(contact), newIssuer(organisation), plan.hasMailbox
 	if err := documents.ApplyTaxes(ctx, tx, &record, s.Clock.Now()); err != nil {
 		return record, err
@@ -112,6 +115,19 @@ func (s *Service) assignNumber(ctx context.Context, tx pgx.Tx, plan issuePlan, l
 	record.Status, record.SendState = api.DocumentStatusDraft, api.SendStateSending
 	record.FailureCode, record.IntegratorMessage = nil, nil
 	return s.Documents.SaveContent(ctx, tx, record)
+}
+
+// checkIssuer requires a tax ID, and for an electronic document the one that the integrator issues under.
+func checkIssuer(organisation api.Organisation, plan issuePlan, record documents.Record) error {
+	switch {
+	case organisation.TaxID == "":
+		return problem.New(problem.Conflict, api.ErrorCodeBusinessDetailsRequired, "organisation %s has no tax_id", organisation.ID)
+	case record.IsElectronic() && organisation.TaxID != plan.account.TaxID:
+		return problem.New(problem.Conflict, api.ErrorCodeIntegratorCompanyMismatch,
+			"tax_id of organisation %s changed after its integrator was connected", organisation.ID)
+	default:
+		return nil
+	}
 }
 
 func newIssuer(organisation api.Organisation) *api.DocumentParty {

@@ -246,6 +246,8 @@ export const en = {
     buyer_not_registered:
       'The buyer is not registered for e-Invoice. Choose Automatic or e-Archive.',
     buyer_registered: 'The buyer is registered for e-Invoice. Choose Automatic or e-Invoice.',
+    business_details_required:
+      'Documents need your tax number. A manager enters it under Menu, Business details.',
     seller_confirmation_required: "The seller's SMS code is needed.",
     series_busy: 'An earlier document of this series is still waiting for Mysoft. Retry shortly.',
     document_not_issued: 'Only an issued document has a PDF.',

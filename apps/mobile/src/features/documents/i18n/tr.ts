@@ -245,6 +245,8 @@ export const tr: typeof en = {
     bank_movement_already_documented: 'Bu banka hareketi için zaten bir belge var.',
     buyer_not_registered: 'Alıcı e-Fatura mükellefi değil. Otomatik veya e-Arşiv seçin.',
     buyer_registered: 'Alıcı e-Fatura mükellefi. Otomatik veya e-Fatura seçin.',
+    business_details_required:
+      'Belge kesmek için vergi numaranız gerekir. Yönetici, Menü’deki İşletme bilgileri’nden girebilir.',
     seller_confirmation_required: 'Satıcının SMS kodu gerekiyor.',
     series_busy:
       'Bu serideki önceki bir belge Mysoft’un yanıtını bekliyor. Birazdan tekrar deneyin.',
