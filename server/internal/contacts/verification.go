@@ -49,7 +49,7 @@ func (s *Service) EnsureVerificationContact(ctx context.Context, actor access.Ac
 	})
 }
 
-// lockPerson keeps parallel requests for two records of one person from creating two contacts.
+// lockPerson serialises the transactions that create or relink one person's contact.
 func lockPerson(ctx context.Context, tx pgx.Tx, record verifications.Record) error {
 	return database.LockName(ctx, tx, record.OrgID, "person/"+verifications.FormatPersonIdentifier(record.Content.Fields.Identity))
 }
@@ -57,6 +57,9 @@ func lockPerson(ctx context.Context, tx pgx.Tx, record verifications.Record) err
 // relinkContact moves the contact of a record to another record of the same person. That link is
 // all that identifies a foreigner's contact.
 func relinkContact(ctx context.Context, tx pgx.Tx, record verifications.Record) error {
+	if err := lockPerson(ctx, tx, record); err != nil {
+		return err
+	}
 	if err := store.New(tx).RelinkContact(ctx, record.ID); err != nil {
 		return fmt.Errorf("relink the contact of verification %s: %w", record.ID, err)
 	}

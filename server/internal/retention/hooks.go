@@ -6,6 +6,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 
+	"miyar.app/server/internal/access"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/issuing"
 	"miyar.app/server/internal/problem"
@@ -13,9 +14,10 @@ import (
 	"miyar.app/server/internal/verifications"
 )
 
-// RegisterHooks tracks each saved record and protects those that back a document from deletion.
+// RegisterHooks tracks each saved record and protects those that back a document.
 func RegisterHooks(hooks *verifications.Hooks, issuingHooks *issuing.Hooks) {
 	hooks.AfterSave = append(hooks.AfterSave, trackRecord)
+	hooks.BeforeIdentityChange = append(hooks.BeforeIdentityChange, checkPersonChange)
 	hooks.BeforeDelete = append(hooks.BeforeDelete, checkDeletable)
 	issuingHooks.BeforeNumbering = append(issuingHooks.BeforeNumbering, linkDocument)
 }
@@ -35,6 +37,15 @@ func trackRecord(ctx context.Context, tx pgx.Tx, record verifications.Record) er
 		return fmt.Errorf("track retention of verification %s: %w", record.ID, err)
 	}
 	return nil
+}
+
+// checkPersonChange treats another national ID or passport number as a deletion, because the
+// previous person loses the record.
+func checkPersonChange(ctx context.Context, tx pgx.Tx, _ access.Actor, record verifications.Record, identity api.Identity) error {
+	if verifications.FormatPersonIdentifier(identity) == verifications.FormatPersonIdentifier(record.Content.Fields.Identity) {
+		return nil
+	}
+	return checkDeletable(ctx, tx, record)
 }
 
 // checkDeletable refuses a record after whose capture a document was issued to its person.

@@ -125,6 +125,33 @@ func TestRecordThatBacksAnInvoiceCannotBeDeleted(t *testing.T) {
 	deleteRecord(server, verification).RequireProblem(http.StatusConflict, api.ErrorCodeVerificationBacksDocument)
 }
 
+func replaceIdentity(server *apitest.Server, verification api.Verification, identity api.Identity) apitest.Response {
+	update := api.VerificationUpdate{ExpectedVersion: verification.Version, Fields: api.VerificationFields{Identity: identity}}
+	return server.Manager.Put(formatPath(verification), update)
+}
+
+func TestBackingRecordCannotPassToAnotherPerson(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewInvoicingServer(t)
+	verification := server.CreateVerification()
+	server.InvoiceCustomer(verification)
+
+	response := replaceIdentity(server, verification, fixture.NewPassportIdentity())
+
+	response.RequireProblem(http.StatusConflict, api.ErrorCodeVerificationBacksDocument)
+}
+
+func TestNameOnABackingRecordCanBeCorrected(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewInvoicingServer(t)
+	verification := server.CreateVerification()
+	server.InvoiceCustomer(verification)
+	corrected := verification.Fields.Identity
+	corrected.FirstName = "GÜLŞEN"
+
+	replaceIdentity(server, verification, corrected).RequireSuccess()
+}
+
 func TestRecordCapturedAfterTheLastInvoiceCanBeDeleted(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewInvoicingServer(t)

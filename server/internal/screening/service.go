@@ -52,7 +52,7 @@ func (s *Service) RegisterJobs(runner *jobs.Runner) {
 }
 
 // checkIdentityEditable keeps staff from lifting a confirmed match by editing the name or national ID.
-func (s *Service) checkIdentityEditable(ctx context.Context, tx pgx.Tx, actor access.Actor, record verifications.Record) error {
+func (s *Service) checkIdentityEditable(ctx context.Context, tx pgx.Tx, actor access.Actor, record verifications.Record, _ api.Identity) error {
 	result, err := s.lockCurrentResult(ctx, tx, record)
 	if err == nil && result.Status == api.ScreeningStatusConfirmedMatch && !actor.IsManager() {
 		return problem.New(problem.Conflict, api.ErrorCodeCustomerBlocked, "only a manager changes the identity of verification %s", record.ID)

@@ -13,8 +13,8 @@ import (
 // WriteHook runs in the transaction of a write. An error rolls the write back.
 type WriteHook func(ctx context.Context, tx pgx.Tx, record Record) error
 
-// AccessHook is a WriteHook whose result depends on the user.
-type AccessHook func(ctx context.Context, tx pgx.Tx, actor access.Actor, record Record) error
+// IdentityHook runs before an update gives a record another identity. An error stops the update.
+type IdentityHook func(ctx context.Context, tx pgx.Tx, actor access.Actor, record Record, identity api.Identity) error
 
 // DescribeHook adds another feature's fields to the API representation of a record.
 type DescribeHook func(ctx context.Context, db database.Querier, record Record, verification *api.Verification) error
@@ -22,7 +22,7 @@ type DescribeHook func(ctx context.Context, db database.Querier, record Record, 
 // Hooks lets the features that depend on this package take part in its operations.
 type Hooks struct {
 	AfterSave            []WriteHook
-	BeforeIdentityChange []AccessHook
+	BeforeIdentityChange []IdentityHook
 	BeforeSeal           []WriteHook
 	BeforeDelete         []WriteHook
 	OnDescribe           []DescribeHook

@@ -52,7 +52,7 @@ func (s *Service) checkIdentityChange(ctx context.Context, tx pgx.Tx, actor acce
 		return nil
 	}
 	for _, hook := range s.Hooks.BeforeIdentityChange {
-		if err := hook(ctx, tx, actor, record); err != nil {
+		if err := hook(ctx, tx, actor, record, identity); err != nil {
 			return err
 		}
 	}
