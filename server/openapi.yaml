@@ -2482,7 +2482,6 @@ components:
         - stock_negative
         - item_limit_reached
         - last_manager
-        - team_limit_reached
         - card_expired
         - signature_outdated
         - verification_deleted

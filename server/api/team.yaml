@@ -128,7 +128,7 @@ paths:
 components:
   schemas:
     ErrorCode:
-      enum: [last_manager, team_limit_reached]
+      enum: [last_manager]
     FieldErrorCode:
       enum: [branch_name_in_use, phone_in_use]
     AuditAction:

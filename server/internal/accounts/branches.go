@@ -3,7 +3,6 @@ package accounts
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -13,6 +12,7 @@ import (
 	"miyar.app/server/internal/accounts/store"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/database"
+	"miyar.app/server/internal/idempotency"
 	"miyar.app/server/internal/problem"
 	"miyar.app/server/internal/turkish"
 )
@@ -21,15 +21,17 @@ import (
 func (s *Service) CreateBranch(ctx context.Context, actor access.Actor, request api.NewBranch) (api.Branch, error) {
 	branch := api.Branch{ID: request.ID, Name: turkish.NormalizeText(request.Name)}
 	return branch, s.changeTeam(ctx, actor.OrgID, func(tx pgx.Tx) error {
+		isReplay, err := idempotency.ClaimID(ctx, tx, actor.OrgID, branch.ID, branch)
+		if err != nil || isReplay {
+			return err
+		}
 		queries := store.New(tx)
 		branches, err := listBranches(ctx, queries, actor.OrgID)
-		switch {
-		case err != nil:
+		if err != nil {
 			return err
-		case slices.Contains(branches, branch):
-			return nil // The request is a repeat.
-		case len(branches) >= maxBranchCount:
-			return newLimitError("branches", maxBranchCount)
+		}
+		if err := problem.CheckItemLimit("branch", int64(len(branches)+1), maxBranchCount); err != nil {
+			return err
 		}
 		if err := checkBranchName(branch, branches); err != nil {
 			return err

@@ -86,5 +86,5 @@ func TestOrganisationHasAtMostAHundredBranches(t *testing.T) {
 
 	response := server.Manager.Post("/branches", api.NewBranch{ID: uuid.New(), Name: "Bakırköy"})
 
-	response.RequireProblem(http.StatusConflict, api.ErrorCodeTeamLimitReached)
+	response.RequireProblem(http.StatusConflict, api.ErrorCodeItemLimitReached)
 }

@@ -12,7 +12,6 @@ import (
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/audit"
 	"miyar.app/server/internal/changes"
-	"miyar.app/server/internal/problem"
 )
 
 // The lists of branches and users have no pages, so their sizes are bounded.
@@ -40,9 +39,4 @@ func (s *Service) recordChange(ctx context.Context, tx pgx.Tx, actor access.Acto
 // the connected apps.
 func RecordTeamEvent(ctx context.Context, tx pgx.Tx, actor access.Actor, event audit.Event) error {
 	return changes.ReportChange(ctx, tx, actor, api.LiveEventTypeTeam, event)
-}
-
-func newLimitError(resource string, maxCount int) error {
-	return problem.New(problem.Conflict, api.ErrorCodeTeamLimitReached, "organisation already has %d %s", maxCount, resource).
-		WithParam("max_count", maxCount)
 }

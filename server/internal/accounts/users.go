@@ -12,6 +12,7 @@ import (
 	"miyar.app/server/internal/accounts/store"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/database"
+	"miyar.app/server/internal/idempotency"
 	"miyar.app/server/internal/phone"
 	"miyar.app/server/internal/problem"
 	"miyar.app/server/internal/turkish"
@@ -58,9 +59,8 @@ func (s *Service) CreateUser(ctx context.Context, actor access.Actor, request ap
 		return api.User{}, err
 	}
 	err = s.changeTeam(ctx, actor.OrgID, func(tx pgx.Tx) error {
-		users, err := listEditableUsers(ctx, tx, actor)
-		isRepeat := lo.ContainsBy(users, func(user api.User) bool { return user.ID == request.ID && areEqual(user.Fields, fields) })
-		if err != nil || isRepeat {
+		isReplay, err := idempotency.ClaimID(ctx, tx, actor.OrgID, request.ID, fields)
+		if err != nil || isReplay {
 			return err
 		}
 		if err := s.insertUser(ctx, store.New(tx), actor.OrgID, request.ID, fields); err != nil {
@@ -79,8 +79,8 @@ func (s *Service) insertUser(ctx context.Context, queries *store.Queries, orgID,
 	if err != nil {
 		return fmt.Errorf("count users of organisation %s: %w", orgID, err)
 	}
-	if userCount >= maxUserCount {
-		return newLimitError("users", maxUserCount)
+	if err := problem.CheckItemLimit("user", userCount+1, maxUserCount); err != nil {
+		return err
 	}
 	err = queries.InsertUser(ctx, store.InsertUserParams{
 		ID: id, OrgID: orgID, Name: fields.Name, Phone: fields.Phone, Role: string(fields.Role), CreatedAt: s.Clock.Now(),
@@ -98,10 +98,6 @@ func normalizeUserFields(fields api.UserFields, allowedBranchIDs []uuid.UUID) (a
 	number, err := phone.ParseMobile("fields.phone", fields.Phone)
 	fields.Name, fields.Phone = turkish.NormalizeText(fields.Name), number.E164
 	return fields, err
-}
-
-func areEqual(a, b api.UserFields) bool {
-	return a.Name == b.Name && a.Phone == b.Phone && a.Role == b.Role && lo.ElementsMatch(a.BranchIds, b.BranchIds)
 }
 
 func convertUserError(id uuid.UUID, err error) error {

@@ -43,7 +43,7 @@ func (s *Service) ExtendChain(ctx context.Context, orgID uuid.UUID) (Head, error
 // appendBatch signs up to maxBatchSize unchained events and returns their number.
 func (s *Service) appendBatch(ctx context.Context, tx pgx.Tx, orgID uuid.UUID) (int, error) {
 	queries := store.New(tx)
-	if err := queries.LockChain(ctx, orgID); err != nil {
+	if err := database.LockName(ctx, tx, orgID, "audit_chain"); err != nil {
 		return 0, err
 	}
 	eventIDs, err := queries.DequeueEventIDs(ctx, orgID, maxBatchSize)

@@ -4,9 +4,6 @@ SELECT id FROM organisations ORDER BY created_at, id;
 -- name: ListOrganisationsWithUnchainedEvents :many
 SELECT DISTINCT org_id FROM unchained_audit_events;
 
--- name: LockChain :exec
-SELECT pg_advisory_xact_lock(hashtextextended('audit_chain/' || sqlc.arg(org_id)::uuid, 0));
-
 -- name: DequeueEventIDs :many
 DELETE FROM unchained_audit_events u
 WHERE u.org_id = @org_id AND u.event_id = ANY(ARRAY(

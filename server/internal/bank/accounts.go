@@ -3,7 +3,6 @@ package bank
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -43,7 +42,7 @@ func getAccount(ctx context.Context, db database.Querier, actor access.Actor, id
 	if err != nil && !database.IsNoRows(err) {
 		return store.BankAccount{}, fmt.Errorf("get bank account %s: %w", id, err)
 	}
-	if err != nil || !slices.Contains(actor.BranchIDs, account.BranchID) {
+	if err != nil || actor.CheckBranch(account.BranchID) != nil {
 		return store.BankAccount{}, problem.NewNotFound("bank account", id)
 	}
 	return account, nil

@@ -17,6 +17,7 @@ import (
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/audit"
 	"miyar.app/server/internal/bank/store"
+	"miyar.app/server/internal/changes"
 	"miyar.app/server/internal/clock"
 	"miyar.app/server/internal/live"
 )
@@ -29,15 +30,10 @@ type Service struct {
 	Feed   Feed
 }
 
-// reportChange logs a change to an account and announces it.
 func (s *Service) reportChange(ctx context.Context, tx pgx.Tx, actor access.Actor, action api.AuditAction, account store.BankAccount) error {
-	err := audit.RecordEvent(ctx, tx, actor, audit.Event{
+	return changes.ReportChange(ctx, tx, actor, api.LiveEventTypeBankAccount, audit.Event{
 		Action: action, SubjectID: account.ID, BranchID: account.BranchID, OccurredAt: s.Clock.Now(),
 	})
-	if err != nil {
-		return err
-	}
-	return publishChange(ctx, tx, account)
 }
 
 // publishChange tells the branch's phones that an account or its movements changed.

@@ -13,8 +13,8 @@ import (
 	"miyar.app/server/internal/statement"
 )
 
-// importSlots lets an instance run one import at a time, since the largest takes about 250 MB.
-var importSlots = semaphore.NewWeighted(1)
+// importSemaphore lets an instance run one import at a time, since the largest takes about 250 MB.
+var importSemaphore = semaphore.NewWeighted(1)
 
 // ImportStatement adds the new movements of a statement file in one transaction.
 func (s *Service) ImportStatement(ctx context.Context, actor access.Actor, accountID uuid.UUID, content []byte) (api.StatementImport, error) {
@@ -22,10 +22,10 @@ func (s *Service) ImportStatement(ctx context.Context, actor access.Actor, accou
 	if err != nil {
 		return api.StatementImport{}, err
 	}
-	if err := importSlots.Acquire(ctx, 1); err != nil {
+	if err := importSemaphore.Acquire(ctx, 1); err != nil {
 		return api.StatementImport{}, err
 	}
-	defer importSlots.Release(1)
+	defer importSemaphore.Release(1)
 	statements, err := statement.Parse(content, account.Iban)
 	if err != nil {
 		return api.StatementImport{}, err

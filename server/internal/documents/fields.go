@@ -150,7 +150,7 @@ func checkSeriesChoice(ctx context.Context, tx pgx.Tx, actor access.Actor, recor
 	if seriesID == nil {
 		return nil
 	}
-	_, err := series.CheckChoice(ctx, tx, actor, *seriesID)
+	_, err := series.GetActiveSeries(ctx, tx, actor.OrgID, *seriesID)
 	return err
 }
 

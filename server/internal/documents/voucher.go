@@ -15,12 +15,12 @@ import (
 // closingHeight keeps the totals and the signatures on one page, in millimetres.
 const closingHeight = 90
 
-var (
-	voucherColumnWidths = []float64{50, 24, 16, 22, 30, 32}
-	paymentMethodNames  = map[api.PaymentMethod]string{
-		api.PaymentMethodCash: "Nakit", api.PaymentMethodCard: "Kart", api.PaymentMethodTransfer: "Havale / EFT",
-	}
-)
+var voucherColumnWidths = []float64{50, 24, 16, 22, 30, 32}
+
+// PaymentMethodNames holds the Turkish names that documents and reports print.
+var PaymentMethodNames = map[api.PaymentMethod]string{
+	api.PaymentMethodCash: "Nakit", api.PaymentMethodCard: "Kart", api.PaymentMethodTransfer: "Havale/EFT",
+}
 
 // RenderVoucher returns the PDF of an issued paper expense voucher, which both parties sign.
 func RenderVoucher(record Record) ([]byte, error) {
@@ -31,7 +31,7 @@ func RenderVoucher(record Record) ([]byte, error) {
 	}
 	page.AddField("Seri ve sıra no", *record.Number)
 	page.AddField("Tarih", turkish.FormatDateTime(*record.IssuedAt))
-	page.AddField("Ödeme şekli", paymentMethodNames[*record.PaymentMethod])
+	page.AddField("Ödeme şekli", PaymentMethodNames[*record.PaymentMethod])
 	addParty(page, "Düzenleyen (malı alan)", *record.Issuer)
 	addParty(page, "Malı satan", record.Party)
 
@@ -39,7 +39,7 @@ func RenderVoucher(record Record) ([]byte, error) {
 	addTableRow(page, pdf.LabelStyle, "Cinsi", "Miktar", "Milyem", "Has (g)", "Birim fiyat", "Tutar")
 	for _, line := range record.Lines {
 		addTableRow(page, pdf.BodyStyle, line.ProductName, formatQuantity(line), turkish.FormatDecimal(line.Purity.Shift(3), 1),
-			turkish.FormatDecimal(line.Grams.Mul(line.Purity), gold.GramScale), formatMoney(*line.UnitPrice), formatMoney(line.Amount))
+			turkish.FormatDecimal(line.Grams.Mul(line.Purity), gold.GramScale), turkish.FormatMoney(*line.UnitPrice), turkish.FormatMoney(line.Amount))
 	}
 	addClosing(page, record)
 	return page.Render()
@@ -66,7 +66,7 @@ func addClosing(page pdf.Document, record Record) {
 	addTotal := func(style pdf.Style, label string, amount decimal.Decimal) {
 		page.AddRow(
 			pdf.Cell{Text: label, Width: pdf.ContentWidth - 42, Style: style, IsRightAligned: true},
-			pdf.Cell{Text: formatMoney(amount), Width: 42, Style: style, IsRightAligned: true},
+			pdf.Cell{Text: turkish.FormatMoney(amount), Width: 42, Style: style, IsRightAligned: true},
 		)
 	}
 	page.ReserveHeight(closingHeight)
@@ -78,7 +78,7 @@ func addClosing(page pdf.Document, record Record) {
 	if record.Note != nil {
 		page.AddField("Açıklama", *record.Note)
 	}
-	page.AddText(pdf.BodyStyle, "Yukarıda cinsi ve miktarı yazılı malların bedeli olan "+formatMoney(totals.PayableAmount)+" tutarını aldım.")
+	page.AddText(pdf.BodyStyle, "Yukarıda cinsi ve miktarı yazılı malların bedeli olan "+turkish.FormatMoney(totals.PayableAmount)+" tutarını aldım.")
 	page.Ln(8)
 	page.AddRow(
 		pdf.Cell{Text: "Düzenleyen (kaşe ve imza)\n" + record.Issuer.Name, Width: pdf.ContentWidth / 2, Style: pdf.StrongStyle},
@@ -91,8 +91,4 @@ func formatQuantity(line Line) string {
 		return turkish.FormatDecimal(GetQuantity(line), 0) + " adet"
 	}
 	return turkish.FormatDecimal(line.Grams, gold.GramScale) + " g"
-}
-
-func formatMoney(amount decimal.Decimal) string {
-	return turkish.FormatDecimal(amount, gold.MoneyScale) + " TL"
 }

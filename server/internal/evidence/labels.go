@@ -4,10 +4,8 @@ import (
 	"strings"
 
 	"github.com/samber/lo"
-	"github.com/shopspring/decimal"
 
 	"miyar.app/server/internal/api"
-	"miyar.app/server/internal/turkish"
 	"miyar.app/server/internal/verifications"
 )
 
@@ -119,10 +117,6 @@ func formatFullName(identity api.Identity) string {
 
 // getNationality relies on the rule that only a Turkish document may lack a nationality.
 func getNationality(identity api.Identity) string { return lo.FromPtrOr(identity.Nationality, "TUR") }
-
-func formatMoney(amount decimal.Decimal) string {
-	return turkish.FormatDecimal(amount.Abs(), 2) + " TL"
-}
 
 func formatStatus(details recordDetails) string {
 	switch {

@@ -124,7 +124,7 @@ func addPaymentTable(page pdf.Document, payments []store.ListPaymentsRow) {
 		if payment.Note != nil {
 			description += ": " + *payment.Note
 		}
-		addAmountRow(page, turkish.FormatDateTime(payment.CreatedAt), description, formatMoney(payment.Amount))
+		addAmountRow(page, turkish.FormatDateTime(payment.CreatedAt), description, turkish.FormatMoney(payment.Amount))
 	}
 }
 
@@ -134,7 +134,7 @@ func addMovementTable(page pdf.Document, movements []store.ListBankMovementsRow)
 	}
 	for _, movement := range movements {
 		description := fmt.Sprintf("%s: %s %s", lo.Ternary(movement.Amount.IsPositive(), "Gelen", "Giden"), movement.Description, movement.CounterpartyIban)
-		addAmountRow(page, turkish.FormatDate(movement.Date), description, formatMoney(movement.Amount))
+		addAmountRow(page, turkish.FormatDate(movement.Date), description, turkish.FormatMoney(movement.Amount))
 	}
 }
 

@@ -107,7 +107,7 @@ func addDocumentTable(page pdf.Document, export export, documents []store.ListIs
 		if document.Status == string(api.DocumentStatusCancelled) {
 			description += " (iptal edildi)"
 		}
-		addAmountRow(page, turkish.FormatDateTime(*document.IssuedAt), description, formatMoney(document.TotalAmount))
+		addAmountRow(page, turkish.FormatDateTime(*document.IssuedAt), description, turkish.FormatMoney(document.TotalAmount))
 	}
 }
 

@@ -138,7 +138,7 @@ func formatLineNote(line documents.Line) string {
 	}
 	note := fmt.Sprintf("Milyem: %s, has: %s g", turkish.FormatDecimal(line.Purity.Shift(3), 1), turkish.FormatDecimal(pureGrams, gold.GramScale))
 	if line.ReferenceRate != nil {
-		note += fmt.Sprintf(", külçe bedeli: %s TL", turkish.FormatDecimal(line.MetalValue, gold.MoneyScale))
+		note += ", külçe bedeli: " + turkish.FormatMoney(line.MetalValue)
 	}
 	return note
 }

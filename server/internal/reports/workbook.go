@@ -13,6 +13,7 @@ import (
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/audit"
 	"miyar.app/server/internal/clock"
+	"miyar.app/server/internal/documents"
 	"miyar.app/server/internal/reports/store"
 	"miyar.app/server/internal/series"
 	"miyar.app/server/internal/turkish"
@@ -27,12 +28,6 @@ var treatmentLabels = map[api.TaxTreatment]string{
 	api.TaxTreatmentExempt:      "Satış: istisna",
 	api.TaxTreatmentStandard:    "Satış: genel oran",
 	purchaseTreatment:           "Alış: gider pusulası",
-}
-
-var paymentMethodLabels = map[api.PaymentMethod]string{
-	api.PaymentMethodCash:     "Nakit",
-	api.PaymentMethodCard:     "Kart",
-	api.PaymentMethodTransfer: "Havale/EFT",
 }
 
 var totalColumns = []xlsx.Column{
@@ -152,7 +147,7 @@ func addLineRow(workbook *xlsx.Writer, line store.ListLinesRow) {
 		xlsx.NewText(*line.Number),
 		xlsx.NewText(line.PartyName),
 		xlsx.NewText(line.PartyTaxID),
-		xlsx.NewText(paymentMethodLabels[api.PaymentMethod(lo.FromPtr(line.PaymentMethod))]),
+		xlsx.NewText(documents.PaymentMethodNames[api.PaymentMethod(lo.FromPtr(line.PaymentMethod))]),
 		xlsx.NewText(line.ProductName),
 		xlsx.NewText(treatmentLabels[api.TaxTreatment(line.SaleTreatment)]),
 		xlsx.NewGrams(line.Grams),

@@ -10,7 +10,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
-	"miyar.app/server/internal/access"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/database"
 	"miyar.app/server/internal/live"
@@ -47,28 +46,21 @@ func GetSeries(ctx context.Context, db database.Querier, orgID, id uuid.UUID) (S
 	return convertSeries(row), nil
 }
 
-// CheckChoice returns the series that a request chooses for a document. Only managers may choose.
-func CheckChoice(ctx context.Context, db database.Querier, actor access.Actor, id uuid.UUID) (Series, error) {
-	if !actor.IsManager() {
-		return Series{}, problem.New(problem.Forbidden, api.ErrorCodeManagerRequired, "series_id needs the manager role")
-	}
-	return getActiveSeries(ctx, db, actor.OrgID, id)
-}
-
 // ResolveSeries returns the series that numbers a document: the chosen one, or the branch's default
 // when chosenID is nil. A branch with no default gets a new series, since staff cannot create one.
 func ResolveSeries(ctx context.Context, tx pgx.Tx, orgID, branchID uuid.UUID, kind api.SeriesKind, chosenID *uuid.UUID) (Series, error) {
 	if chosenID == nil {
 		return ensureDefaultSeries(ctx, tx, orgID, branchID, kind)
 	}
-	series, err := getActiveSeries(ctx, tx, orgID, *chosenID)
+	series, err := GetActiveSeries(ctx, tx, orgID, *chosenID)
 	if err == nil && series.Kind != kind {
 		return Series{}, problem.New(problem.Conflict, api.ErrorCodeSeriesKindMismatch, "series %s has kind %s, expected %s", series.ID, series.Kind, kind)
 	}
 	return series, err
 }
 
-func getActiveSeries(ctx context.Context, db database.Querier, orgID, id uuid.UUID) (Series, error) {
+// GetActiveSeries is GetSeries for a series that must not be archived.
+func GetActiveSeries(ctx context.Context, db database.Querier, orgID, id uuid.UUID) (Series, error) {
 	series, err := GetSeries(ctx, db, orgID, id)
 	if err == nil && series.IsArchived {
 		return Series{}, problem.New(problem.Conflict, api.ErrorCodeSeriesArchived, "series %s is archived", id)

@@ -17,3 +17,6 @@ func FormatDecimal(value decimal.Decimal, scale int32) string {
 	}
 	return integer + "," + fraction
 }
+
+// FormatMoney writes an amount without its sign, such as "48.239,10 TL".
+func FormatMoney(amount decimal.Decimal) string { return FormatDecimal(amount.Abs(), 2) + " TL" }

@@ -89,6 +89,5 @@ export const en = {
   },
   errors: {
     last_manager: 'One manager must work in every branch. Give another user that access first.',
-    team_limit_reached: 'You have reached the limit of {{max_count}}.',
   },
 };

@@ -96,6 +96,5 @@ export const tr: typeof en = {
   errors: {
     last_manager:
       'Tüm şubelerde yetkili en az bir yönetici kalmalı. Önce başka bir kullanıcıya bu yetkiyi verin.',
-    team_limit_reached: 'Üst sınıra ulaştınız: {{max_count}}.',
   },
 };
