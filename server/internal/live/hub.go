@@ -44,9 +44,6 @@ func (h *Hub) Run(ctx context.Context) {
 	}
 }
 
-// IsListening reports whether the hub accepts clients.
-func (h *Hub) IsListening() bool { return h.subscriptions.isOpen() }
-
 func (h *Hub) receiveEvents(ctx context.Context) error {
 	setupContext, cancel := context.WithTimeout(ctx, databaseTimeout)
 	defer cancel()

@@ -25,12 +25,6 @@ func (r *registry) open() {
 	r.queues = map[uuid.UUID]map[queue]bool{}
 }
 
-func (r *registry) isOpen() bool {
-	r.mutex.Lock()
-	defer r.mutex.Unlock()
-	return r.queues != nil
-}
-
 func (r *registry) close() {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()

@@ -33,9 +33,15 @@ func (s *Server) StartLiveInstance() string {
 	var listener sync.WaitGroup
 	listener.Go(func() { instance.Live.Run(s.t.Context()) })
 	s.t.Cleanup(listener.Wait)
-	WaitUntil(s.t, instance.Live.IsListening)
 	server := httptest.NewServer(instance.Handler)
 	s.t.Cleanup(server.Close)
+	// The hub closes every connection until it is listening.
+	WaitUntil(s.t, func() bool {
+		client := ConnectLiveClient(s.t, websocket.DefaultDialer, server.URL, s.Shop.Manager.Token)
+		defer client.socket.Close()
+		_, err := client.ReadEvent()
+		return err == nil
+	})
 	return server.URL
 }
 
