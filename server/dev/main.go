@@ -15,13 +15,13 @@ import (
 	"syscall"
 	"time"
 
-	"github.com/alicebob/miniredis/v2"
 	"github.com/caarlos0/env/v11"
 	"github.com/hibiken/asynq"
 	"golang.org/x/sync/errgroup"
 
 	"miyar.app/server/internal/app"
 	"miyar.app/server/internal/clock"
+	"miyar.app/server/test/fake"
 	"miyar.app/server/test/fixture"
 )
 
@@ -95,16 +95,5 @@ func resolveRedis(ctx context.Context, redisURL string) (asynq.RedisConnOpt, err
 	if redisURL != "" {
 		return asynq.ParseRedisURI(redisURL)
 	}
-	redis, err := miniredis.Run()
-	if err != nil {
-		return nil, fmt.Errorf("start in-process Redis: %w", err)
-	}
-	// miniredis expires keys only when its time is advanced.
-	go func() {
-		for ctx.Err() == nil {
-			time.Sleep(time.Second)
-			redis.FastForward(time.Second)
-		}
-	}()
-	return asynq.RedisClientOpt{Addr: redis.Addr()}, nil
+	return fake.StartRedis(ctx)
 }

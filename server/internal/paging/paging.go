@@ -54,6 +54,10 @@ func SplitPage[Row, Key any](request Request[Key], rows []Row, getKey func(Row) 
 		return rows, nil
 	}
 	rows = rows[:request.pageSize]
-	encodedKey := lo.Must(json.Marshal(getKey(rows[len(rows)-1])))
-	return rows, new(base64.RawURLEncoding.EncodeToString(encodedKey))
+	return rows, new(EncodeCursor(getKey(rows[len(rows)-1])))
+}
+
+// EncodeCursor returns the cursor of the rows that follow a sort key.
+func EncodeCursor(key any) string {
+	return base64.RawURLEncoding.EncodeToString(lo.Must(json.Marshal(key)))
 }

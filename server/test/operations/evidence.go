@@ -21,8 +21,10 @@ func init() {
 		}
 	}
 	Cases["EraseVerification"] = func(server *apitest.Server) Case {
-		server.Clock.SetTime(apitest.StartTime.AddDate(-9, 0, 0))
-		verification := server.CreateVerification()
+		request := server.PrepareVerification()
+		request.CapturedAt = apitest.StartTime.AddDate(-9, 0, 0)
+		server.Clock.SetTime(request.CapturedAt)
+		verification := apitest.DecodeBody[api.Verification](server.Manager.Post("/verifications", request))
 		server.Clock.SetTime(apitest.StartTime)
 		return Case{Path: formatVerificationPath(verification) + "/erasure"}
 	}
