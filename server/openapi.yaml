@@ -3,10 +3,9 @@ openapi: 3.0.3
 info:
   title: Miyar API
   version: 1.0.0
-  description:
-    'Every operation names its minimum role in `x-access`: public, staff or manager. A row
+  description: "Every operation names its minimum role in `x-access`: public, staff or manager. A row
     of another organisation or branch is a 404. A request body holds at most 1 MiB unless the
-    operation sets `x-max-body-bytes`. The client generates the UUID of whatever it creates.'
+    operation sets `x-max-body-bytes`. The client generates the UUID of whatever it creates."
 security:
   - session: []
 paths:
@@ -17,10 +16,10 @@ paths:
       x-access: public
       security: []
       responses:
-        '200':
+        "200":
           description: The process is live.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /readyz:
     get:
       operationId: GetReadiness
@@ -29,24 +28,24 @@ paths:
       x-access: public
       security: []
       responses:
-        '200':
+        "200":
           description: The instance can take requests.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /me:
     get:
       operationId: GetProfile
       summary: Get the signed-in user with their organisation and branches.
       x-access: staff
       responses:
-        '200':
+        "200":
           description: The profile.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Profile'
+                $ref: "#/components/schemas/Profile"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /audit-events:
     get:
       operationId: ListAuditEvents
@@ -54,11 +53,11 @@ paths:
       description: Without `branch_id`, the events that belong to no branch are included.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
+        - $ref: "#/components/parameters/BranchFilter"
         - name: category
           in: query
           schema:
-            $ref: '#/components/schemas/AuditCategory'
+            $ref: "#/components/schemas/AuditCategory"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         - name: user_id
@@ -71,39 +70,38 @@ paths:
           schema:
             type: string
             format: uuid
-        - $ref: '#/components/parameters/StartDate'
-        - $ref: '#/components/parameters/EndDate'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
+        - $ref: "#/components/parameters/StartDate"
+        - $ref: "#/components/parameters/EndDate"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
       responses:
-        '200':
+        "200":
           description: One page.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/AuditEventPage'
+                $ref: "#/components/schemas/AuditEventPage"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /audit-events/check:
     get:
       operationId: CheckAuditLog
       summary: Recompute the organisation's whole hash chain and verify its signatures.
       x-access: manager
       responses:
-        '200':
+        "200":
           description: The result.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/AuditCheck'
+                $ref: "#/components/schemas/AuditCheck"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /auth/otp:
     post:
       operationId: SendCode
       summary: Send a six-digit code by SMS.
-      description:
-        A code is valid for 5 minutes and 5 attempts, and can be replaced after 60 seconds.
+      description: A code is valid for 5 minutes and 5 attempts, and can be replaced after 60 seconds.
         Every purpose except `login` needs a session.
       x-access: public
       security:
@@ -114,22 +112,21 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/CodeRequest'
+              $ref: "#/components/schemas/CodeRequest"
       responses:
-        '200':
+        "200":
           description: The code was sent.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/CodeChallenge'
+                $ref: "#/components/schemas/CodeChallenge"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /auth/verify:
     post:
       operationId: VerifyCode
       summary: Exchange a code for a session token or a phone proof.
-      description:
-        A wrong code is a 400 and an expired one a 410. The fifth wrong code and every later
+      description: A wrong code is a 400 and an expired one a 410. The fifth wrong code and every later
         attempt are a 429.
       x-access: public
       security:
@@ -140,56 +137,56 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/CodeAttempt'
+              $ref: "#/components/schemas/CodeAttempt"
       responses:
-        '200':
+        "200":
           description: The code was correct.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/CodeResult'
+                $ref: "#/components/schemas/CodeResult"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /auth/sign-out:
     post:
       operationId: SignOut
       summary: Revoke the current session.
       x-access: staff
       responses:
-        '204':
+        "204":
           description: The session is revoked.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /banks:
     get:
       operationId: ListBanks
       summary: List the banks whose codes the server knows.
       x-access: staff
       responses:
-        '200':
+        "200":
           description: Every bank, by code.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/BankList'
+                $ref: "#/components/schemas/BankList"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /bank-accounts:
     get:
       operationId: ListBankAccounts
       summary: List bank accounts, oldest first. An organisation has at most 100.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
+        - $ref: "#/components/parameters/BranchFilter"
       responses:
-        '200':
+        "200":
           description: The accounts.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/BankAccountList'
+                $ref: "#/components/schemas/BankAccountList"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     post:
       operationId: CreateBankAccount
       summary: Add a Turkish lira account.
@@ -199,16 +196,16 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewBankAccount'
+              $ref: "#/components/schemas/NewBankAccount"
       responses:
-        '201':
+        "201":
           description: The account.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/BankAccount'
+                $ref: "#/components/schemas/BankAccount"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /bank-accounts/refresh:
     post:
       operationId: RefreshBankAccounts
@@ -216,16 +213,16 @@ paths:
       description: An account that failed has a `refresh_error`, and the others are still updated.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
+        - $ref: "#/components/parameters/BranchFilter"
       responses:
-        '200':
+        "200":
           description: The accounts after the refresh.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/BankAccountList'
+                $ref: "#/components/schemas/BankAccountList"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /bank-accounts/{id}:
     put:
       operationId: UpdateBankAccount
@@ -233,63 +230,63 @@ paths:
       description: The IBAN is locked once the account has a movement or a QR code.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/BankAccountUpdate'
+              $ref: "#/components/schemas/BankAccountUpdate"
       responses:
-        '200':
+        "200":
           description: The account.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/BankAccount'
+                $ref: "#/components/schemas/BankAccount"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     delete:
       operationId: DeleteBankAccount
       summary: Delete an account with its movements, unless one of them has a document.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
-        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/ExpectedVersion"
       responses:
-        '204':
+        "204":
           description: The account is deleted.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /bank-accounts/{id}/qr-codes:
     post:
       operationId: AddBankQrCode
       summary: Save a bank-issued QR code. Saving the same code again changes nothing.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewBankQrCode'
+              $ref: "#/components/schemas/NewBankQrCode"
       responses:
-        '200':
+        "200":
           description: The account.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/BankAccount'
+                $ref: "#/components/schemas/BankAccount"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /bank-accounts/{id}/qr-codes/{code_id}:
     delete:
       operationId: DeleteBankQrCode
       summary: Remove a saved QR code.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
         - name: code_id
           in: path
           required: true
@@ -299,21 +296,20 @@ paths:
           x-oapi-codegen-extra-tags:
             validate: required
       responses:
-        '204':
+        "204":
           description: The account no longer has the code.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /bank-accounts/{id}/statements:
     post:
       operationId: ImportStatement
       summary: Add the movements of a statement file that the account does not have yet.
-      description:
-        The body is an xlsx, xls, HTML or CSV file of at most 20 MiB, 100 MiB decompressed and
+      description: The body is an xlsx, xls, HTML or CSV file of at most 20 MiB, 100 MiB decompressed and
         100,000 rows. A rejected file writes nothing.
       x-access: manager
       x-max-body-bytes: 20971520
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
@@ -322,21 +318,21 @@ paths:
               type: string
               format: binary
       responses:
-        '200':
+        "200":
           description: What the import did.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/StatementImport'
+                $ref: "#/components/schemas/StatementImport"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /bank-movements:
     get:
       operationId: ListBankMovements
       summary: List bank movements, newest first. A movement must pass every filter.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
+        - $ref: "#/components/parameters/BranchFilter"
         - name: account
           in: query
           schema:
@@ -360,33 +356,33 @@ paths:
           description: True selects only the incoming payments that still need an invoice.
           schema:
             type: boolean
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
       responses:
-        '200':
+        "200":
           description: One page.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/BankMovementPage'
+                $ref: "#/components/schemas/BankMovementPage"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /bank-movements/summary:
     get:
       operationId: GetBankMovementSummary
       summary: Count the incoming payments that still need an invoice.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
+        - $ref: "#/components/parameters/BranchFilter"
       responses:
-        '200':
+        "200":
           description: The count and total.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/BankMovementSummary'
+                $ref: "#/components/schemas/BankMovementSummary"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /bank-movements/exemptions:
     post:
       operationId: SetBankMovementExemption
@@ -397,18 +393,17 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/BankMovementExemption'
+              $ref: "#/components/schemas/BankMovementExemption"
       responses:
-        '204':
+        "204":
           description: Every movement is updated.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /bulk-invoices:
     post:
       operationId: CreateBulkInvoice
       summary: Store one invoice per row and issue them in the background.
-      description:
-        Each invoice has the automatic type and its branch's default series. A failed row is
+      description: Each invoice has the automatic type and its branch's default series. A failed row is
         retried like any other document.
       x-access: staff
       requestBody:
@@ -416,38 +411,37 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewBulkInvoice'
+              $ref: "#/components/schemas/NewBulkInvoice"
       responses:
-        '201':
+        "201":
           description: The batch.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/BulkInvoice'
+                $ref: "#/components/schemas/BulkInvoice"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /bulk-invoices/{id}:
     get:
       operationId: GetBulkInvoice
       summary: Get the rows of a batch that are in the user's branches.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The batch.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/BulkInvoice'
+                $ref: "#/components/schemas/BulkInvoice"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /chip/challenges:
     post:
       operationId: CreateChipChallenges
       summary: Issue single-use challenges for active authentication.
-      description:
-        A phone keeps several for offline use. A challenge proves a chip's presence for one
+      description: A phone keeps several for offline use. A challenge proves a chip's presence for one
         record of the organisation, if that record arrives within 30 days.
       x-access: staff
       requestBody:
@@ -455,16 +449,16 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ChipChallengeRequest'
+              $ref: "#/components/schemas/ChipChallengeRequest"
       responses:
-        '201':
+        "201":
           description: The new challenges.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/ChipChallenges'
+                $ref: "#/components/schemas/ChipChallenges"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /chip/check:
     post:
       operationId: CheckChip
@@ -475,97 +469,97 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ChipEvidence'
+              $ref: "#/components/schemas/ChipEvidence"
       responses:
-        '200':
+        "200":
           description: The result that a record with this evidence would get now.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/ChipCheck'
+                $ref: "#/components/schemas/ChipCheck"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /contacts/{id}/identification:
     get:
       operationId: GetContactIdentification
       summary: Get a contact's verification state and beneficial owners.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The state, from the records of all branches.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/ContactIdentification'
+                $ref: "#/components/schemas/ContactIdentification"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     put:
       operationId: LinkContactVerification
       summary: Link a company to its representative's record, or a foreigner to their own.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/VerificationLink'
+              $ref: "#/components/schemas/VerificationLink"
       responses:
-        '204':
+        "204":
           description: The link replaces any earlier one.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /contacts/{id}/beneficial-owners:
     post:
       operationId: CreateBeneficialOwner
       summary: Add a beneficial owner to a company. A company has at most 20.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/BeneficialOwner'
+              $ref: "#/components/schemas/BeneficialOwner"
       responses:
-        '204':
+        "204":
           description: The owner is stored.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /beneficial-owners/{id}:
     delete:
       operationId: DeleteBeneficialOwner
       summary: Remove a beneficial owner.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '204':
+        "204":
           description: The owner is removed.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /contacts:
     get:
       operationId: ListContacts
       summary: List contacts by name. The search also matches a tax ID or phone number.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/Search'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
       responses:
-        '200':
+        "200":
           description: One page.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/ContactPage'
+                $ref: "#/components/schemas/ContactPage"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     post:
       operationId: CreateContact
       summary: Add a contact.
@@ -575,135 +569,135 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewContact'
+              $ref: "#/components/schemas/NewContact"
       responses:
-        '201':
+        "201":
           description: The contact.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Contact'
+                $ref: "#/components/schemas/Contact"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /contacts/{id}:
     get:
       operationId: GetContact
       summary: Get a contact.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The contact.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Contact'
+                $ref: "#/components/schemas/Contact"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     put:
       operationId: UpdateContact
       summary: Replace the fields of a contact.
-      description: '`tax_id` is `locked` once the current account has an entry.'
+      description: "`tax_id` is `locked` once the current account has an entry."
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ContactUpdate'
+              $ref: "#/components/schemas/ContactUpdate"
       responses:
-        '200':
+        "200":
           description: The updated contact.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Contact'
+                $ref: "#/components/schemas/Contact"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     delete:
       operationId: DeleteContact
       summary: Delete a contact that has no document and no account entry.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
-        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/ExpectedVersion"
       responses:
-        '204':
+        "204":
           description: The contact is deleted.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/{id}/contact:
     post:
       operationId: EnsureVerificationContact
       summary: Get the contact of a verified customer, creating it if there is none.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The contact.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Contact'
+                $ref: "#/components/schemas/Contact"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /contacts/{id}/account:
     get:
       operationId: GetCurrentAccount
       summary: Get the balance and the entries of a current account, newest first.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
-        - $ref: '#/components/parameters/BranchFilter'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
       responses:
-        '200':
+        "200":
           description: One page.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/CurrentAccountPage'
+                $ref: "#/components/schemas/CurrentAccountPage"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /contacts/{id}/transactions:
     post:
       operationId: CreateCustomerTransaction
       summary: Record a collection from, or a payment to, a contact.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewCustomerTransaction'
+              $ref: "#/components/schemas/NewCustomerTransaction"
       responses:
-        '201':
+        "201":
           description: The entry.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/AccountEntry'
+                $ref: "#/components/schemas/AccountEntry"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /account-entries/{id}/reversal:
     post:
       operationId: ReverseCustomerTransaction
       summary: Reverse a collection or payment. Repeating the request changes nothing.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '204':
+        "204":
           description: The entry is reversed.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /documents:
     get:
       operationId: ListDocuments
@@ -711,31 +705,31 @@ paths:
       description: "`search` matches the party's name and tax ID, the number, and its sequence without zeros."
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
+        - $ref: "#/components/parameters/BranchFilter"
         - name: doc_type
           in: query
           schema:
-            $ref: '#/components/schemas/DocumentType'
+            $ref: "#/components/schemas/DocumentType"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         - name: status
           in: query
           schema:
-            $ref: '#/components/schemas/DocumentStatus'
+            $ref: "#/components/schemas/DocumentStatus"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
-        - $ref: '#/components/parameters/Search'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
       responses:
-        '200':
+        "200":
           description: One page.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/DocumentPage'
+                $ref: "#/components/schemas/DocumentPage"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     post:
       operationId: CreateDocument
       summary: Store a draft.
@@ -746,90 +740,90 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewDocument'
+              $ref: "#/components/schemas/NewDocument"
       responses:
-        '201':
+        "201":
           description: The document.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Document'
+                $ref: "#/components/schemas/Document"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /documents/summary:
     get:
       operationId: GetDocumentSummary
       summary: Count the failed documents.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
+        - $ref: "#/components/parameters/BranchFilter"
       responses:
-        '200':
+        "200":
           description: The counts.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/DocumentSummary'
+                $ref: "#/components/schemas/DocumentSummary"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /documents/{id}:
     get:
       operationId: GetDocument
       summary: Get a document.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The document.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Document'
+                $ref: "#/components/schemas/Document"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     put:
       operationId: UpdateDocument
       summary: Replace the fields of a document that has no number.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/DocumentUpdate'
+              $ref: "#/components/schemas/DocumentUpdate"
       responses:
-        '200':
+        "200":
           description: The document.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Document'
+                $ref: "#/components/schemas/Document"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     delete:
       operationId: DeleteDocument
       summary: Delete a document that has no number.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
-        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/ExpectedVersion"
       responses:
-        '204':
+        "204":
           description: The document is deleted.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/{id}/evidence:
     get:
       operationId: DownloadEvidence
       summary: Download a record as a PDF. Only a manager's copy has the screening matches.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The file.
           content:
             application/pdf:
@@ -837,16 +831,16 @@ paths:
                 type: string
                 format: binary
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/{id}/personal-data:
     get:
       operationId: DownloadPersonalData
       summary: Download what the user's branches hold about the person of a record, for a KVKK request.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The file. It has no screening result.
           content:
             application/pdf:
@@ -854,7 +848,7 @@ paths:
                 type: string
                 format: binary
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /inspection-export:
     get:
       operationId: GetInspectionSummary
@@ -862,19 +856,19 @@ paths:
       description: Needs `verification_id`, or `start_date` and `end_date`.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
-        - $ref: '#/components/parameters/PersonFilter'
-        - $ref: '#/components/parameters/StartDate'
-        - $ref: '#/components/parameters/EndDate'
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/PersonFilter"
+        - $ref: "#/components/parameters/StartDate"
+        - $ref: "#/components/parameters/EndDate"
       responses:
-        '200':
+        "200":
           description: The counts.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/InspectionSummary'
+                $ref: "#/components/schemas/InspectionSummary"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /inspection-export/file:
     get:
       operationId: DownloadInspectionExport
@@ -882,12 +876,12 @@ paths:
       description: A failure after the first byte aborts the connection before the ZIP's directory.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
-        - $ref: '#/components/parameters/PersonFilter'
-        - $ref: '#/components/parameters/StartDate'
-        - $ref: '#/components/parameters/EndDate'
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/PersonFilter"
+        - $ref: "#/components/parameters/StartDate"
+        - $ref: "#/components/parameters/EndDate"
       responses:
-        '200':
+        "200":
           description: The file.
           content:
             application/zip:
@@ -895,21 +889,21 @@ paths:
                 type: string
                 format: binary
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /integrations/einvoice:
     get:
       operationId: GetIntegrator
       summary: Get the organisation's e-document integrator. Credentials are never returned.
       x-access: manager
       responses:
-        '200':
+        "200":
           description: The connection.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/IntegratorConnection'
+                $ref: "#/components/schemas/IntegratorConnection"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     put:
       operationId: ConnectIntegrator
       summary: Check a Mysoft access key and store it encrypted.
@@ -920,122 +914,120 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/IntegratorCredentials'
+              $ref: "#/components/schemas/IntegratorCredentials"
       responses:
-        '200':
+        "200":
           description: The connection.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/IntegratorConnection'
+                $ref: "#/components/schemas/IntegratorConnection"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     delete:
       operationId: DisconnectIntegrator
       summary: Delete the stored access key.
       x-access: manager
       responses:
-        '204':
+        "204":
           description: The organisation has no integrator.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /contacts/{id}/einvoice-check:
     post:
       operationId: CheckEinvoiceRegistration
       summary: Ask the integrator whether a contact is registered for e-Invoice.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The contact with the result.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Contact'
+                $ref: "#/components/schemas/Contact"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /documents/{id}/seller-confirmation:
     post:
       operationId: ConfirmSeller
       summary: Attach the seller's SMS code to an e-expense voucher.
-      description:
-        '`POST /auth/otp` sends the code, with the purpose `e_expense`. Changing the seller or
-        the amount discards the confirmation.'
+      description: "`POST /auth/otp` sends the code, with the purpose `e_expense`. Changing the seller or
+        the amount discards the confirmation."
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/SellerCode'
+              $ref: "#/components/schemas/SellerCode"
       responses:
-        '200':
+        "200":
           description: The document.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Document'
+                $ref: "#/components/schemas/Document"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /documents/{id}/issue:
     post:
       operationId: IssueDocument
       summary: Number a document and send it, or retry a failed one.
-      description:
-        A failure of the integrator is a 200 with the status `failed`. An error response means
+      description: A failure of the integrator is a 200 with the status `failed`. An error response means
         that this request sent nothing. Repeating the request never issues a second document.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/IssueRequest'
+              $ref: "#/components/schemas/IssueRequest"
       responses:
-        '200':
+        "200":
           description: The document.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Document'
+                $ref: "#/components/schemas/Document"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /documents/{id}/cancel:
     post:
       operationId: CancelDocument
       summary: Cancel an e-Archive invoice or a voucher, and reverse its stock and account entries.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/DocumentCancellation'
+              $ref: "#/components/schemas/DocumentCancellation"
       responses:
-        '200':
+        "200":
           description: The document.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Document'
+                $ref: "#/components/schemas/Document"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /documents/{id}/pdf:
     get:
       operationId: DownloadDocumentPdf
       summary: Download the PDF of an issued or cancelled document.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The file.
           content:
             application/pdf:
@@ -1043,52 +1035,52 @@ paths:
                 type: string
                 format: binary
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /documents/{id}/email:
     post:
       operationId: EmailDocument
       summary: Send the PDF by e-mail.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/DocumentEmail'
+              $ref: "#/components/schemas/DocumentEmail"
       responses:
-        '204':
+        "204":
           description: The mail server accepted the message.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /kmts/consent:
     get:
       operationId: GetKmtsConsent
       summary: Tell whether the organisation has accepted the KMTS disclosure.
       x-access: staff
       responses:
-        '200':
+        "200":
           description: The consent.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/KmtsConsent'
+                $ref: "#/components/schemas/KmtsConsent"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     post:
       operationId: AcceptKmtsDisclosure
       summary: Accept the disclosure for the whole organisation. The first acceptance is kept.
       x-access: staff
       responses:
-        '200':
+        "200":
           description: The consent.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/KmtsConsent'
+                $ref: "#/components/schemas/KmtsConsent"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /kmts/lookup:
     post:
       operationId: LookUpKmtsLabel
@@ -1102,114 +1094,112 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/KmtsLookup'
+              $ref: "#/components/schemas/KmtsLookup"
       responses:
-        '200':
+        "200":
           description: The label.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/KmtsQuery'
+                $ref: "#/components/schemas/KmtsQuery"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /kmts/queries:
     get:
       operationId: ListKmtsQueries
       summary: List the labels that the organisation has found, newest first.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
       responses:
-        '200':
+        "200":
           description: One page.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/KmtsQueryPage'
+                $ref: "#/components/schemas/KmtsQueryPage"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /kyc-form:
     get:
       operationId: GetKycForm
       summary: Get the current acquaintance form and privacy notice in both languages.
       x-access: staff
       responses:
-        '200':
+        "200":
           description: The texts, with the organisation's name filled in.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/KycForm'
+                $ref: "#/components/schemas/KycForm"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /legal-settings:
     get:
       operationId: ListLegalSettings
       summary: List each setting's value in effect today and its scheduled changes.
       x-access: manager
       responses:
-        '200':
+        "200":
           description: The settings.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/LegalSettingList'
+                $ref: "#/components/schemas/LegalSettingList"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /legal-settings/{name}/{effective_from}:
     put:
       operationId: SetLegalSetting
       summary: Set the organisation's value from today or a later date.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/LegalSettingNameParameter'
-        - $ref: '#/components/parameters/EffectiveFrom'
+        - $ref: "#/components/parameters/LegalSettingNameParameter"
+        - $ref: "#/components/parameters/EffectiveFrom"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/LegalSettingUpdate'
+              $ref: "#/components/schemas/LegalSettingUpdate"
       responses:
-        '204':
+        "204":
           description: The value is stored.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     delete:
       operationId: DeleteLegalSetting
       summary: Remove the organisation's value for a date. Statutory values stay.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/LegalSettingNameParameter'
-        - $ref: '#/components/parameters/EffectiveFrom'
+        - $ref: "#/components/parameters/LegalSettingNameParameter"
+        - $ref: "#/components/parameters/EffectiveFrom"
       responses:
-        '204':
+        "204":
           description: The value is removed.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /live:
     get:
       operationId: StreamLiveEvents
       summary: Receive a `LiveEvent` for each change, over WebSocket.
-      description:
-        The client's only message is a `SessionToken`, within 10 seconds. The server answers
+      description: The client's only message is a `SessionToken`, within 10 seconds. The server answers
         with a `heartbeat` event and repeats it every 25 seconds. Events are not replayed, so the
         client refetches its data at the first heartbeat. Close code 4401 means that the session has
         ended; after any other code the client reconnects.
       x-access: public
       security: []
       responses:
-        '101':
+        "101":
           description: The connection is upgraded.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /auth/password:
     post:
       operationId: SignInWithPassword
       summary: Exchange a phone number and password for a session token.
-      description:
-        A wrong password is a 400, and so is a number with no account or no password. The fifth
+      description: A wrong password is a 400, and so is a number with no account or no password. The fifth
         failure in 15 minutes and every later attempt are a 429. Sign-in by SMS stays available.
       x-access: public
       security: []
@@ -1218,30 +1208,30 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PasswordAttempt'
+              $ref: "#/components/schemas/PasswordAttempt"
       responses:
-        '200':
+        "200":
           description: The password was correct.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/SessionToken'
+                $ref: "#/components/schemas/SessionToken"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /me/password:
     get:
       operationId: GetPasswordStatus
       summary: Report whether the user has a password, and whether a change needs it.
       x-access: staff
       responses:
-        '200':
+        "200":
           description: The status.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PasswordStatus'
+                $ref: "#/components/schemas/PasswordStatus"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     put:
       operationId: SetPassword
       summary: Set or replace the user's password.
@@ -1252,32 +1242,31 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PasswordChange'
+              $ref: "#/components/schemas/PasswordChange"
       responses:
-        '204':
+        "204":
           description: The password is stored.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /rates:
     get:
       operationId: GetDayRates
       summary: Get the rates and recent products that today's documents start from.
       x-access: staff
       responses:
-        '200':
+        "200":
           description: The rates.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/DayRates'
+                $ref: "#/components/schemas/DayRates"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /rates/reference:
     put:
       operationId: SetReferenceRate
       summary: Set today's exchange closing price of a metal.
-      description:
-        Anyone sets the day's first value. Only a manager changes it, and issued invoices keep
+      description: Anyone sets the day's first value. Only a manager changes it, and issued invoices keep
         theirs.
       x-access: staff
       requestBody:
@@ -1285,41 +1274,41 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ReferenceRate'
+              $ref: "#/components/schemas/ReferenceRate"
       responses:
-        '200':
+        "200":
           description: The rates.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/DayRates'
+                $ref: "#/components/schemas/DayRates"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /monthly-reports/{month}:
     get:
       operationId: GetMonthlyReport
       summary: Total a month's issued invoices and vouchers by branch and tax treatment.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ReportMonth'
+        - $ref: "#/components/parameters/ReportMonth"
       responses:
-        '200':
+        "200":
           description: The totals of the user's branches.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/MonthlyReport'
+                $ref: "#/components/schemas/MonthlyReport"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /monthly-reports/{month}/file:
     get:
       operationId: DownloadMonthlyReport
       summary: Download the totals and every document line as an xlsx workbook.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ReportMonth'
+        - $ref: "#/components/parameters/ReportMonth"
       responses:
-        '200':
+        "200":
           description: The file.
           content:
             application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
@@ -1327,85 +1316,85 @@ paths:
                 type: string
                 format: binary
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /monthly-reports/{month}/email:
     post:
       operationId: EmailMonthlyReport
       summary: Send the workbook by e-mail.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ReportMonth'
+        - $ref: "#/components/parameters/ReportMonth"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/DocumentEmail'
+              $ref: "#/components/schemas/DocumentEmail"
       responses:
-        '204':
+        "204":
           description: The mail server accepted the message.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/erasable:
     get:
       operationId: ListErasableVerifications
       summary: List the records whose retention period has ended, oldest first.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
       responses:
-        '200':
+        "200":
           description: One page.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/ErasableVerificationPage'
+                $ref: "#/components/schemas/ErasableVerificationPage"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/{id}/retention:
     get:
       operationId: GetRetention
       summary: Get the date until which a record must be kept.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The retention period as of now.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Retention'
+                $ref: "#/components/schemas/Retention"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/{id}/erasure:
     post:
       operationId: EraseVerification
       summary: Destroy a record's data key, files and search rows after its retention period.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '204':
+        "204":
           description: The record is erased. Every later request for it is a 410.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /rules:
     get:
       operationId: ListRules
       summary: List all rules, at most 1,000, newest first.
       x-access: manager
       responses:
-        '200':
+        "200":
           description: The rules.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/RuleList'
+                $ref: "#/components/schemas/RuleList"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     post:
       operationId: CreateRule
       summary: Add a rule.
@@ -1415,16 +1404,16 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewRule'
+              $ref: "#/components/schemas/NewRule"
       responses:
-        '201':
+        "201":
           description: The rule.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Rule'
+                $ref: "#/components/schemas/Rule"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /rules/match:
     post:
       operationId: MatchRules
@@ -1435,50 +1424,50 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/RuleMatchRequest'
+              $ref: "#/components/schemas/RuleMatchRequest"
       responses:
-        '200':
+        "200":
           description: The distinct warnings.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/RuleWarningList'
+                $ref: "#/components/schemas/RuleWarningList"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /rules/{id}:
     put:
       operationId: UpdateRule
       summary: Replace the fields of a rule.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/RuleUpdate'
+              $ref: "#/components/schemas/RuleUpdate"
       responses:
-        '200':
+        "200":
           description: The updated rule.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Rule'
+                $ref: "#/components/schemas/Rule"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     delete:
       operationId: DeleteRule
       summary: Delete a rule.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
-        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/ExpectedVersion"
       responses:
-        '204':
+        "204":
           description: The rule is deleted.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /sanctions/search:
     post:
       operationId: SearchSanctions
@@ -1490,119 +1479,119 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/SanctionsSearch'
+              $ref: "#/components/schemas/SanctionsSearch"
       responses:
-        '200':
+        "200":
           description: The logged query.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/SanctionsQuery'
+                $ref: "#/components/schemas/SanctionsQuery"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /sanctions/queries:
     get:
       operationId: ListSanctionsQueries
       summary: List logged queries, newest first. Staff see their own, managers the organisation's.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
       responses:
-        '200':
+        "200":
           description: One page.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/SanctionsQueryPage'
+                $ref: "#/components/schemas/SanctionsQueryPage"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /sanctions/queries/{id}:
     get:
       operationId: GetSanctionsQuery
       summary: Get a logged query with the result that it had at the time.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The logged query.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/SanctionsQuery'
+                $ref: "#/components/schemas/SanctionsQuery"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/{id}/screening:
     get:
       operationId: GetScreening
       summary: Get a record's sanctions screening against the current lists.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The screening.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Screening'
+                $ref: "#/components/schemas/Screening"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/{id}/screening/decisions:
     post:
       operationId: DecideScreeningMatch
       summary: Confirm or dismiss a match. A later decision supersedes an earlier one.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewScreeningDecision'
+              $ref: "#/components/schemas/NewScreeningDecision"
       responses:
-        '200':
+        "200":
           description: The screening with the decision.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Screening'
+                $ref: "#/components/schemas/Screening"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /screenings/pending:
     get:
       operationId: ListPendingScreenings
       summary: List the records that have an undecided match, newest first.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
       responses:
-        '200':
+        "200":
           description: One page.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/VerificationPage'
+                $ref: "#/components/schemas/VerificationPage"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /series:
     get:
       operationId: ListSeries
       summary: List all series, at most 500.
       x-access: staff
       responses:
-        '200':
+        "200":
           description: The series.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/SeriesList'
+                $ref: "#/components/schemas/SeriesList"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     post:
       operationId: CreateSeries
       summary: Add a series.
@@ -1612,16 +1601,16 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewSeries'
+              $ref: "#/components/schemas/NewSeries"
       responses:
-        '201':
+        "201":
           description: The series.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Series'
+                $ref: "#/components/schemas/Series"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /series/{id}:
     put:
       operationId: UpdateSeries
@@ -1629,36 +1618,36 @@ paths:
       description: Archiving a series that stays the default of any branch is a 409 `series_is_default`.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/SeriesUpdate'
+              $ref: "#/components/schemas/SeriesUpdate"
       responses:
-        '200':
+        "200":
           description: The updated series.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Series'
+                $ref: "#/components/schemas/Series"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /integrations/sms:
     get:
       operationId: GetSmsIntegration
       summary: Get the organisation's SMS account. Credentials are never returned.
       x-access: manager
       responses:
-        '200':
+        "200":
           description: The integration.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/SmsIntegration'
+                $ref: "#/components/schemas/SmsIntegration"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     put:
       operationId: ConnectSmsAccount
       summary: Check an account with its provider and store it encrypted.
@@ -1669,25 +1658,25 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/SmsCredentials'
+              $ref: "#/components/schemas/SmsCredentials"
       responses:
-        '200':
+        "200":
           description: The integration.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/SmsIntegration'
+                $ref: "#/components/schemas/SmsIntegration"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     delete:
       operationId: DisconnectSmsAccount
       summary: Delete the stored credentials.
       x-access: manager
       responses:
-        '204':
+        "204":
           description: The default account sends the organisation's messages.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /integrations/sms/test:
     post:
       operationId: TestSmsAccount
@@ -1698,42 +1687,42 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/SmsTest'
+              $ref: "#/components/schemas/SmsTest"
       responses:
-        '204':
+        "204":
           description: The provider accepted the message.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /integrations/sms/balance:
     get:
       operationId: GetSmsBalance
       summary: Ask the provider for the connected account's balance.
       x-access: manager
       responses:
-        '200':
+        "200":
           description: The balance.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/SmsBalance'
+                $ref: "#/components/schemas/SmsBalance"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /products:
     get:
       operationId: ListProducts
       summary: List the whole catalogue, at most 1,000 products, with their stock.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
+        - $ref: "#/components/parameters/BranchFilter"
       responses:
-        '200':
+        "200":
           description: The catalogue.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/ProductList'
+                $ref: "#/components/schemas/ProductList"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     post:
       operationId: CreateProduct
       summary: Add a product.
@@ -1743,68 +1732,68 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewProduct'
+              $ref: "#/components/schemas/NewProduct"
       responses:
-        '201':
+        "201":
           description: The product.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Product'
+                $ref: "#/components/schemas/Product"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /products/starter-catalogue:
     post:
       operationId: AddStarterCatalogue
       summary: Add the common karats, bars and coins, skipping names that exist.
       x-access: staff
       responses:
-        '204':
+        "204":
           description: The products are added.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /products/{id}:
     put:
       operationId: UpdateProduct
       summary: Replace the fields of a product.
-      description: '`unit` is `locked` once the product has a stock move.'
+      description: "`unit` is `locked` once the product has a stock move."
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ProductUpdate'
+              $ref: "#/components/schemas/ProductUpdate"
       responses:
-        '200':
+        "200":
           description: The updated product.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Product'
+                $ref: "#/components/schemas/Product"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /products/{id}/moves:
     get:
       operationId: ListStockMoves
       summary: List a product's stock moves, newest first.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
-        - $ref: '#/components/parameters/BranchFilter'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
       responses:
-        '200':
+        "200":
           description: One page.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/StockMovePage'
+                $ref: "#/components/schemas/StockMovePage"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /stock-batches:
     post:
       operationId: CreateStockBatch
@@ -1816,16 +1805,16 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewStockBatch'
+              $ref: "#/components/schemas/NewStockBatch"
       responses:
-        '201':
+        "201":
           description: The moves.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/StockBatch'
+                $ref: "#/components/schemas/StockBatch"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /organisation:
     put:
       operationId: UpdateOrganisation
@@ -1836,26 +1825,26 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/OrganisationUpdate'
+              $ref: "#/components/schemas/OrganisationUpdate"
       responses:
-        '200':
+        "200":
           description: The organisation.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Organisation'
+                $ref: "#/components/schemas/Organisation"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /organisation/finish-setup:
     post:
       operationId: FinishSetup
       summary: Clear `is_setup_pending`.
       x-access: manager
       responses:
-        '204':
+        "204":
           description: The set-up is finished.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /branches:
     post:
       operationId: CreateBranch
@@ -1867,38 +1856,38 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewBranch'
+              $ref: "#/components/schemas/NewBranch"
       responses:
-        '201':
+        "201":
           description: The branch.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Branch'
+                $ref: "#/components/schemas/Branch"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /branches/{id}:
     put:
       operationId: RenameBranch
       summary: Rename a branch.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/BranchUpdate'
+              $ref: "#/components/schemas/BranchUpdate"
       responses:
-        '200':
+        "200":
           description: The branch.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Branch'
+                $ref: "#/components/schemas/Branch"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /users:
     get:
       operationId: ListUsers
@@ -1906,14 +1895,14 @@ paths:
       description: A manager may edit a user if they work in every branch of that user.
       x-access: manager
       responses:
-        '200':
+        "200":
           description: The active users, then the deactivated ones.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/UserList'
+                $ref: "#/components/schemas/UserList"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     post:
       operationId: CreateUser
       summary: Add a user, who can then sign in by SMS.
@@ -1923,97 +1912,95 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewUser'
+              $ref: "#/components/schemas/NewUser"
       responses:
-        '201':
+        "201":
           description: The user.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/User'
+                $ref: "#/components/schemas/User"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /users/{id}:
     put:
       operationId: UpdateUser
       summary: Edit, deactivate or reactivate a user.
-      description:
-        A deactivation or a new phone number removes the user's password and revokes their
+      description: A deactivation or a new phone number removes the user's password and revokes their
         sessions. One active manager must remain who works in every branch.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/UserUpdate'
+              $ref: "#/components/schemas/UserUpdate"
       responses:
-        '200':
+        "200":
           description: The user.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/User'
+                $ref: "#/components/schemas/User"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /devices:
     get:
       operationId: ListDevices
       summary: List the sessions of the users whom the manager may edit.
       x-access: manager
       responses:
-        '200':
+        "200":
           description: The sessions, most recently used first.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/DeviceList'
+                $ref: "#/components/schemas/DeviceList"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /devices/{id}:
     delete:
       operationId: RevokeDevice
       summary: Revoke a session.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '204':
+        "204":
           description: The session is revoked.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications:
     get:
       operationId: ListVerifications
       summary: List verifications, newest first.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
-        - $ref: '#/components/parameters/Search'
+        - $ref: "#/components/parameters/BranchFilter"
+        - $ref: "#/components/parameters/Search"
         - name: status
           in: query
           schema:
-            $ref: '#/components/schemas/VerificationStatus'
+            $ref: "#/components/schemas/VerificationStatus"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
       responses:
-        '200':
+        "200":
           description: One page.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/VerificationPage'
+                $ref: "#/components/schemas/VerificationPage"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     post:
       operationId: CreateVerification
       summary: Save a verification whose files are already uploaded.
-      description:
-        A repeated request returns the stored record. The same `id` with other content is a
+      description: A repeated request returns the stored record. The same `id` with other content is a
         409, and the `id` of a deleted record is a 410. With `chip`, the identity and the portrait
         come from its files and cannot be changed afterwards.
       x-access: staff
@@ -2022,32 +2009,32 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewVerification'
+              $ref: "#/components/schemas/NewVerification"
       responses:
-        '201':
+        "201":
           description: The record and each of its files are stored.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Verification'
+                $ref: "#/components/schemas/Verification"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/summary:
     get:
       operationId: GetVerificationSummary
       summary: Count the records that need attention.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/BranchFilter'
+        - $ref: "#/components/parameters/BranchFilter"
       responses:
-        '200':
+        "200":
           description: The counts.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/VerificationSummary'
+                $ref: "#/components/schemas/VerificationSummary"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/returning-customer:
     post:
       operationId: FindReturningCustomer
@@ -2058,118 +2045,116 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/Identity'
+              $ref: "#/components/schemas/Identity"
       responses:
-        '200':
-          description: '`known_details` is absent for a new customer.'
+        "200":
+          description: "`known_details` is absent for a new customer."
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/ReturningCustomer'
+                $ref: "#/components/schemas/ReturningCustomer"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/{id}:
     get:
       operationId: GetVerification
       summary: Get a verification. The view is logged.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The record.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Verification'
+                $ref: "#/components/schemas/Verification"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     put:
       operationId: UpdateVerification
       summary: Replace the fields of an unsealed verification.
-      description:
-        Changing a value that the signed form showed needs a new signature or none; keeping the
+      description: Changing a value that the signed form showed needs a new signature or none; keeping the
         old one is a 409 `signature_outdated`.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/VerificationUpdate'
+              $ref: "#/components/schemas/VerificationUpdate"
       responses:
-        '200':
+        "200":
           description: The updated record.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Verification'
+                $ref: "#/components/schemas/Verification"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     delete:
       operationId: DeleteVerification
       summary: Delete an unsealed verification. The deletion is logged.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
-        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/ExpectedVersion"
       responses:
-        '204':
+        "204":
           description: The record and its data key are deleted.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/{id}/seal:
     get:
       operationId: CheckSeal
       summary: Verify a sealed record against its signed manifest and its stored files.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       responses:
-        '200':
+        "200":
           description: The result of this check.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/SealCheck'
+                $ref: "#/components/schemas/SealCheck"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     post:
       operationId: SealVerification
       summary: Seal a record whose status is `pending_seal`.
       x-access: manager
       parameters:
-        - $ref: '#/components/parameters/ID'
+        - $ref: "#/components/parameters/ID"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/VersionedRequest'
+              $ref: "#/components/schemas/VersionedRequest"
       responses:
-        '200':
+        "200":
           description: The sealed record.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Verification'
+                $ref: "#/components/schemas/Verification"
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
   /verifications/{id}/files/{kind}/{sha256}:
     put:
       operationId: UploadVerificationFile
       summary: Upload an image before the request that refers to it.
-      description:
-        A JPEG or PNG of at most 8 MiB and 25 megapixels; a signature is a PNG. An upload that
+      description: A JPEG or PNG of at most 8 MiB and 25 megapixels; a signature is a PNG. An upload that
         no record refers to is deleted after a day.
       x-access: staff
       x-max-body-bytes: 8388608
       parameters:
-        - $ref: '#/components/parameters/ID'
-        - $ref: '#/components/parameters/FileKindParameter'
-        - $ref: '#/components/parameters/FileHashParameter'
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/FileKindParameter"
+        - $ref: "#/components/parameters/FileHashParameter"
       requestBody:
         required: true
         content:
@@ -2178,20 +2163,20 @@ paths:
               type: string
               format: binary
       responses:
-        '204':
+        "204":
           description: The file is stored.
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
     get:
       operationId: DownloadVerificationFile
       summary: Download an image that the record refers to.
       x-access: staff
       parameters:
-        - $ref: '#/components/parameters/ID'
-        - $ref: '#/components/parameters/FileKindParameter'
-        - $ref: '#/components/parameters/FileHashParameter'
+        - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/FileKindParameter"
+        - $ref: "#/components/parameters/FileHashParameter"
       responses:
-        '200':
+        "200":
           description: The image.
           content:
             image/*:
@@ -2199,7 +2184,7 @@ paths:
                 type: string
                 format: binary
         default:
-          $ref: '#/components/responses/ProblemResponse'
+          $ref: "#/components/responses/ProblemResponse"
 components:
   securitySchemes:
     session:
@@ -2286,7 +2271,7 @@ components:
       in: path
       required: true
       schema:
-        $ref: '#/components/schemas/LegalSettingName'
+        $ref: "#/components/schemas/LegalSettingName"
       x-oapi-codegen-extra-tags:
         validate: required,enum
     EffectiveFrom:
@@ -2312,7 +2297,7 @@ components:
       in: path
       required: true
       schema:
-        $ref: '#/components/schemas/FileKind'
+        $ref: "#/components/schemas/FileKind"
       x-oapi-codegen-extra-tags:
         validate: required,enum
     FileHashParameter:
@@ -2320,7 +2305,7 @@ components:
       in: path
       required: true
       schema:
-        $ref: '#/components/schemas/FileHash'
+        $ref: "#/components/schemas/FileHash"
       x-oapi-codegen-extra-tags:
         validate: required,sha256
   responses:
@@ -2329,7 +2314,7 @@ components:
       content:
         application/problem+json:
           schema:
-            $ref: '#/components/schemas/Problem'
+            $ref: "#/components/schemas/Problem"
   schemas:
     Problem:
       type: object
@@ -2345,7 +2330,7 @@ components:
         status:
           type: integer
         code:
-          $ref: '#/components/schemas/ErrorCode'
+          $ref: "#/components/schemas/ErrorCode"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         detail:
@@ -2356,7 +2341,7 @@ components:
         errors:
           type: array
           items:
-            $ref: '#/components/schemas/FieldError'
+            $ref: "#/components/schemas/FieldError"
           x-oapi-codegen-extra-tags:
             validate: omitempty,dive
         params:
@@ -2375,7 +2360,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         code:
-          $ref: '#/components/schemas/FieldErrorCode'
+          $ref: "#/components/schemas/FieldErrorCode"
           x-oapi-codegen-extra-tags:
             validate: required,enum
     FieldErrorCode:
@@ -2584,7 +2569,7 @@ components:
     Decimal:
       type: string
       format: decimal
-      example: '1234.56'
+      example: "1234.56"
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
@@ -2633,15 +2618,15 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         role:
-          $ref: '#/components/schemas/Role'
+          $ref: "#/components/schemas/Role"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         organisation:
-          $ref: '#/components/schemas/Organisation'
+          $ref: "#/components/schemas/Organisation"
         branches:
           type: array
           items:
-            $ref: '#/components/schemas/Branch'
+            $ref: "#/components/schemas/Branch"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     Organisation:
@@ -2691,7 +2676,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         sector:
-          $ref: '#/components/schemas/Sector'
+          $ref: "#/components/schemas/Sector"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         is_setup_pending:
@@ -2739,11 +2724,11 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         action:
-          $ref: '#/components/schemas/AuditAction'
+          $ref: "#/components/schemas/AuditAction"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         category:
-          $ref: '#/components/schemas/AuditCategory'
+          $ref: "#/components/schemas/AuditCategory"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         subject_id:
@@ -2770,7 +2755,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/AuditEvent'
+            $ref: "#/components/schemas/AuditEvent"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         next_cursor:
@@ -2809,11 +2794,11 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required,max=32,text
         purpose:
-          $ref: '#/components/schemas/CodePurpose'
+          $ref: "#/components/schemas/CodePurpose"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         language:
-          $ref: '#/components/schemas/Language'
+          $ref: "#/components/schemas/Language"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
     CodeChallenge:
@@ -2851,7 +2836,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required,min=6,max=6,notblank,text,number
         purpose:
-          $ref: '#/components/schemas/CodePurpose'
+          $ref: "#/components/schemas/CodePurpose"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         device_name:
@@ -2867,8 +2852,7 @@ components:
           description: The session token. Present for `login`.
         phone_proof:
           type: string
-          description:
-            Present for `verification`. Marks this phone as verified on one record of this
+          description: Present for `verification`. Marks this phone as verified on one record of this
             organisation, within 30 days.
     Bank:
       type: object
@@ -2893,7 +2877,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/Bank'
+            $ref: "#/components/schemas/Bank"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     NewBankAccount:
@@ -3020,11 +3004,11 @@ components:
         qr_codes:
           type: array
           items:
-            $ref: '#/components/schemas/BankQrCode'
+            $ref: "#/components/schemas/BankQrCode"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         balance:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal
         last_movement_date:
@@ -3034,7 +3018,7 @@ components:
           type: string
           format: date-time
         refresh_error:
-          $ref: '#/components/schemas/BankRefreshError'
+          $ref: "#/components/schemas/BankRefreshError"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
     BankAccountList:
@@ -3045,7 +3029,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/BankAccount'
+            $ref: "#/components/schemas/BankAccount"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     BankRefreshError:
@@ -3083,13 +3067,13 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal
         warnings:
           type: array
           items:
-            $ref: '#/components/schemas/BankQrWarning'
+            $ref: "#/components/schemas/BankQrWarning"
           x-oapi-codegen-extra-tags:
             validate: required,dive,enum
     BankQrWarning:
@@ -3148,11 +3132,11 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         balance_after:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal
         description:
@@ -3162,7 +3146,7 @@ components:
         reference:
           type: string
         channel:
-          $ref: '#/components/schemas/TransferChannel'
+          $ref: "#/components/schemas/TransferChannel"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         note:
@@ -3184,7 +3168,7 @@ components:
           type: string
           format: uuid
         document_status:
-          $ref: '#/components/schemas/DocumentStatus'
+          $ref: "#/components/schemas/DocumentStatus"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         document_due_date:
@@ -3192,11 +3176,11 @@ components:
           format: date
           description: The last day for its invoice or voucher. Present only while it needs one.
         contact:
-          $ref: '#/components/schemas/Contact'
+          $ref: "#/components/schemas/Contact"
         warnings:
           type: array
           items:
-            $ref: '#/components/schemas/RuleWarning'
+            $ref: "#/components/schemas/RuleWarning"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     TransferChannel:
@@ -3214,7 +3198,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/BankMovement'
+            $ref: "#/components/schemas/BankMovement"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         next_cursor:
@@ -3232,7 +3216,7 @@ components:
         uninvoiced_count:
           type: integer
         uninvoiced_total:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
     BankMovementExemption:
@@ -3271,7 +3255,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=2
           x-oapi-codegen-extra-tags:
             validate: required,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=2
@@ -3299,12 +3283,12 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         pure_rate:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=4
           x-oapi-codegen-extra-tags:
             validate: required,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=4
         payment_method:
-          $ref: '#/components/schemas/PaymentMethod'
+          $ref: "#/components/schemas/PaymentMethod"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         rows:
@@ -3312,7 +3296,7 @@ components:
           minItems: 1
           maxItems: 500
           items:
-            $ref: '#/components/schemas/BulkInvoiceRow'
+            $ref: "#/components/schemas/BulkInvoiceRow"
           x-oapi-codegen-extra-tags:
             validate: required,min=1,max=500,dive
         acknowledged_rule_ids:
@@ -3337,7 +3321,7 @@ components:
         rows:
           type: array
           items:
-            $ref: '#/components/schemas/DocumentListItem'
+            $ref: "#/components/schemas/DocumentListItem"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     ChipChallengeRequest:
@@ -3378,40 +3362,40 @@ components:
         - dg1
       properties:
         sod:
-          $ref: '#/components/schemas/ChipBytes'
+          $ref: "#/components/schemas/ChipBytes"
           x-oapi-codegen-extra-tags:
             validate: required,max=131072
         dg1:
-          $ref: '#/components/schemas/ChipBytes'
+          $ref: "#/components/schemas/ChipBytes"
           x-oapi-codegen-extra-tags:
             validate: required,max=131072
         dg2:
-          $ref: '#/components/schemas/ChipBytes'
+          $ref: "#/components/schemas/ChipBytes"
           x-oapi-codegen-extra-tags:
             validate: omitempty,max=131072
         dg11:
-          $ref: '#/components/schemas/ChipBytes'
+          $ref: "#/components/schemas/ChipBytes"
           x-oapi-codegen-extra-tags:
             validate: omitempty,max=131072
         dg12:
-          $ref: '#/components/schemas/ChipBytes'
+          $ref: "#/components/schemas/ChipBytes"
           x-oapi-codegen-extra-tags:
             validate: omitempty,max=131072
         dg15:
-          $ref: '#/components/schemas/ChipBytes'
+          $ref: "#/components/schemas/ChipBytes"
           x-oapi-codegen-extra-tags:
             validate: omitempty,max=131072
         challenge:
-          $ref: '#/components/schemas/ChipBytes'
+          $ref: "#/components/schemas/ChipBytes"
           x-oapi-codegen-extra-tags:
             validate: omitempty,max=131072
         signature:
-          $ref: '#/components/schemas/ChipBytes'
+          $ref: "#/components/schemas/ChipBytes"
           x-oapi-codegen-extra-tags:
             validate: omitempty,max=131072
     ChipOutcome:
       type: string
-      description: '`presence_unproven` is authentic data that could have come from a copy.'
+      description: "`presence_unproven` is authentic data that could have come from a copy."
       enum:
         - authentic
         - presence_unproven
@@ -3419,7 +3403,7 @@ components:
         - failed
     ChipFinding:
       type: string
-      description: '`verified`, or the first check that did not pass.'
+      description: "`verified`, or the first check that did not pass."
       enum:
         - security_object_malformed
         - data_altered
@@ -3438,11 +3422,11 @@ components:
         - finding
       properties:
         outcome:
-          $ref: '#/components/schemas/ChipOutcome'
+          $ref: "#/components/schemas/ChipOutcome"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         finding:
-          $ref: '#/components/schemas/ChipFinding'
+          $ref: "#/components/schemas/ChipFinding"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         challenge_issued_at:
@@ -3452,7 +3436,7 @@ components:
     NewVerification:
       properties:
         chip:
-          $ref: '#/components/schemas/ChipEvidence'
+          $ref: "#/components/schemas/ChipEvidence"
         id:
           type: string
           format: uuid
@@ -3470,7 +3454,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         fields:
-          $ref: '#/components/schemas/VerificationFields'
+          $ref: "#/components/schemas/VerificationFields"
         phone_proof:
           type: string
           maxLength: 100
@@ -3485,13 +3469,13 @@ components:
     Verification:
       properties:
         chip:
-          $ref: '#/components/schemas/ChipCheck'
+          $ref: "#/components/schemas/ChipCheck"
         contact_id:
           type: string
           format: uuid
           description: The customer's contact.
         screening_status:
-          $ref: '#/components/schemas/ScreeningStatus'
+          $ref: "#/components/schemas/ScreeningStatus"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         id:
@@ -3517,29 +3501,29 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         method:
-          $ref: '#/components/schemas/VerificationMethod'
+          $ref: "#/components/schemas/VerificationMethod"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         status:
-          $ref: '#/components/schemas/VerificationStatus'
+          $ref: "#/components/schemas/VerificationStatus"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         missing:
           type: array
           items:
-            $ref: '#/components/schemas/MissingItem'
+            $ref: "#/components/schemas/MissingItem"
           x-oapi-codegen-extra-tags:
             validate: required,dive,enum
         is_card_expired:
           type: boolean
           description: The card had expired at `created_at`.
         fields:
-          $ref: '#/components/schemas/VerificationFields'
+          $ref: "#/components/schemas/VerificationFields"
         phone_verified_at:
           type: string
           format: date-time
         signed_form:
-          $ref: '#/components/schemas/SignedForm'
+          $ref: "#/components/schemas/SignedForm"
         sealed_by_name:
           type: string
         sealed_at:
@@ -3563,7 +3547,7 @@ components:
     VerificationListItem:
       properties:
         chip_outcome:
-          $ref: '#/components/schemas/ChipOutcome'
+          $ref: "#/components/schemas/ChipOutcome"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         id:
@@ -3593,17 +3577,17 @@ components:
         nationality:
           type: string
         method:
-          $ref: '#/components/schemas/VerificationMethod'
+          $ref: "#/components/schemas/VerificationMethod"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         status:
-          $ref: '#/components/schemas/VerificationStatus'
+          $ref: "#/components/schemas/VerificationStatus"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         missing:
           type: array
           items:
-            $ref: '#/components/schemas/MissingItem'
+            $ref: "#/components/schemas/MissingItem"
           x-oapi-codegen-extra-tags:
             validate: required,dive,enum
       type: object
@@ -3653,16 +3637,16 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         kind:
-          $ref: '#/components/schemas/CustomerTransactionKind'
+          $ref: "#/components/schemas/CustomerTransactionKind"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=2
           x-oapi-codegen-extra-tags:
             validate: required,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=2
         payment_method:
-          $ref: '#/components/schemas/PaymentMethod'
+          $ref: "#/components/schemas/PaymentMethod"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         note:
@@ -3698,19 +3682,19 @@ components:
         - beneficial_owners
       properties:
         kind:
-          $ref: '#/components/schemas/ContactKind'
+          $ref: "#/components/schemas/ContactKind"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         state:
-          $ref: '#/components/schemas/IdentificationState'
+          $ref: "#/components/schemas/IdentificationState"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         verification:
-          $ref: '#/components/schemas/VerificationListItem'
+          $ref: "#/components/schemas/VerificationListItem"
         beneficial_owners:
           type: array
           items:
-            $ref: '#/components/schemas/BeneficialOwner'
+            $ref: "#/components/schemas/BeneficialOwner"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     VerificationLink:
@@ -3746,7 +3730,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: omitempty,national_id
         share_percent:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_above=0,decimal_max=100,decimal_scale=2
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal,decimal_above=0,decimal_max=100,decimal_scale=2
@@ -3912,7 +3896,7 @@ components:
           format: uuid
           description: The verification that the contact was created from.
         balance:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal
     ContactPage:
@@ -3925,7 +3909,7 @@ components:
           type: array
           description: Only here does a contact have `balance`, summed over the user's branches.
           items:
-            $ref: '#/components/schemas/Contact'
+            $ref: "#/components/schemas/Contact"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         next_cursor:
@@ -3969,15 +3953,15 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         kind:
-          $ref: '#/components/schemas/AccountEntryKind'
+          $ref: "#/components/schemas/AccountEntryKind"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         payment_method:
-          $ref: '#/components/schemas/PaymentMethod'
+          $ref: "#/components/schemas/PaymentMethod"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         note:
@@ -4011,13 +3995,13 @@ components:
         - next_cursor
       properties:
         balance:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         items:
           type: array
           items:
-            $ref: '#/components/schemas/AccountEntry'
+            $ref: "#/components/schemas/AccountEntry"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         next_cursor:
@@ -4072,15 +4056,14 @@ components:
         - price
     WithholdingKind:
       type: string
-      description: '`none` is a private seller. The others are what a tax-exempt tradesperson sells.'
+      description: "`none` is a private seller. The others are what a tax-exempt tradesperson sells."
       enum:
         - none
         - scrap
         - goods
     DocumentLineFields:
       type: object
-      description:
-        A product sold by the gram needs `grams`, and one sold by the piece `piece_count`.
+      description: A product sold by the gram needs `grams`, and one sold by the piece `piece_count`.
         `unit_price` is per that unit and includes VAT. A dispatch note has no prices.
       required:
         - product_id
@@ -4092,7 +4075,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         grams:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_above=0,decimal_max=1000000,decimal_scale=3
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal,decimal_above=0,decimal_max=1000000,decimal_scale=3
@@ -4103,22 +4086,22 @@ components:
           x-oapi-codegen-extra-tags:
             validate: omitempty,min=1,max=1000000
         purity:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_min=0,decimal_max=1,decimal_scale=4
           x-oapi-codegen-extra-tags:
             validate: required,decimal,decimal_min=0,decimal_max=1,decimal_scale=4
         pure_rate:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=4
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=4
         unit_price:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=8
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=8
         gram_mode:
-          $ref: '#/components/schemas/GramMode'
+          $ref: "#/components/schemas/GramMode"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
     ShipmentDriver:
@@ -4206,13 +4189,12 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required,min=5,max=5,notblank,text,number
         driver:
-          $ref: '#/components/schemas/ShipmentDriver'
+          $ref: "#/components/schemas/ShipmentDriver"
         carrier:
-          $ref: '#/components/schemas/ShipmentCarrier'
+          $ref: "#/components/schemas/ShipmentCarrier"
     DocumentFields:
       type: object
-      description:
-        Without `series_id`, which only a manager sets, the branch's default series is used. A
+      description: Without `series_id`, which only a manager sets, the branch's default series is used. A
         dispatch note needs `shipment`, and every other type `payment_method`. A field that does not
         apply to the type is dropped.
       required:
@@ -4231,18 +4213,18 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         invoice_type:
-          $ref: '#/components/schemas/InvoiceType'
+          $ref: "#/components/schemas/InvoiceType"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         series_id:
           type: string
           format: uuid
         payment_method:
-          $ref: '#/components/schemas/PaymentMethod'
+          $ref: "#/components/schemas/PaymentMethod"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         withholding_kind:
-          $ref: '#/components/schemas/WithholdingKind'
+          $ref: "#/components/schemas/WithholdingKind"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         note:
@@ -4251,13 +4233,13 @@ components:
           x-oapi-codegen-extra-tags:
             validate: omitempty,max=500,text
         shipment:
-          $ref: '#/components/schemas/Shipment'
+          $ref: "#/components/schemas/Shipment"
         lines:
           type: array
           minItems: 1
           maxItems: 100
           items:
-            $ref: '#/components/schemas/DocumentLineFields'
+            $ref: "#/components/schemas/DocumentLineFields"
           x-oapi-codegen-extra-tags:
             validate: required,min=1,max=100,dive
     NewDocument:
@@ -4273,14 +4255,14 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         doc_type:
-          $ref: '#/components/schemas/DocumentType'
+          $ref: "#/components/schemas/DocumentType"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         bank_movement_id:
           type: string
           format: uuid
         fields:
-          $ref: '#/components/schemas/DocumentFields'
+          $ref: "#/components/schemas/DocumentFields"
         acknowledged_rule_ids:
           type: array
           maxItems: 1000
@@ -4301,7 +4283,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: min=1
         fields:
-          $ref: '#/components/schemas/DocumentFields'
+          $ref: "#/components/schemas/DocumentFields"
         acknowledged_rule_ids:
           type: array
           maxItems: 1000
@@ -4361,49 +4343,49 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         metal:
-          $ref: '#/components/schemas/Metal'
+          $ref: "#/components/schemas/Metal"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         tax_treatment:
-          $ref: '#/components/schemas/TaxTreatment'
+          $ref: "#/components/schemas/TaxTreatment"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         piece_count:
           type: integer
         grams:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         purity:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         pure_rate:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal
         unit_price:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal
         gram_mode:
-          $ref: '#/components/schemas/GramMode'
+          $ref: "#/components/schemas/GramMode"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         reference_rate:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal
         vat_rate:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         withholding_rate:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
     DocumentTotals:
@@ -4418,31 +4400,31 @@ components:
         - payable_amount
       properties:
         pure_grams:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         metal_value:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         tax_base:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         vat_amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         withholding_amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         payable_amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
     Document:
@@ -4470,15 +4452,15 @@ components:
         version:
           type: integer
         doc_type:
-          $ref: '#/components/schemas/DocumentType'
+          $ref: "#/components/schemas/DocumentType"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         status:
-          $ref: '#/components/schemas/DocumentStatus'
+          $ref: "#/components/schemas/DocumentStatus"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         send_state:
-          $ref: '#/components/schemas/SendState'
+          $ref: "#/components/schemas/SendState"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         branch_id:
@@ -4492,12 +4474,12 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         party:
-          $ref: '#/components/schemas/DocumentParty'
+          $ref: "#/components/schemas/DocumentParty"
         bank_movement_id:
           type: string
           format: uuid
         invoice_type:
-          $ref: '#/components/schemas/InvoiceType'
+          $ref: "#/components/schemas/InvoiceType"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         series_id:
@@ -4505,43 +4487,43 @@ components:
           format: uuid
           description: The series of the number, or before that the chosen one.
         series_kind:
-          $ref: '#/components/schemas/SeriesKind'
+          $ref: "#/components/schemas/SeriesKind"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         number:
           type: string
         payment_method:
-          $ref: '#/components/schemas/PaymentMethod'
+          $ref: "#/components/schemas/PaymentMethod"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         withholding_kind:
-          $ref: '#/components/schemas/WithholdingKind'
+          $ref: "#/components/schemas/WithholdingKind"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         note:
           type: string
         shipment:
-          $ref: '#/components/schemas/Shipment'
+          $ref: "#/components/schemas/Shipment"
         seller_phone:
           type: string
           description: The number that confirmed an e-expense voucher.
         lines:
           type: array
           items:
-            $ref: '#/components/schemas/DocumentLine'
+            $ref: "#/components/schemas/DocumentLine"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         totals:
-          $ref: '#/components/schemas/DocumentTotals'
+          $ref: "#/components/schemas/DocumentTotals"
         integrator_ref:
           type: string
           description: The ETTN of an accepted electronic document.
         delivery_status:
-          $ref: '#/components/schemas/DeliveryStatus'
+          $ref: "#/components/schemas/DeliveryStatus"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         failure_code:
-          $ref: '#/components/schemas/ErrorCode'
+          $ref: "#/components/schemas/ErrorCode"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         integrator_message:
@@ -4585,15 +4567,15 @@ components:
         version:
           type: integer
         doc_type:
-          $ref: '#/components/schemas/DocumentType'
+          $ref: "#/components/schemas/DocumentType"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         status:
-          $ref: '#/components/schemas/DocumentStatus'
+          $ref: "#/components/schemas/DocumentStatus"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         send_state:
-          $ref: '#/components/schemas/SendState'
+          $ref: "#/components/schemas/SendState"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         branch_id:
@@ -4606,21 +4588,21 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         series_kind:
-          $ref: '#/components/schemas/SeriesKind'
+          $ref: "#/components/schemas/SeriesKind"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         number:
           type: string
         total_amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         delivery_status:
-          $ref: '#/components/schemas/DeliveryStatus'
+          $ref: "#/components/schemas/DeliveryStatus"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         failure_code:
-          $ref: '#/components/schemas/ErrorCode'
+          $ref: "#/components/schemas/ErrorCode"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         edited_at:
@@ -4637,7 +4619,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/DocumentListItem'
+            $ref: "#/components/schemas/DocumentListItem"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         next_cursor:
@@ -4674,7 +4656,7 @@ components:
         - einvoice_integrator
       properties:
         einvoice_integrator:
-          $ref: '#/components/schemas/IntegratorName'
+          $ref: "#/components/schemas/IntegratorName"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         company_name:
@@ -4788,7 +4770,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         weight_g:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         refinery:
@@ -4811,7 +4793,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/KmtsQuery'
+            $ref: "#/components/schemas/KmtsQuery"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         next_cursor:
@@ -4835,9 +4817,9 @@ components:
           type: boolean
           description: Only sectors obliged by MASAK ask about political exposure and source of funds.
         tr:
-          $ref: '#/components/schemas/KycFormText'
+          $ref: "#/components/schemas/KycFormText"
         en:
-          $ref: '#/components/schemas/KycFormText'
+          $ref: "#/components/schemas/KycFormText"
     KycFormText:
       type: object
       required:
@@ -4885,7 +4867,7 @@ components:
         funds_answers:
           type: array
           items:
-            $ref: '#/components/schemas/FundsAnswer'
+            $ref: "#/components/schemas/FundsAnswer"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         declaration:
@@ -4904,7 +4886,7 @@ components:
         privacy_notice:
           type: array
           items:
-            $ref: '#/components/schemas/NoticeSection'
+            $ref: "#/components/schemas/NoticeSection"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     NoticeSection:
@@ -4938,7 +4920,7 @@ components:
         - label
       properties:
         value:
-          $ref: '#/components/schemas/SourceOfFunds'
+          $ref: "#/components/schemas/SourceOfFunds"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         label:
@@ -4964,7 +4946,7 @@ components:
           type: array
           description: Ordered by name and date.
           items:
-            $ref: '#/components/schemas/LegalSetting'
+            $ref: "#/components/schemas/LegalSetting"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     LegalSetting:
@@ -4976,7 +4958,7 @@ components:
         - is_statutory
       properties:
         name:
-          $ref: '#/components/schemas/LegalSettingName'
+          $ref: "#/components/schemas/LegalSettingName"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         effective_from:
@@ -4985,7 +4967,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         value:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         is_statutory:
@@ -4997,7 +4979,7 @@ components:
         - value
       properties:
         value:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_min=0,decimal_max=10000000000,decimal_scale=4
           x-oapi-codegen-extra-tags:
             validate: required,decimal,decimal_min=0,decimal_max=10000000000,decimal_scale=4
@@ -5008,7 +4990,7 @@ components:
         - id
       properties:
         type:
-          $ref: '#/components/schemas/LiveEventType'
+          $ref: "#/components/schemas/LiveEventType"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         id:
@@ -5086,36 +5068,35 @@ components:
         - rate
       properties:
         metal:
-          $ref: '#/components/schemas/Metal'
+          $ref: "#/components/schemas/Metal"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         rate:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_above=0,decimal_max=10000000000,decimal_scale=4
           x-oapi-codegen-extra-tags:
             validate: required,decimal,decimal_above=0,decimal_max=10000000000,decimal_scale=4
     RecentTrade:
       type: object
-      description:
-        '`product_id` is the last product sold by the gram. `pure_rate` is absent unless it was
-        used today.'
+      description: "`product_id` is the last product sold by the gram. `pure_rate` is absent unless it was
+        used today."
       required:
         - side
         - metal
       properties:
         side:
-          $ref: '#/components/schemas/TradeSide'
+          $ref: "#/components/schemas/TradeSide"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         metal:
-          $ref: '#/components/schemas/Metal'
+          $ref: "#/components/schemas/Metal"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         product_id:
           type: string
           format: uuid
         pure_rate:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal
     DayRates:
@@ -5129,28 +5110,28 @@ components:
         - recent_trades
       properties:
         vat_rate:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         scrap_withholding_rate:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         goods_withholding_rate:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         reference_rates:
           type: array
           items:
-            $ref: '#/components/schemas/ReferenceRate'
+            $ref: "#/components/schemas/ReferenceRate"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         recent_trades:
           type: array
           description: Newest first.
           items:
-            $ref: '#/components/schemas/RecentTrade'
+            $ref: "#/components/schemas/RecentTrade"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     MonthlyTotal:
@@ -5175,29 +5156,29 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         tax_treatment:
-          $ref: '#/components/schemas/TaxTreatment'
+          $ref: "#/components/schemas/TaxTreatment"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         document_count:
           type: integer
         grams:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         tax_base:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         vat_amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         withholding_amount:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
       description: The sales of one tax treatment or, without `tax_treatment`, the purchases by voucher.
@@ -5209,7 +5190,7 @@ components:
         totals:
           type: array
           items:
-            $ref: '#/components/schemas/MonthlyTotal'
+            $ref: "#/components/schemas/MonthlyTotal"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     Retention:
@@ -5266,7 +5247,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/ErasableVerification'
+            $ref: "#/components/schemas/ErasableVerification"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         next_cursor:
@@ -5371,7 +5352,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/Rule'
+            $ref: "#/components/schemas/Rule"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     RuleSubject:
@@ -5400,7 +5381,7 @@ components:
           minItems: 1
           maxItems: 500
           items:
-            $ref: '#/components/schemas/RuleSubject'
+            $ref: "#/components/schemas/RuleSubject"
           x-oapi-codegen-extra-tags:
             validate: required,min=1,max=500,dive
     RuleWarning:
@@ -5432,7 +5413,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/RuleWarning'
+            $ref: "#/components/schemas/RuleWarning"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     SanctionsList:
@@ -5451,8 +5432,7 @@ components:
         - address
     SanctionsTerms:
       type: object
-      description:
-        A person needs `name` or `id_number`, a company `trade_name` or `registry_number`, and
+      description: A person needs `name` or `id_number`, a company `trade_name` or `registry_number`, and
         an address `address`. A text has at least two letters or digits, a number at least three.
       properties:
         name:
@@ -5484,8 +5464,7 @@ components:
         country:
           type: string
           maxLength: 200
-          description:
-            An ISO 3166-1 code, or a Turkish or English name. It excludes the registry numbers and
+          description: An ISO 3166-1 code, or a Turkish or English name. It excludes the registry numbers and
             addresses of other countries, never a name.
           x-oapi-codegen-extra-tags:
             validate: omitempty,max=200,text
@@ -5496,11 +5475,11 @@ components:
         - terms
       properties:
         kind:
-          $ref: '#/components/schemas/SanctionsSearchKind'
+          $ref: "#/components/schemas/SanctionsSearchKind"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         terms:
-          $ref: '#/components/schemas/SanctionsTerms'
+          $ref: "#/components/schemas/SanctionsTerms"
     SanctionsEntityType:
       type: string
       enum:
@@ -5560,7 +5539,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         type:
-          $ref: '#/components/schemas/SanctionsEntityType'
+          $ref: "#/components/schemas/SanctionsEntityType"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         name:
@@ -5598,13 +5577,13 @@ components:
         identifiers:
           type: array
           items:
-            $ref: '#/components/schemas/SanctionsIdentifier'
+            $ref: "#/components/schemas/SanctionsIdentifier"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         addresses:
           type: array
           items:
-            $ref: '#/components/schemas/SanctionsAddress'
+            $ref: "#/components/schemas/SanctionsAddress"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         programs:
@@ -5637,7 +5616,7 @@ components:
         - entity
       properties:
         list:
-          $ref: '#/components/schemas/SanctionsList'
+          $ref: "#/components/schemas/SanctionsList"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         entity_id:
@@ -5650,7 +5629,7 @@ components:
           format: double
           description: From 0.8 to 1.
         reason:
-          $ref: '#/components/schemas/SanctionsMatchReason'
+          $ref: "#/components/schemas/SanctionsMatchReason"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         matched_text:
@@ -5659,7 +5638,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         entity:
-          $ref: '#/components/schemas/SanctionsEntity'
+          $ref: "#/components/schemas/SanctionsEntity"
     SanctionsListStatus:
       type: object
       required:
@@ -5671,7 +5650,7 @@ components:
         - is_stale
       properties:
         list:
-          $ref: '#/components/schemas/SanctionsList'
+          $ref: "#/components/schemas/SanctionsList"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         version:
@@ -5711,11 +5690,11 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         kind:
-          $ref: '#/components/schemas/SanctionsSearchKind'
+          $ref: "#/components/schemas/SanctionsSearchKind"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         terms:
-          $ref: '#/components/schemas/SanctionsTerms'
+          $ref: "#/components/schemas/SanctionsTerms"
         queried_at:
           type: string
           format: date-time
@@ -5731,14 +5710,14 @@ components:
           type: array
           description: The best 25 of `hit_count` hits, best first.
           items:
-            $ref: '#/components/schemas/SanctionsHit'
+            $ref: "#/components/schemas/SanctionsHit"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         lists:
           type: array
           description: The lists that were searched.
           items:
-            $ref: '#/components/schemas/SanctionsListStatus'
+            $ref: "#/components/schemas/SanctionsListStatus"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     SanctionsQueryListItem:
@@ -5757,11 +5736,11 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         kind:
-          $ref: '#/components/schemas/SanctionsSearchKind'
+          $ref: "#/components/schemas/SanctionsSearchKind"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         terms:
-          $ref: '#/components/schemas/SanctionsTerms'
+          $ref: "#/components/schemas/SanctionsTerms"
         queried_at:
           type: string
           format: date-time
@@ -5782,7 +5761,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/SanctionsQueryListItem'
+            $ref: "#/components/schemas/SanctionsQueryListItem"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         next_cursor:
@@ -5819,7 +5798,7 @@ components:
         - decided_at
       properties:
         outcome:
-          $ref: '#/components/schemas/ScreeningOutcome'
+          $ref: "#/components/schemas/ScreeningOutcome"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         note:
@@ -5854,7 +5833,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required,max=64,text
         outcome:
-          $ref: '#/components/schemas/ScreeningOutcome'
+          $ref: "#/components/schemas/ScreeningOutcome"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         note:
@@ -5877,9 +5856,9 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         hit:
-          $ref: '#/components/schemas/SanctionsHit'
+          $ref: "#/components/schemas/SanctionsHit"
         birth_date:
-          $ref: '#/components/schemas/BirthDateComparison'
+          $ref: "#/components/schemas/BirthDateComparison"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         is_active:
@@ -5889,7 +5868,7 @@ components:
           type: array
           description: Oldest first. The last one applies.
           items:
-            $ref: '#/components/schemas/ScreeningDecision'
+            $ref: "#/components/schemas/ScreeningDecision"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     ScreenedList:
@@ -5899,7 +5878,7 @@ components:
         - version
       properties:
         list:
-          $ref: '#/components/schemas/SanctionsList'
+          $ref: "#/components/schemas/SanctionsList"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         version:
@@ -5916,7 +5895,7 @@ components:
           type: integer
           description: Increases when the matches or decisions change.
         status:
-          $ref: '#/components/schemas/ScreeningStatus'
+          $ref: "#/components/schemas/ScreeningStatus"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         screened_at:
@@ -5925,14 +5904,14 @@ components:
         lists:
           type: array
           items:
-            $ref: '#/components/schemas/ScreenedList'
+            $ref: "#/components/schemas/ScreenedList"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         matches:
           type: array
           description: Empty for staff.
           items:
-            $ref: '#/components/schemas/ScreeningMatch'
+            $ref: "#/components/schemas/ScreeningMatch"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     SeriesKind:
@@ -5956,7 +5935,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         kind:
-          $ref: '#/components/schemas/SeriesKind'
+          $ref: "#/components/schemas/SeriesKind"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         prefix:
@@ -6026,7 +6005,7 @@ components:
         version:
           type: integer
         kind:
-          $ref: '#/components/schemas/SeriesKind'
+          $ref: "#/components/schemas/SeriesKind"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         prefix:
@@ -6059,7 +6038,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/Series'
+            $ref: "#/components/schemas/Series"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     SmsProvider:
@@ -6076,7 +6055,7 @@ components:
         - sender_name
       properties:
         sms_provider:
-          $ref: '#/components/schemas/SmsProvider'
+          $ref: "#/components/schemas/SmsProvider"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         username:
@@ -6105,7 +6084,7 @@ components:
         - connected_at
       properties:
         sms_provider:
-          $ref: '#/components/schemas/SmsProvider'
+          $ref: "#/components/schemas/SmsProvider"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         sender_name:
@@ -6119,12 +6098,12 @@ components:
             validate: required
     SmsIntegration:
       type: object
-      description: '`account` is absent while the default account sends the messages.'
+      description: "`account` is absent while the default account sends the messages."
       required:
         - server_ip_addresses
       properties:
         account:
-          $ref: '#/components/schemas/SmsAccount'
+          $ref: "#/components/schemas/SmsAccount"
         server_ip_addresses:
           type: array
           description: The addresses that a provider's allow-list must contain.
@@ -6138,7 +6117,7 @@ components:
         - language
       properties:
         language:
-          $ref: '#/components/schemas/Language'
+          $ref: "#/components/schemas/Language"
           x-oapi-codegen-extra-tags:
             validate: required,enum
     SmsBalance:
@@ -6166,7 +6145,7 @@ components:
         - standard
     NewProduct:
       type: object
-      description: '`unit_grams` is the weight of one piece. Only the unit `piece` has it.'
+      description: "`unit_grams` is the weight of one piece. Only the unit `piece` has it."
       required:
         - id
         - name
@@ -6187,25 +6166,25 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required,min=1,max=100,notblank,text
         unit:
-          $ref: '#/components/schemas/ProductUnit'
+          $ref: "#/components/schemas/ProductUnit"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         unit_grams:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_above=0,decimal_max=1000000,decimal_scale=3
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal,decimal_above=0,decimal_max=1000000,decimal_scale=3
         metal:
-          $ref: '#/components/schemas/Metal'
+          $ref: "#/components/schemas/Metal"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         purity:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_min=0,decimal_max=1,decimal_scale=4
           x-oapi-codegen-extra-tags:
             validate: required,decimal,decimal_min=0,decimal_max=1,decimal_scale=4
         tax_treatment:
-          $ref: '#/components/schemas/TaxTreatment'
+          $ref: "#/components/schemas/TaxTreatment"
           x-oapi-codegen-extra-tags:
             validate: required,enum
     ProductUpdate:
@@ -6231,32 +6210,32 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required,min=1,max=100,notblank,text
         unit:
-          $ref: '#/components/schemas/ProductUnit'
+          $ref: "#/components/schemas/ProductUnit"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         unit_grams:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_above=0,decimal_max=1000000,decimal_scale=3
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal,decimal_above=0,decimal_max=1000000,decimal_scale=3
         metal:
-          $ref: '#/components/schemas/Metal'
+          $ref: "#/components/schemas/Metal"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         purity:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_min=0,decimal_max=1,decimal_scale=4
           x-oapi-codegen-extra-tags:
             validate: required,decimal,decimal_min=0,decimal_max=1,decimal_scale=4
         tax_treatment:
-          $ref: '#/components/schemas/TaxTreatment'
+          $ref: "#/components/schemas/TaxTreatment"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         is_archived:
           type: boolean
     Product:
       type: object
-      description: '`stock` is in `unit`, summed over the selected branches.'
+      description: "`stock` is in `unit`, summed over the selected branches."
       required:
         - id
         - version
@@ -6280,29 +6259,29 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         unit:
-          $ref: '#/components/schemas/ProductUnit'
+          $ref: "#/components/schemas/ProductUnit"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         unit_grams:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: omitempty,decimal
         metal:
-          $ref: '#/components/schemas/Metal'
+          $ref: "#/components/schemas/Metal"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         purity:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         tax_treatment:
-          $ref: '#/components/schemas/TaxTreatment'
+          $ref: "#/components/schemas/TaxTreatment"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         is_archived:
           type: boolean
         stock:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
     ProductList:
@@ -6313,7 +6292,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/Product'
+            $ref: "#/components/schemas/Product"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     StockDirection:
@@ -6335,11 +6314,11 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         direction:
-          $ref: '#/components/schemas/StockDirection'
+          $ref: "#/components/schemas/StockDirection"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         qty:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-validate: decimal_above=0,decimal_max=1000000,decimal_scale=3
           x-oapi-codegen-extra-tags:
             validate: required,decimal,decimal_above=0,decimal_max=1000000,decimal_scale=3
@@ -6365,7 +6344,7 @@ components:
           minItems: 1
           maxItems: 500
           items:
-            $ref: '#/components/schemas/StockRow'
+            $ref: "#/components/schemas/StockRow"
           x-oapi-codegen-extra-tags:
             validate: required,min=1,max=500,dive
         allow_negative:
@@ -6384,7 +6363,7 @@ components:
         moves:
           type: array
           items:
-            $ref: '#/components/schemas/StockMove'
+            $ref: "#/components/schemas/StockMove"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     StockMoveSource:
@@ -6428,19 +6407,19 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         direction:
-          $ref: '#/components/schemas/StockDirection'
+          $ref: "#/components/schemas/StockDirection"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         qty:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         resulting_stock:
-          $ref: '#/components/schemas/Decimal'
+          $ref: "#/components/schemas/Decimal"
           x-oapi-codegen-extra-tags:
             validate: required,decimal
         source:
-          $ref: '#/components/schemas/StockMoveSource'
+          $ref: "#/components/schemas/StockMoveSource"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         document_id:
@@ -6466,7 +6445,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/StockMove'
+            $ref: "#/components/schemas/StockMove"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         next_cursor:
@@ -6528,7 +6507,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required,min=1,max=100,notblank,text
         sector:
-          $ref: '#/components/schemas/Sector'
+          $ref: "#/components/schemas/Sector"
           x-oapi-codegen-extra-tags:
             validate: required,enum
     NewBranch:
@@ -6580,7 +6559,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required,max=32,text
         role:
-          $ref: '#/components/schemas/Role'
+          $ref: "#/components/schemas/Role"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         branch_ids:
@@ -6605,7 +6584,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required
         fields:
-          $ref: '#/components/schemas/UserFields'
+          $ref: "#/components/schemas/UserFields"
     UserUpdate:
       type: object
       required:
@@ -6618,7 +6597,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: min=1
         fields:
-          $ref: '#/components/schemas/UserFields'
+          $ref: "#/components/schemas/UserFields"
         is_active:
           type: boolean
           description: Unchanged when absent.
@@ -6638,7 +6617,7 @@ components:
         version:
           type: integer
         fields:
-          $ref: '#/components/schemas/UserFields'
+          $ref: "#/components/schemas/UserFields"
         is_active:
           type: boolean
     UserList:
@@ -6649,7 +6628,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/User'
+            $ref: "#/components/schemas/User"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     Device:
@@ -6698,7 +6677,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/Device'
+            $ref: "#/components/schemas/Device"
           x-oapi-codegen-extra-tags:
             validate: required,dive
     VerificationStatus:
@@ -6765,7 +6744,7 @@ components:
         - doc_no
       properties:
         document_type:
-          $ref: '#/components/schemas/IdentityDocumentType'
+          $ref: "#/components/schemas/IdentityDocumentType"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         national_id:
@@ -6818,22 +6797,22 @@ components:
           description: The fields that the user typed or corrected.
           uniqueItems: true
           items:
-            $ref: '#/components/schemas/IdentityField'
+            $ref: "#/components/schemas/IdentityField"
           x-oapi-codegen-extra-tags:
             validate: omitempty,unique,dive,enum
     IdentityImages:
       type: object
       properties:
         card_front:
-          $ref: '#/components/schemas/FileHash'
+          $ref: "#/components/schemas/FileHash"
           x-oapi-codegen-extra-tags:
             validate: omitempty,sha256
         card_back:
-          $ref: '#/components/schemas/FileHash'
+          $ref: "#/components/schemas/FileHash"
           x-oapi-codegen-extra-tags:
             validate: omitempty,sha256
         portrait:
-          $ref: '#/components/schemas/FileHash'
+          $ref: "#/components/schemas/FileHash"
           x-oapi-codegen-extra-tags:
             validate: omitempty,sha256
     FormAnswers:
@@ -6851,7 +6830,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: required,max=20,text
         language:
-          $ref: '#/components/schemas/Language'
+          $ref: "#/components/schemas/Language"
           x-oapi-codegen-extra-tags:
             validate: required,enum
         acts_for_third_party:
@@ -6866,7 +6845,7 @@ components:
           type: boolean
           description: Whether the customer is a politically exposed person. Absent if not asked.
         source_of_funds:
-          $ref: '#/components/schemas/SourceOfFunds'
+          $ref: "#/components/schemas/SourceOfFunds"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
         omitted_fields:
@@ -6874,11 +6853,11 @@ components:
           description: The fields that had no value yet when the customer signed.
           uniqueItems: true
           items:
-            $ref: '#/components/schemas/SkippableField'
+            $ref: "#/components/schemas/SkippableField"
           x-oapi-codegen-extra-tags:
             validate: omitempty,unique,dive,enum
         signature_hash:
-          $ref: '#/components/schemas/FileHash'
+          $ref: "#/components/schemas/FileHash"
           x-oapi-codegen-extra-tags:
             validate: required,sha256
     VerificationFields:
@@ -6887,9 +6866,9 @@ components:
         - identity
       properties:
         identity:
-          $ref: '#/components/schemas/Identity'
+          $ref: "#/components/schemas/Identity"
         images:
-          $ref: '#/components/schemas/IdentityImages'
+          $ref: "#/components/schemas/IdentityImages"
         address:
           type: string
           maxLength: 500
@@ -6906,7 +6885,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: omitempty,max=32,text
         form:
-          $ref: '#/components/schemas/FormAnswers'
+          $ref: "#/components/schemas/FormAnswers"
     VerificationUpdate:
       type: object
       required:
@@ -6919,7 +6898,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: min=1
         fields:
-          $ref: '#/components/schemas/VerificationFields'
+          $ref: "#/components/schemas/VerificationFields"
         phone_proof:
           type: string
           maxLength: 100
@@ -6933,7 +6912,7 @@ components:
         - signed_at
       properties:
         text:
-          $ref: '#/components/schemas/KycFormText'
+          $ref: "#/components/schemas/KycFormText"
         signed_at:
           type: string
           format: date-time
@@ -6954,7 +6933,7 @@ components:
         items:
           type: array
           items:
-            $ref: '#/components/schemas/VerificationListItem'
+            $ref: "#/components/schemas/VerificationListItem"
           x-oapi-codegen-extra-tags:
             validate: required,dive
         next_cursor:
@@ -6966,7 +6945,7 @@ components:
       type: object
       properties:
         known_details:
-          $ref: '#/components/schemas/KnownDetails'
+          $ref: "#/components/schemas/KnownDetails"
     KnownDetails:
       type: object
       required:

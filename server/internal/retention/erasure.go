@@ -73,7 +73,7 @@ func (s *Service) ListErasable(ctx context.Context, actor access.Actor, params a
 		return api.ErasableVerificationPage{}, err
 	}
 
-	rows, err := s.listConfirmedCandidates(ctx, store.ListCandidatesParams{
+	rows, err := s.listConfirmedCandidates(ctx, actor.OrgID, store.ListCandidatesParams{
 		BranchIds: branchIDs, CutoffTime: policy.cutoffTime, AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit(),
 	})
 	if err != nil {
@@ -98,30 +98,34 @@ func (s *Service) ListErasable(ctx context.Context, actor access.Actor, params a
 }
 
 // listConfirmedCandidates repeats the query until the last_activity_at of each of its rows is current.
-func (s *Service) listConfirmedCandidates(ctx context.Context, params store.ListCandidatesParams) ([]store.ListCandidatesRow, error) {
+func (s *Service) listConfirmedCandidates(ctx context.Context, orgID uuid.UUID, params store.ListCandidatesParams) ([]store.ListCandidatesRow, error) {
 	for {
 		rows, err := store.New(s.Pool).ListCandidates(ctx, params)
 		if err != nil {
 			return nil, err
 		}
-		updatedCount, err := s.updateLastActivityTimes(ctx, lo.Map(rows, getCandidateID))
+		updatedCount, err := s.updateLastActivityTimes(ctx, orgID, rows)
 		if err != nil || updatedCount == 0 {
 			return rows, err
 		}
 	}
 }
 
-func (s *Service) updateLastActivityTimes(ctx context.Context, ids []uuid.UUID) (updatedCount int64, err error) {
-	records, err := s.Verifications.ListReadableRecords(ctx, s.Pool, ids)
+func (s *Service) updateLastActivityTimes(ctx context.Context, orgID uuid.UUID, candidates []store.ListCandidatesRow) (updatedCount int64, err error) {
+	records, err := s.Verifications.ListReadableRecords(ctx, s.Pool, lo.Map(candidates, getCandidateID))
 	if err != nil {
 		return 0, err
 	}
-	for _, record := range records {
-		person, err := LoadPerson(ctx, s.Pool, record)
-		if err != nil {
-			return 0, err
+	persons, err := loadPersons(ctx, s.Pool, orgID, records)
+	if err != nil {
+		return 0, err
+	}
+	for _, candidate := range candidates {
+		lastActivityAt := persons[candidate.VerificationID].LastActivityAt
+		if !lastActivityAt.After(candidate.LastActivityAt) {
+			continue
 		}
-		rowCount, err := store.New(s.Pool).UpdateLastActivityTime(ctx, person.LastActivityAt, record.ID)
+		rowCount, err := store.New(s.Pool).UpdateLastActivityTime(ctx, lastActivityAt, candidate.VerificationID)
 		if err != nil {
 			return 0, err
 		}

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/samber/lo"
 
 	"miyar.app/server/internal/database"
 	"miyar.app/server/internal/retention/store"
@@ -25,28 +26,24 @@ type Person struct {
 
 // LoadPerson finds records by person digest, and contacts by national ID or by their link to a record.
 func LoadPerson(ctx context.Context, db database.Querier, record verifications.Record) (Person, error) {
-	queries := store.New(db)
-	recordIDs, err := queries.ListPersonRecordIDs(ctx, record.ID)
-	if err != nil {
-		return Person{}, fmt.Errorf("list records related to verification %s: %w", record.ID, err)
+	persons, err := loadPersons(ctx, db, record.OrgID, []verifications.Record{record})
+	return persons[record.ID], err
+}
+
+// loadPersons returns the person of each record, by record ID.
+func loadPersons(ctx context.Context, db database.Querier, orgID uuid.UUID, records []verifications.Record) (map[uuid.UUID]Person, error) {
+	params := store.ListPersonsParams{OrgID: orgID}
+	for _, record := range records {
+		params.VerificationIds = append(params.VerificationIds, record.ID)
+		params.NationalIds = append(params.NationalIds, lo.FromPtr(record.Content.Fields.Identity.NationalID))
 	}
-	contactIDs, err := queries.ListPersonContactIDs(ctx, store.ListPersonContactIDsParams{
-		OrgID: record.OrgID, NationalID: record.Content.Fields.Identity.NationalID, RecordIds: recordIDs,
-	})
+	rows, err := store.New(db).ListPersons(ctx, params)
 	if err != nil {
-		return Person{}, fmt.Errorf("list contacts of verification %s: %w", record.ID, err)
+		return nil, fmt.Errorf("list persons of verifications %v: %w", params.VerificationIds, err)
 	}
-	documentIDs, err := queries.ListPersonDocumentIDs(ctx, contactIDs, recordIDs)
-	if err != nil {
-		return Person{}, fmt.Errorf("list documents of verification %s: %w", record.ID, err)
-	}
-	lastActivityAt, err := queries.GetLastActivityTime(ctx, store.GetLastActivityTimeParams{
-		RecordIds: recordIDs, DocumentIds: documentIDs, ContactIds: contactIDs,
-	})
-	if err != nil {
-		return Person{}, fmt.Errorf("get last activity of verification %s: %w", record.ID, err)
-	}
-	return Person{RecordIDs: recordIDs, ContactIDs: contactIDs, DocumentIDs: documentIDs, LastActivityAt: lastActivityAt}, nil
+	return lo.Associate(rows, func(row store.ListPersonsRow) (uuid.UUID, Person) {
+		return row.VerificationID, Person{RecordIDs: row.RecordIds, ContactIDs: row.ContactIds, DocumentIDs: row.DocumentIds, LastActivityAt: row.LastActivityAt}
+	}), nil
 }
 
 // lockPerson is LoadPerson after waiting for any document that is being numbered for the person.

@@ -1,17 +1,36 @@
--- name: ListPersonRecordIDs :many
-SELECT p.verification_id FROM verification_persons own
-JOIN verification_persons p ON p.org_id = own.org_id AND p.person_digest = own.person_digest
-WHERE own.verification_id = @verification_id;
-
--- name: ListPersonContactIDs :many
--- All foreigners share the tax ID 11111111111. A company that the person represents is left out.
-SELECT c.id FROM contacts c WHERE c.org_id = @org_id AND c.tax_id = sqlc.narg(national_id) AND c.tax_id <> '11111111111'
-UNION
-SELECT c.id FROM contacts c WHERE c.verification_id = ANY(@record_ids::uuid[])
-UNION
-SELECT c.id FROM contact_verifications l
-JOIN contacts c ON c.id = l.contact_id
-WHERE l.verification_id = ANY(@record_ids::uuid[]) AND c.tax_id = '11111111111';
+-- name: ListPersons :many
+-- All foreigners share the tax ID 11111111111. A company that the person represents is not their contact.
+SELECT given.id::uuid AS verification_id, person_records.ids::uuid[] AS record_ids,
+    person_contacts.ids::uuid[] AS contact_ids, person_documents.ids::uuid[] AS document_ids,
+    greatest(
+        (SELECT max(v.created_at) FROM verifications v WHERE v.id = ANY(person_records.ids)),
+        (SELECT max(d.issued_at) FROM documents d WHERE d.id = ANY(person_documents.ids)),
+        (SELECT max(e.created_at) FROM account_entries e WHERE e.contact_id = ANY(person_contacts.ids))
+    )::timestamptz AS last_activity_at
+FROM (SELECT unnest(@verification_ids::uuid[]) AS id, unnest(@national_ids::text[]) AS national_id) given,
+LATERAL (
+    SELECT array_agg(p.verification_id) AS ids FROM verification_persons own
+    JOIN verification_persons p ON p.org_id = own.org_id AND p.person_digest = own.person_digest
+    WHERE own.verification_id = given.id
+) person_records,
+LATERAL (
+    SELECT array_agg(contact.id) AS ids FROM (
+        SELECT c.id FROM contacts c WHERE c.org_id = @org_id AND c.tax_id = given.national_id AND c.tax_id <> '11111111111'
+        UNION
+        SELECT c.id FROM contacts c WHERE c.verification_id = ANY(person_records.ids)
+        UNION
+        SELECT c.id FROM contact_verifications l
+        JOIN contacts c ON c.id = l.contact_id
+        WHERE l.verification_id = ANY(person_records.ids) AND c.tax_id = '11111111111'
+    ) contact
+) person_contacts,
+LATERAL (
+    SELECT array_agg(document.id) AS ids FROM (
+        SELECT d.id FROM documents d WHERE d.contact_id = ANY(person_contacts.ids)
+        UNION
+        SELECT i.document_id FROM identified_documents i WHERE i.verification_id = ANY(person_records.ids)
+    ) document
+) person_documents;
 
 -- name: LockContacts :exec
 SELECT c.id FROM contacts c
@@ -19,18 +38,6 @@ WHERE c.id = ANY(@contact_ids::uuid[]
     || ARRAY(SELECT l.contact_id FROM contact_verifications l WHERE l.verification_id = ANY(@record_ids::uuid[])))
 ORDER BY c.id
 FOR SHARE;
-
--- name: GetLastActivityTime :one
-SELECT greatest(
-    (SELECT max(v.created_at) FROM verifications v WHERE v.id = ANY(@record_ids::uuid[])),
-    (SELECT max(d.issued_at) FROM documents d WHERE d.id = ANY(@document_ids::uuid[])),
-    (SELECT max(e.created_at) FROM account_entries e WHERE e.contact_id = ANY(@contact_ids::uuid[]))
-)::timestamptz;
-
--- name: ListPersonDocumentIDs :many
-SELECT d.id FROM documents d WHERE d.contact_id = ANY(@contact_ids::uuid[])
-UNION
-SELECT i.document_id FROM identified_documents i WHERE i.verification_id = ANY(@record_ids::uuid[]);
 
 -- name: CopyContactLink :exec
 INSERT INTO identified_documents (document_id, verification_id)
