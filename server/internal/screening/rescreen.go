@@ -2,6 +2,7 @@ package screening
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -10,6 +11,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"miyar.app/server/internal/database"
+	"miyar.app/server/internal/keys"
 	"miyar.app/server/internal/screening/store"
 )
 
@@ -60,10 +62,13 @@ func (s *Service) rescreenBatch(ctx context.Context, tx pgx.Tx) (int, error) {
 	if err != nil {
 		return 0, err
 	}
-	customers := make([]customer, len(records))
-	for index, record := range records {
-		customers[index] = customer{record: record, row: unreadRows[record.ID]}
-		delete(unreadRows, record.ID)
+	var customers []customer
+	for _, record := range records {
+		row := unreadRows[record.ID]
+		if _, err := decryptMatches(record, row); !errors.Is(err, keys.ErrCorrupt) {
+			customers = append(customers, customer{record: record, row: row})
+			delete(unreadRows, record.ID)
+		}
 	}
 	// An erased or corrupt record keeps its last result and that result's date.
 	if err := queries.MarkSkipped(ctx, generation, lo.Keys(unreadRows)); err != nil {

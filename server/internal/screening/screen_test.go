@@ -141,3 +141,15 @@ func TestRescreeningSkipsAnErasedRecord(t *testing.T) {
 	statuses := apitest.QueryColumn[string](server, "SELECT status FROM screenings WHERE list_generation = 1")
 	assert.ElementsMatch(t, []string{"not_screened", "clear"}, statuses)
 }
+
+func TestRescreeningContinuesAfterCorruptMatches(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	corrupt, intact := server.CreateVerification(), server.CreateVerification()
+	server.ExecuteSQL("UPDATE screenings SET encrypted_matches = 'altered' WHERE verification_id = $1", corrupt.ID)
+	server.ImportSanctionsList(api.SanctionsListOfac, fixture.NewListedCustomer())
+
+	require.NoError(t, server.Screening.RescreenCustomers(t.Context()))
+
+	assert.Equal(t, api.ScreeningStatusPossibleMatch, getStoredStatus(server, intact))
+}
