@@ -46,6 +46,15 @@ func TestEvidenceShowsTheFieldsFormSealAndDocuments(t *testing.T) {
 	}
 }
 
+func TestEvidenceTransliteratesAScriptThatTheFontLacks(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	verification := server.CreateVerification(func(request *api.NewVerification) { request.Fields.Address = new("北京 12, Москва") })
+
+	assert.Contains(t, readEvidence(server.Staff, verification), "BeiJing 12, Москва")
+}
+
 func TestEvidenceEmbedsTheCardPhotoUnchanged(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -7,10 +7,12 @@ import (
 	"strconv"
 	"strings"
 	"time"
+	"unicode"
 
 	"codeberg.org/go-fonts/liberation/liberationsansbold"
 	"codeberg.org/go-fonts/liberation/liberationsansregular"
 	"codeberg.org/go-pdf/fpdf"
+	anyascii "github.com/anyascii/go"
 	"golang.org/x/text/unicode/norm"
 )
 
@@ -150,12 +152,22 @@ func (d Document) applyStyle(style Style) (lineHeight float64) {
 	return style.size * lineHeightPerPoint
 }
 
-// prepareText composes diacritics and replaces the code points that fpdf cannot encode, such as emoji.
+// fontScripts are the scripts that the font covers and that fpdf can lay out.
+var fontScripts = []*unicode.RangeTable{unicode.Latin, unicode.Greek, unicode.Cyrillic, unicode.Common, unicode.Inherited}
+
+// prepareText composes diacritics, replaces the code points that fpdf cannot encode, such as emoji,
+// and transliterates other scripts, which would print as empty boxes.
 func prepareText(text string) string {
-	return strings.Map(func(character rune) rune {
-		if character > maxCodePoint {
-			return '?'
+	var prepared strings.Builder
+	for _, character := range norm.NFC.String(text) {
+		switch {
+		case character > maxCodePoint:
+			prepared.WriteRune('?')
+		case unicode.In(character, fontScripts...):
+			prepared.WriteRune(character)
+		default:
+			prepared.WriteString(anyascii.TransliterateRune(character))
 		}
-		return character
-	}, norm.NFC.String(text))
+	}
+	return prepared.String()
 }
