@@ -3,7 +3,6 @@ package documents
 import (
 	"context"
 	"regexp"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -13,7 +12,6 @@ import (
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/contacts"
 	"miyar.app/server/internal/problem"
-	"miyar.app/server/internal/rules"
 	"miyar.app/server/internal/series"
 	"miyar.app/server/internal/turkish"
 )
@@ -28,35 +26,6 @@ func NewParty(contact api.Contact) api.DocumentParty {
 		Address: contact.Address, District: contact.District, City: contact.City,
 		Phone: contact.Phone, Email: contact.Email,
 	}
-}
-
-// MatchWarnings locks the documents' bank movements and returns the rule warnings that apply.
-func (s *Service) MatchWarnings(ctx context.Context, tx pgx.Tx, actor access.Actor, records ...Record) ([]api.RuleWarning, error) {
-	matcher, err := rules.LoadMatcher(ctx, tx, actor.OrgID)
-	if err != nil {
-		return nil, err
-	}
-	var warnings []api.RuleWarning
-	for _, record := range records {
-		movement, err := s.LockMovement(ctx, tx, record)
-		if err != nil {
-			return nil, err
-		}
-		subject := rules.Subject{Name: record.Party.Name, TaxID: record.Party.TaxID, Description: movement.Description}
-		warnings = append(warnings, matcher.MatchSubject(subject)...)
-	}
-	return lo.Uniq(warnings), nil
-}
-
-// CheckWarnings returns a conflict unless every matching rule was acknowledged now or earlier. It
-// keeps the acknowledgements on the record.
-func (s *Service) CheckWarnings(ctx context.Context, tx pgx.Tx, actor access.Actor, record *Record, acknowledgedRuleIDs *[]uuid.UUID) error {
-	warnings, err := s.MatchWarnings(ctx, tx, actor, *record)
-	if err != nil {
-		return err
-	}
-	record.AcknowledgedRuleIds = lo.Union(record.AcknowledgedRuleIds, lo.FromPtr(acknowledgedRuleIDs))
-	return rules.CheckAcknowledged(warnings, record.AcknowledgedRuleIds)
 }
 
 // applyFields validates the fields and replaces the record's content with them.
@@ -127,7 +96,7 @@ func normalizeShipment(input *api.Shipment) (*api.Shipment, error) {
 		shipment.Carrier = &api.ShipmentCarrier{Name: turkish.NormalizeText(carrier.Name), TaxID: carrier.TaxID}
 	}
 	if driver := input.Driver; driver != nil {
-		plate := strings.ToUpper(strings.ReplaceAll(turkish.FoldText(driver.Plate), " ", ""))
+		plate := turkish.NormalizeCode(driver.Plate)
 		if !platePattern.MatchString(plate) {
 			return nil, problem.NewInvalidField("fields.shipment.driver.plate", api.FieldErrorCodeInvalid)
 		}

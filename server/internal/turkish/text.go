@@ -24,6 +24,11 @@ func FoldText(text string) string {
 	return strings.Join(strings.Fields(folded), " ")
 }
 
+// NormalizeCode returns the letters and digits of a document number or plate, so "34 ab-12" becomes "34AB12".
+func NormalizeCode(text string) string {
+	return strings.ToUpper(strings.ReplaceAll(FoldText(text), " ", ""))
+}
+
 // NormalizeText composes letters with their diacritics and collapses white space.
 func NormalizeText(text string) string {
 	return strings.Join(strings.Fields(norm.NFC.String(text)), " ")

@@ -2,7 +2,6 @@ package verifications
 
 import (
 	"reflect"
-	"strings"
 	"time"
 
 	"github.com/samber/lo"
@@ -19,7 +18,7 @@ func normalizeIdentity(identity api.Identity) api.Identity {
 	identity.FirstName = turkish.NormalizeText(identity.FirstName)
 	identity.LastName = turkish.NormalizeText(identity.LastName)
 	identity.Birthplace = turkish.NormalizeOptionalText(identity.Birthplace)
-	identity.DocNo = strings.ToUpper(strings.ReplaceAll(turkish.FoldText(identity.DocNo), " ", ""))
+	identity.DocNo = turkish.NormalizeCode(identity.DocNo)
 	return identity
 }
 
