@@ -11,7 +11,7 @@ import (
 )
 
 // SnapshotDatabase returns a function that resets every table to its current rows. That is much
-// faster than a new server, and needs a superuser in TEST_DATABASE_URL.
+// faster than a new server, and needs a superuser in DATABASE_URL.
 func (s *Server) SnapshotDatabase() (restoreDatabase func()) {
 	ctx := s.t.Context()
 	config := lo.Must(pgx.ParseConfig(GetDatabaseServerURL(s.t).String()))

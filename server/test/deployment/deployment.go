@@ -67,10 +67,16 @@ func RunTool(t testing.TB, name string, arguments ...string) string {
 // New generates keys and migrates an empty database with the binary, as an operator does.
 func New(t testing.TB, binaryPath string) *Deployment {
 	t.Helper()
+	return NewOnDatabase(t, binaryPath, apitest.CreateEmptyDatabase(t))
+}
+
+// NewOnDatabase is New for an empty database of the caller's.
+func NewOnDatabase(t testing.TB, binaryPath, databaseURL string) *Deployment {
+	t.Helper()
 	config, err := env.ParseAs[settings]()
 	require.NoError(t, err, "see docs/deployment.md#the-production-test")
 	d := &Deployment{t: t, binaryPath: binaryPath, Environment: map[string]string{
-		"DATABASE_URL":   apitest.CreateEmptyDatabase(t),
+		"DATABASE_URL":   databaseURL,
 		"REDIS_URL":      config.RedisURL,
 		"CSCA_DIRECTORY": filepath.Join(config.ReferenceDataDirectory, "icao/csca/id-card"),
 		"HTTP_ADDRESS":   "127.0.0.1:0",

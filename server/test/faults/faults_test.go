@@ -4,6 +4,7 @@
 package faults_test
 
 import (
+	"net/http"
 	"syscall"
 	"testing"
 	"time"
@@ -125,6 +126,7 @@ func newPostgreSQLRestart(signal syscall.Signal) func(*testing.T, *system, *load
 		for range restartCount {
 			load.waitForProgress(t)
 			s.postgreSQL.stopProcess(signal)
+			assert.Equal(t, http.StatusServiceUnavailable, s.servers[0].NewClient("").Get("/readyz").Status)
 			s.postgreSQL.startProcess()
 		}
 	}

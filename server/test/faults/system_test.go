@@ -40,9 +40,8 @@ type system struct {
 func startSystem(t *testing.T) *system {
 	t.Helper()
 	s := &system{t: t, postgreSQL: startPostgreSQL(t), redis: startRedis(t)}
-	t.Setenv("TEST_DATABASE_URL", s.postgreSQL.url)
-	t.Setenv("TEST_REDIS_URL", s.redis.url)
-	s.installation = deployment.New(t, deployment.BuildBinary(t))
+	s.installation = deployment.NewOnDatabase(t, deployment.BuildBinary(t), s.postgreSQL.url)
+	s.installation.Environment["REDIS_URL"] = s.redis.url
 	s.providers = startProviders(t, s.installation)
 	maps.Copy(s.installation.Environment, map[string]string{
 		"MYSOFT_TIMEOUT": "2s", "KMTS_TIMEOUT": "2s", "REQUESTS_PER_IP_PER_MINUTE": "0", "CODES_PER_ORGANISATION_PER_DAY": "100000",
