@@ -5,7 +5,12 @@ import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { MODEL_NAMES, type ModelName } from '../src/inference/models';
-import { buildGrayscaleModel, buildSamplerModel, buildSharpnessModel } from './models/imageGraphs';
+import {
+  buildGrayscaleModel,
+  buildSamplerModel,
+  buildSharpnessModel,
+  buildSkewModel,
+} from './models/imageGraphs';
 import { getModelPath, MODEL_DIRECTORY } from './models/modelPaths';
 import {
   buildDetectorModel,
@@ -55,6 +60,7 @@ const models: Record<ModelName, Uint8Array> = {
   grayscale: buildGrayscaleModel(),
   sampler: buildSamplerModel(),
   sharpness: buildSharpnessModel(),
+  skew: buildSkewModel(),
   detector: buildDetectorModel(detector),
   orientation: buildOrientationModel(classifier),
   latinRecognizer: buildLatinRecognizerModel(recognizer, dictionary.toString()),

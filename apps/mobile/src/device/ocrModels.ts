@@ -5,6 +5,7 @@ import latinRecognizer from '@miyar/id-ocr/models/latinRecognizer.onnx';
 import orientation from '@miyar/id-ocr/models/orientation.onnx';
 import sampler from '@miyar/id-ocr/models/sampler.onnx';
 import sharpness from '@miyar/id-ocr/models/sharpness.onnx';
+import skew from '@miyar/id-ocr/models/skew.onnx';
 import turkishRecognizer from '@miyar/id-ocr/models/turkishRecognizer.onnx';
 import { Asset } from 'expo-asset';
 
@@ -15,6 +16,7 @@ const MODEL_MODULES: Record<ModelName, number> = {
   orientation,
   sampler,
   sharpness,
+  skew,
   turkishRecognizer,
 };
 

@@ -34,6 +34,14 @@ export class GraphBuilder {
     return name;
   }
 
+  addScalarInput(name: string): string {
+    this.inputs.push({
+      name,
+      type: { tensorType: { elemType: DataType.FLOAT, shape: { dim: [{ dimValue: 1 }] } } },
+    });
+    return name;
+  }
+
   addOutput(name: string, value: string, elemType = DataType.FLOAT): string {
     this.nodes.push({ opType: 'Identity', input: [value], output: [name] });
     this.outputs.push({ name, type: { tensorType: { elemType } } });

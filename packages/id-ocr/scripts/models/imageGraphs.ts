@@ -1,4 +1,5 @@
 /** Graphs without trained weights. They run the per-pixel work that is too slow in Hermes. */
+import { LINE_BORDER } from '../../src/inference/models';
 import { DataType, GraphBuilder } from './graphBuilder';
 
 /** `rgba` [1, H, W, 4] to `full` [1, 1, H, W] and `half` [1, 1, H/2, W/2], both from 0 to 1. */
@@ -34,15 +35,45 @@ function addShiftedDifference(graph: GraphBuilder, pixels: string, axis: number,
   return graph.addNode('Abs', [difference]);
 }
 
+/** Computes what the AffineGrid operator does, in a fraction of its time. */
+function addAffineGrid(graph: GraphBuilder, transform: string, size: string): string {
+  const addScalar = (value: number) => graph.addFloats([value], []);
+  const addElement = (tensor: string, index: number) =>
+    graph.addNode('Squeeze', [
+      graph.addNode('Gather', [tensor, graph.addIntegers([index])], { axis: -1 }),
+    ]);
+  const addPixelCenters = (count: string, shape: number[]) => {
+    const offsets = graph.addNode('Range', [
+      graph.addNode('Sub', [addScalar(1), count]),
+      count,
+      addScalar(2),
+    ]);
+    return graph.addNode('Reshape', [
+      graph.addNode('Div', [offsets, count]),
+      graph.addIntegers(shape),
+    ]);
+  };
+  const y = addPixelCenters(addElement(size, 0), [1, -1, 1, 1]);
+  const x = addPixelCenters(addElement(size, 1), [-1, 1]);
+  const middleRow = graph.addNode('Add', [
+    graph.addNode('Mul', [x, addElement(transform, 0)]),
+    addElement(transform, 2),
+  ]);
+  const rowStep = graph.addNode('Expand', [
+    addElement(transform, 1),
+    graph.addNode('Shape', [middleRow]),
+  ]);
+  return graph.addNode('Add', [graph.addNode('Mul', [y, rowStep]), middleRow]);
+}
+
 /**
- * Samples `image` through the affine `transform` into `pixels` of shape `size`.
+ * Samples `image` through the affine `transform` into `pixels` of `size` (height, width).
  * `rowEdges` is the mean horizontal gradient of each row, which is high where a row crosses text.
  */
 export function buildSamplerModel(): Uint8Array {
   const graph = new GraphBuilder(20);
   const image = graph.addImageInput('image');
-  const size = graph.addNode('Cast', [graph.addInput('size')], { to: DataType.INT64 });
-  const grid = graph.addNode('AffineGrid', [graph.addInput('transform'), size]);
+  const grid = addAffineGrid(graph, graph.addInput('transform'), graph.addInput('size'));
   const pixels = graph.addNode('GridSample', [image, grid], { padding_mode: 'border' });
   const edges = addShiftedDifference(graph, pixels, 3, 2);
   graph.addOutput('pixels', pixels);
@@ -63,6 +94,40 @@ export function buildSharpnessModel(): Uint8Array {
   return graph.encodeModel();
 }
 
+/**
+ * `moments` are the sums of cos 2θ, sin 2θ, cos 4θ and sin 4θ over the gradient directions θ of
+ * `pixels`, weighted by gradient magnitude. `pixels` is first halved, which blurs a line into a bar.
+ */
+export function buildSkewModel(): Uint8Array {
+  const graph = new GraphBuilder(20);
+  const addProduct = (first: string, second: string) => graph.addNode('Mul', [first, second]);
+  const pixels = graph.addNode('AveragePool', [graph.addImageInput('pixels')], {
+    kernel_shape: [3, 3],
+    strides: [2, 2],
+  });
+  const addGradient = (scharrKernel: number[]) =>
+    graph.addNode('Conv', [pixels, graph.addFloats(scharrKernel, [1, 1, 3, 3])]);
+  const x = addGradient([-3, 0, 3, -10, 0, 10, -3, 0, 3]);
+  const y = addGradient([-3, -10, -3, 0, 0, 0, 3, 10, 3]);
+  const magnitude = graph.addNode('Sqrt', [
+    graph.addNode('Sum', [addProduct(x, x), addProduct(y, y), graph.addFloats([1e-6])]),
+  ]);
+
+  const doubleAngle = ([cos, sin]: [string, string]): [string, string] => [
+    graph.addNode('Div', [
+      graph.addNode('Sub', [addProduct(cos, cos), addProduct(sin, sin)]),
+      magnitude,
+    ]),
+    graph.addNode('Div', [addProduct(addProduct(cos, sin), graph.addFloats([2])), magnitude]),
+  ];
+  const doubled = doubleAngle([x, y]);
+  const moments = [...doubled, ...doubleAngle(doubled)].map((values) =>
+    graph.addNode('ReduceSum', [values])
+  );
+  graph.addOutput('moments', graph.addNode('Concat', moments, { axis: 0 }));
+  return graph.encodeModel();
+}
+
 /** Maps `paper` to `limit`, and `paper - contrast` to `-limit`. */
 function addContrastStretch(
   graph: GraphBuilder,
@@ -80,18 +145,69 @@ function addContrastStretch(
   return graph.addNode('Add', [scaled, graph.addFloats([limit])]);
 }
 
-/** Stretches a whole photo to the range -1 to 1, so that a dim one is detected like a bright one. */
-export function addPhotoNormalization(graph: GraphBuilder, pixels: string): string {
-  const maximum = graph.addNode('ReduceMax', [pixels]);
-  const contrast = graph.addNode('Sub', [maximum, graph.addNode('ReduceMin', [pixels])]);
-  return addContrastStretch(graph, pixels, maximum, contrast, 1);
+function addClip(graph: GraphBuilder, pixels: string): string {
+  const limited = graph.addNode('Min', [pixels, graph.addFloats([1])]);
+  return graph.addNode('Max', [limited, graph.addFloats([-1])]);
 }
 
 /**
- * Maps a text line's ink to -1 and its paper to 1. Both levels are estimated per column, so that
- * characters under a shadow or at the edge of a reflection get the same contrast as the rest.
+ * Removes a photo's illumination, reflections included, and scales the remaining detail by its mean
+ * magnitude, so that the detector always sees dark text on nearly white paper.
  */
-export function addLineNormalization(graph: GraphBuilder, pixels: string): string {
+export function addPhotoNormalization(graph: GraphBuilder, pixels: string): string {
+  const cellSize = 16;
+  const cells = graph.addNode('AveragePool', [pixels], {
+    kernel_shape: [2 * cellSize, 2 * cellSize],
+    strides: [cellSize, cellSize],
+    pads: new Array<number>(4).fill(cellSize / 2),
+  });
+  const illumination = graph.addNode(
+    'Resize',
+    [cells, graph.addFloats([]), graph.addFloats([1, 1, cellSize, cellSize])],
+    { mode: 'linear' }
+  );
+  const detail = graph.addNode('Sub', [pixels, illumination]);
+  const magnitude = graph.addNode('ReduceMean', [graph.addNode('Abs', [detail])]);
+  const range = graph.addNode('Mul', [
+    graph.addNode('Add', [magnitude, graph.addFloats([0.002])]),
+    graph.addFloats([7]),
+  ]);
+  return addClip(
+    graph,
+    graph.addNode('Add', [graph.addNode('Div', [detail, range]), graph.addFloats([0.9])])
+  );
+}
+
+/** The output lacks the outer `LINE_BORDER` pixels. */
+function addGaussianBlur(graph: GraphBuilder, pixels: string, sigma: number): string {
+  const curve = Array.from({ length: 2 * LINE_BORDER + 1 }, (_, index) =>
+    Math.exp(-(((index - LINE_BORDER) / sigma) ** 2) / 2)
+  );
+  const total = curve.reduce((sum, value) => sum + value);
+  const kernel = curve.map((value) => value / total);
+  const vertical = graph.addNode('Conv', [
+    pixels,
+    graph.addFloats(kernel, [1, 1, kernel.length, 1]),
+  ]);
+  return graph.addNode('Conv', [vertical, graph.addFloats(kernel, [1, 1, 1, kernel.length])]);
+}
+
+/** Removes sensor noise and amplifies stroke-sized detail by the graph input `sharpening`. */
+function addUnsharpMask(graph: GraphBuilder, pixels: string): string {
+  const denoised = addGaussianBlur(graph, pixels, 1.25);
+  const detail = graph.addNode('Sub', [denoised, addGaussianBlur(graph, pixels, 2.6)]);
+  return graph.addNode('Add', [
+    denoised,
+    graph.addNode('Mul', [detail, graph.addScalarInput('sharpening')]),
+  ]);
+}
+
+/**
+ * Sharpens a text line and maps its ink to -1 and its paper to 1. Both levels are estimated per
+ * column, so that characters in a shadow or a reflection get the same contrast as the rest.
+ */
+export function addLineNormalization(graph: GraphBuilder, borderedPixels: string): string {
+  const pixels = addUnsharpMask(graph, borderedPixels);
   const addPool = (opType: string, input: string, radius: number) =>
     graph.addNode(opType, [input], {
       kernel_shape: [1, 2 * radius + 1],
@@ -110,7 +226,5 @@ export function addLineNormalization(graph: GraphBuilder, pixels: string): strin
     graph.addFloats([0.45]),
   ]);
   const contrast = graph.addNode('Max', [localContrast, floor]);
-  const stretched = addContrastStretch(graph, pixels, paper, contrast, 1.2);
-  const clipped = graph.addNode('Min', [stretched, graph.addFloats([1])]);
-  return graph.addNode('Max', [clipped, graph.addFloats([-1])]);
+  return addClip(graph, addContrastStretch(graph, pixels, paper, contrast, 1.2));
 }

@@ -20,6 +20,7 @@ const AXIS_TOLERANCE = 0.17;
 const MAXIMUM_SKEW = 0.12;
 /** The direction of a shorter box depends on the shapes of its letters. */
 const DIRECTED_ASPECT_RATIO = 5;
+const DECISIVE_LOG_ODDS = 8;
 const MINIMUM_LINE_COUNT = 2;
 const MAXIMUM_BLOCK_COUNT = 2;
 
@@ -79,7 +80,7 @@ async function measureInversion(photo: Photo, boxes: TextBox[]): Promise<number>
     const asDetected = await photo.getInversionProbability(box);
     const inverted = await photo.getInversionProbability(invertBox(box));
     logOdds += Math.log((asDetected + 0.01) / (inverted + 0.01));
-    if (Math.abs(logOdds) > 8) break;
+    if (Math.abs(logOdds) >= DECISIVE_LOG_ODDS) break;
   }
   return logOdds;
 }
@@ -110,17 +111,37 @@ export function detectDetailedLines(photo: Photo, region: TextBox): Promise<Text
   return detectLines(photo, region, DETAILED_PIXEL_COUNT);
 }
 
-/** Yields the blocks of text in `photo`, the most likely document first. */
-export async function* findTextBlocks(photo: Photo): AsyncGenerator<TextBlock> {
-  const overview = await detectBoxes(photo, photo.bounds, OVERVIEW_PIXEL_COUNT);
+/** Yields the blocks that are found when the whole photo is viewed at `viewAngle`. */
+async function* findBlocksInView(photo: Photo, viewAngle: number): AsyncGenerator<TextBlock> {
+  const { width, height } = photo.bounds;
+  const cos = Math.cos(viewAngle);
+  const sin = Math.sin(viewAngle);
+  const view = {
+    ...photo.bounds,
+    angle: viewAngle,
+    width: Math.hypot(width * cos, height * sin),
+    height: Math.hypot(width * sin, height * cos),
+  };
+  const overview = await detectBoxes(photo, view, OVERVIEW_PIXEL_COUNT);
+
   for (const group of groupParallelBoxes(overview)) {
-    const isInverted = (await measureInversion(photo, alignBoxes(group.boxes, group.angle))) > 0;
-    const angle = isInverted ? group.angle + Math.PI : group.angle;
+    const inversion = await measureInversion(photo, alignBoxes(group.boxes, group.angle));
+    const angle = inversion > 0 ? group.angle + Math.PI : group.angle;
     const region = getSurroundings(group.boxes, angle);
     const boxes =
-      Math.abs(angle) <= MAXIMUM_SKEW
+      Math.abs(getAxisDifference(viewAngle, angle)) <= MAXIMUM_SKEW
         ? mergeFragments(alignBoxes(overview, angle))
         : await detectLines(photo, region, DESKEWED_PIXEL_COUNT);
     yield { region, boxes };
+    if (Math.abs(inversion) < DECISIVE_LOG_ODDS)
+      yield { region: invertBox(region), boxes: boxes.map(invertBox) };
   }
+}
+
+/** Yields the blocks of text in `photo`, the most likely document first. */
+export async function* findTextBlocks(photo: Photo): AsyncGenerator<TextBlock> {
+  const skew = await photo.estimateSkew();
+  yield* findBlocksInView(photo, skew);
+  // The detector misses faint text that runs across its view.
+  yield* findBlocksInView(photo, skew - Math.PI / 2);
 }

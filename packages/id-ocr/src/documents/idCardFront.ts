@@ -4,7 +4,7 @@
  */
 import { findMaxBy, sortBy } from '../arrays';
 import { getStartOffset } from '../geometry';
-import { type Line, locateMatch, type Page } from '../recognition/page';
+import { type Line, locateMatches, type Page } from '../recognition/page';
 import { readPrintedName } from '../recognition/printedNames';
 import {
   DATE_PATTERN,
@@ -17,6 +17,7 @@ import type { FieldReadings, TextBox } from '../types';
 import { hasKeyword } from './keywords';
 
 const DOCUMENT_NUMBER_PATTERN = /^\S[\dO]{2} ?\S ?[\dO]{4,5}(?![\d.])/;
+const TITLE_KEYWORDS = ['KARTI', 'KIMLIKKARTI', 'CUMHURIYETIKIMLIKKARTI'];
 const LABEL_KEYWORDS = ['SURNAME', 'TARIHI', 'BIRTH'];
 
 interface Anchors {
@@ -34,11 +35,9 @@ function isRowsBelow(upper: TextBox, lower: TextBox, rowCount: number): boolean 
 }
 
 function locateAnchors(lines: Line[]): Anchors {
-  const locateAll = (candidates: Line[], pattern: RegExp) =>
-    candidates.flatMap((line) => locateMatch(line, pattern) ?? []);
-  const dates = locateAll(lines, DATE_PATTERN);
+  const dates = locateMatches(lines, DATE_PATTERN);
   const otherLines = lines.filter(({ text }) => !DATE_PATTERN.test(text));
-  const documentNumbers = locateAll(otherLines, DOCUMENT_NUMBER_PATTERN);
+  const documentNumbers = locateMatches(otherLines, DOCUMENT_NUMBER_PATTERN);
 
   const columns: Anchors[] = [
     ...documentNumbers.map((documentNumber) => ({
@@ -51,23 +50,44 @@ function locateAnchors(lines: Line[]): Anchors {
       expiryDate: dates.find((date) => isRowsBelow(birthDate, date, 2)),
     })),
   ];
-  const column = findMaxBy(columns, countAnchors);
-  const top = column?.birthDate ?? column?.documentNumber;
-  if (!column || !top || countAnchors(column) < 2) return {};
-  const nationalIds = locateAll(otherLines, NATIONAL_ID_PATTERN).filter(
-    (box) => getStartOffset(top, box).y < 0
+  return addNationalId(findMaxBy(columns, countAnchors) ?? {}, otherLines);
+}
+
+/** Returns no anchors unless `column` has at least two. */
+function addNationalId(column: Anchors, lines: Line[]): Anchors {
+  const top = column.birthDate ?? column.documentNumber;
+  if (!top || countAnchors(column) < 2) return {};
+  const candidates = locateMatches(lines, NATIONAL_ID_PATTERN).filter(
+    (box) => getStartOffset(top, box).y < -4 * top.height
   );
-  return {
-    ...column,
-    nationalId: findMaxBy(
-      nationalIds,
-      (box) => -Math.hypot(box.centerX - top.centerX, box.centerY - top.centerY)
-    ),
-  };
+  const nationalId = findMaxBy(
+    candidates,
+    (box) => -Math.hypot(box.centerX - top.centerX, box.centerY - top.centerY)
+  );
+  return { ...column, nationalId };
 }
 
 function countAnchors(anchors: Anchors): number {
   return Object.values(anchors).filter(Boolean).length;
+}
+
+/** For a blurred card: the dates and the document number are three evenly spaced lines of about one length. */
+function locateColumnByShape(lines: Line[]): Anchors {
+  const findNext = (upper: Line) =>
+    lines.find(
+      ({ box }) =>
+        isRowsBelow(upper.box, box, 1) &&
+        Math.abs(box.width / upper.box.width - 1) < 0.2 &&
+        Math.abs(box.height / upper.box.height - 1) < 0.2
+    );
+  for (const first of lines) {
+    const second = findNext(first);
+    const third = second && findNext(second);
+    if (third && !findNext(third) && /(\d.*){8}/.test(first.text + second.text + third.text)) {
+      return { birthDate: first.box, documentNumber: second.box, expiryDate: third.box };
+    }
+  }
+  return {};
 }
 
 /** Reads lines until all four numeric fields are located. */
@@ -77,7 +97,16 @@ async function findAnchors(page: Page): Promise<Anchors> {
     lines.push(await page.readLine(box));
     if (countAnchors(locateAnchors(lines)) === 4) break;
   }
-  return locateAnchors(lines);
+  const anchors = locateAnchors(lines);
+  if (anchors.nationalId ?? anchors.documentNumber) return anchors;
+
+  // Other documents have a column of dates too, so without either number the title must match.
+  const column = countAnchors(anchors) > 0 ? anchors : locateColumnByShape(lines);
+  const titles =
+    countAnchors(column) > 0 ? await page.readLines(page.getProminentBoxes(12, 45)) : [];
+  return titles.some(({ text }) => hasKeyword(text, TITLE_KEYWORDS))
+    ? addNationalId(column, lines)
+    : {};
 }
 
 function isLabel(text: string): boolean {
@@ -124,9 +153,10 @@ async function findColumnValue(
 /** Returns undefined if `page` does not have the layout of the ID card. */
 export async function readIdCardFront(page: Page): Promise<FieldReadings | undefined> {
   const anchors = await findAnchors(page);
-  if (!anchors.nationalId && !anchors.documentNumber) return undefined;
+  if (countAnchors(anchors) === 0) return undefined;
 
   const { photo } = page;
+  const options = { isRepeatedInMrz: true };
   const surname = await findColumnValue(page, anchors, 0);
   const givenNames = await findColumnValue(page, anchors, 1);
   const documentNumber = anchors.documentNumber ?? (await findColumnValue(page, anchors, 3));
@@ -134,8 +164,8 @@ export async function readIdCardFront(page: Page): Promise<FieldReadings | undef
     nationalId: anchors.nationalId && (await readPrintedNationalId(photo, anchors.nationalId)),
     surname: surname && (await readPrintedName(photo, surname)),
     givenNames: givenNames && (await readPrintedName(photo, givenNames)),
-    birthDate: anchors.birthDate && (await readPrintedDate(photo, anchors.birthDate)),
+    birthDate: anchors.birthDate && (await readPrintedDate(photo, anchors.birthDate, options)),
     documentNumber: documentNumber && (await readPrintedValue(photo, documentNumber, 'a99a99999')),
-    expiryDate: anchors.expiryDate && (await readPrintedDate(photo, anchors.expiryDate)),
+    expiryDate: anchors.expiryDate && (await readPrintedDate(photo, anchors.expiryDate, options)),
   };
 }

@@ -5,7 +5,7 @@
 import { findMaxBy, getQuantile, sortBy } from '../arrays';
 import { getReliability } from '../fields';
 import { encloseBoxes, getCenterOffset, getStartOffset } from '../geometry';
-import { type Line, locateMatch, type Page } from '../recognition/page';
+import { type Line, locateMatches, type Page } from '../recognition/page';
 import { readPrintedName } from '../recognition/printedNames';
 import {
   DATE_PATTERN,
@@ -18,8 +18,8 @@ import type { FieldReading, FieldReadings, TextBox } from '../types';
 import { hasKeyword } from './keywords';
 
 const CARD_KEYWORDS = ['NUFUS', 'CUZDANI', 'NUFUSCUZDANI', 'BABA', 'BABAADI'];
-const SERIES_PATTERN = /\S ?[\dO]{2}(?= |$)/;
-const NUMBER_PATTERN = /\d{5,6}$/;
+const SERIES_PATTERN = /\S{1,2} ?[\dO]{2}(?=[ .-]|$)/;
+const NUMBER_PATTERN = /\d{5,7}(?=[ .-]*$)/;
 /** Matches a line's text after its label, if the two were detected as one line. */
 const NAME_PATTERN =
   /(?<=^(?:SOY|BABA ?|ANA ?)?AD[Iİl] ).+|^(?!(?:SOY|BABA ?|ANA ?)?AD[Iİl](?: |$)).+/;
@@ -33,11 +33,11 @@ async function readSerialNumber(
     return rowOffset < -1.2 && rowOffset > -6;
   });
   const lines = await page.readLines(sortBy(rowAbove, (box) => getStartOffset(nationalId, box).x));
-  const [numberBox] = lines.flatMap((line) => locateMatch(line, NUMBER_PATTERN) ?? []);
+  const [numberBox] = locateMatches(lines, NUMBER_PATTERN);
   if (!numberBox) return undefined;
   const isBeforeNumber = (box: TextBox) => getStartOffset(numberBox, box).x < -2 * box.height;
   const seriesBox =
-    lines.flatMap((line) => locateMatch(line, SERIES_PATTERN) ?? []).find(isBeforeNumber) ??
+    locateMatches(lines, SERIES_PATTERN).find(isBeforeNumber) ??
     findMaxBy(lines.map(({ box }) => box).filter(isBeforeNumber), (box) => box.height);
   if (!seriesBox) return undefined;
 
@@ -65,9 +65,10 @@ async function findNameBoxes(page: Page, nationalId: TextBox): Promise<(TextBox 
     );
   });
   const lines = await page.readLines(sortBy(column, getDepth));
-  const values = lines
-    .filter(({ box }) => box.height > 0.7 * nationalId.height)
-    .flatMap((line) => locateMatch(line, NAME_PATTERN) ?? []);
+  const values = locateMatches(
+    lines.filter(({ box }) => box.height > 0.7 * nationalId.height),
+    NAME_PATTERN
+  );
   const depths = values.map(getDepth);
   const gaps = depths.map((depth, index) => depth - (depths[index - 1] ?? 0));
   const rowPitch = getQuantile(
@@ -80,7 +81,7 @@ async function findNameBoxes(page: Page, nationalId: TextBox): Promise<(TextBox 
 }
 
 function findBirthDate(lines: Line[], nationalId: TextBox): TextBox | undefined {
-  const dates = lines.flatMap((line) => locateMatch(line, DATE_PATTERN) ?? []);
+  const dates = locateMatches(lines, DATE_PATTERN);
   return dates.find((box) => {
     const { x, y } = getCenterOffset(nationalId, box);
     return y > 6 * nationalId.height && Math.abs(x) < 1.6 * nationalId.width;
@@ -94,7 +95,7 @@ export async function readLegacyCard(page: Page): Promise<FieldReadings | undefi
   if (!lines.some(({ text }) => hasKeyword(text, CARD_KEYWORDS))) return undefined;
 
   const candidates: (FieldReading | undefined)[] = [];
-  for (const box of lines.flatMap((line) => locateMatch(line, NATIONAL_ID_PATTERN) ?? [])) {
+  for (const box of locateMatches(lines, NATIONAL_ID_PATTERN)) {
     candidates.push(await readPrintedNationalId(photo, box));
   }
   const nationalId = findMaxBy(candidates, getReliability);

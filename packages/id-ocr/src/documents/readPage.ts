@@ -1,6 +1,6 @@
-import { findMrzZone } from '../mrz/findZone';
-import { readMrz } from '../mrz/readMrz';
-import { locateMatch, type Page } from '../recognition/page';
+import { findMrzZones } from '../mrz/findZone';
+import { type MrzReading, readMrz } from '../mrz/readMrz';
+import { locateMatches, type Page } from '../recognition/page';
 import { NATIONAL_ID_PATTERN, readPrintedNationalId } from '../recognition/printedValues';
 import type { SideReading } from '../types';
 import { readIdCardFront } from './idCardFront';
@@ -19,19 +19,27 @@ const SIDE_KEYWORDS: (Pick<SideReading, 'kind' | 'side'> & { keywords: string[] 
   { kind: 'legacy_id_card', side: 'front', keywords: ['CUZDANI'] },
   { kind: 'id_card', side: 'back', keywords: ['BAKANLIGI', 'ICISLERI', 'MOTHER'] },
   { kind: 'id_card', side: 'front', keywords: ['TURKIYE', 'TURKEY', 'CUMHURIYETI', 'KIMLIK'] },
-  { kind: 'foreign_card', side: 'front', keywords: ['IDENTITY', 'IDENTIDAD', 'NATIONALITY'] },
+  { kind: 'foreign_card', side: 'front', keywords: ['IDENTITY', 'IDENTIDAD'] },
 ];
 const FOREIGNER_ID_PREFIX = '99';
 
-async function readMrzSide(page: Page, currentYear: number): Promise<PageReading | undefined> {
-  const zone = await findMrzZone(page);
-  if (!zone) return undefined;
-  const { lines: mrzLines, fields: mrzFields } = await readMrz(page.photo, zone, currentYear);
-  if (!mrzFields.birthDate?.isChecked && !mrzFields.expiryDate?.isChecked) return undefined;
+async function findMrz(page: Page, currentYear: number): Promise<MrzReading | undefined> {
+  for await (const zone of findMrzZones(page)) {
+    const reading = await readMrz(page.photo, zone, currentYear);
+    const dates = [reading?.fields.birthDate, reading?.fields.expiryDate];
+    if (dates.some((date) => date?.isChecked)) return reading;
+  }
+  return undefined;
+}
 
-  if (zone.format.name === 'TD3') {
-    // A visa has the same layout, with V as its document code.
-    if (mrzLines[0]?.startsWith('V')) return undefined;
+async function readMrzSide(page: Page, currentYear: number): Promise<PageReading | undefined> {
+  const mrz = await findMrz(page, currentYear);
+  if (!mrz) return undefined;
+  const { lines: mrzLines, fields: mrzFields } = mrz;
+
+  if (mrzLines.length === 2) {
+    // Visas and some old identity cards also have two rows, with other document codes.
+    if (!mrzLines[0]?.startsWith('P')) return undefined;
     return {
       kind: 'passport',
       side: 'front',
@@ -70,7 +78,7 @@ async function identifyByWording(page: Page): Promise<PageReading | undefined> {
   const match = SIDE_KEYWORDS.find(({ keywords }) => hasKeyword(pageText, keywords));
   if (!match) return undefined;
 
-  const [numberBox] = lines.flatMap((line) => locateMatch(line, NATIONAL_ID_PATTERN) ?? []);
+  const [numberBox] = locateMatches(lines, NATIONAL_ID_PATTERN);
   const nationalId = numberBox && (await readPrintedNationalId(page.photo, numberBox));
   return {
     kind: match.kind,

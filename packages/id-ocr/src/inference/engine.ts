@@ -6,6 +6,7 @@ interface OutputNames {
   grayscale: 'full' | 'half';
   sampler: 'pixels' | 'rowEdges';
   sharpness: 'contrasts';
+  skew: 'moments';
   detector: 'runBounds';
   orientation: 'probabilities';
   latinRecognizer: 'probabilities';

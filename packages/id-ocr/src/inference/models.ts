@@ -5,6 +5,7 @@ export const MODEL_NAMES = [
   'grayscale',
   'sampler',
   'sharpness',
+  'skew',
   'detector',
   'orientation',
   'latinRecognizer',
@@ -44,3 +45,6 @@ export const ALPHABETS: Record<RecognizerName, string> = {
 
 /** The input height of both recognizers and the orientation classifier, in pixels. */
 export const LINE_HEIGHT = 48;
+
+/** The pixels around a line's input that its sharpening filter consumes. */
+export const LINE_BORDER = 6;

@@ -1,7 +1,7 @@
 import { getItem } from '../arrays';
 import type { RgbaImage, TextBox } from '../types';
 import type { Engine, FloatTensor } from './engine';
-import { ALPHABETS, LINE_HEIGHT, type RecognizerName } from './models';
+import { ALPHABETS, LINE_BORDER, LINE_HEIGHT, type RecognizerName } from './models';
 
 /** A recognizer's output: for each frame, the probability of each character of `alphabet`. */
 export interface Lattice {
@@ -10,6 +10,7 @@ export interface Lattice {
 }
 
 const ORIENTATION_ASPECT_RATIO = 4;
+const ORIENTATION_SHARPENING = 3;
 
 /** A gray photo held in tensors, with the model operations on its regions. */
 export class Photo {
@@ -45,22 +46,23 @@ export class Photo {
       height,
       width: Math.min(box.width, 1.25 * ORIENTATION_ASPECT_RATIO * height),
     };
-    const { pixels } = await this.sampleRegion(
+    const inputs = await this.sampleLine(
       region,
       ORIENTATION_ASPECT_RATIO * LINE_HEIGHT,
-      LINE_HEIGHT
+      ORIENTATION_SHARPENING
     );
-    const { probabilities } = await this.engine.runModel('orientation', { pixels });
+    const { probabilities } = await this.engine.runModel('orientation', inputs);
     return getItem(probabilities.data, 1);
   }
 
   async recognizeText(
     recognizer: RecognizerName,
     region: TextBox,
-    width: number
+    width: number,
+    sharpening: number
   ): Promise<Lattice> {
-    const { pixels } = await this.sampleRegion(region, width, LINE_HEIGHT);
-    const { probabilities } = await this.engine.runModel(recognizer, { pixels });
+    const inputs = await this.sampleLine(region, width, sharpening);
+    const { probabilities } = await this.engine.runModel(recognizer, inputs);
     return { alphabet: ALPHABETS[recognizer], probabilities: probabilities.data };
   }
 
@@ -74,6 +76,26 @@ export class Photo {
     );
     const { contrasts } = await this.engine.runModel('sharpness', { pixels });
     return contrasts.data;
+  }
+
+  /** Returns the direction, modulo π, of the straight edges and text lines in the middle of the photo. */
+  async estimateSkew(): Promise<number> {
+    const region = {
+      ...this.bounds,
+      width: 0.75 * this.bounds.width,
+      height: 0.75 * this.bounds.height,
+    };
+    const { pixels } = await this.sampleRegion(
+      region,
+      Math.round(region.width / 4),
+      Math.round(region.height / 4)
+    );
+    const { moments } = await this.engine.runModel('skew', { pixels });
+    const getPhase = (index: number) =>
+      Math.atan2(getItem(moments.data, index + 1), getItem(moments.data, index));
+    // The fourth harmonic gives the document's two axes; the second tells which of them the gradients follow.
+    const axis = getPhase(2) / 4;
+    return Math.cos(getPhase(0) - 2 * axis) > 0 ? axis + Math.PI / 2 : axis;
   }
 
   /** Resamples `region` to `width` × `height` brightness values from 0 to 1. */
@@ -92,8 +114,20 @@ export class Photo {
     const isReduced = region.height / height > 1.6;
     return this.engine.runModel('sampler', {
       image: isReduced ? this.levels.half : this.levels.full,
-      transform: new this.engine.Tensor('float32', transform, [1, 2, 3]),
-      size: new this.engine.Tensor('float32', [1, 1, height, width]),
+      transform: new this.engine.Tensor('float32', transform, [2, 3]),
+      size: new this.engine.Tensor('float32', [height, width]),
     });
+  }
+
+  private async sampleLine(region: TextBox, width: number, sharpening: number) {
+    const borderedWidth = width + 2 * LINE_BORDER;
+    const borderedHeight = LINE_HEIGHT + 2 * LINE_BORDER;
+    const bordered = {
+      ...region,
+      width: (region.width * borderedWidth) / width,
+      height: (region.height * borderedHeight) / LINE_HEIGHT,
+    };
+    const { pixels } = await this.sampleRegion(bordered, borderedWidth, borderedHeight);
+    return { pixels, sharpening: new this.engine.Tensor('float32', [sharpening]) };
   }
 }

@@ -1,4 +1,4 @@
-import { findMaxBy, sortBy } from '../arrays';
+import { findMaxBy, getItem, getQuantile, sortBy } from '../arrays';
 import { fitBox } from '../detection/fitBox';
 import {
   encloseBoxes,
@@ -6,8 +6,10 @@ import {
   getCenterOffset,
   getStartOffset,
   moveBox,
+  sliceBox,
 } from '../geometry';
-import type { Page } from '../recognition/page';
+import { getCropRegion } from '../recognition/crops';
+import type { Line, Page } from '../recognition/page';
 import type { TextBox } from '../types';
 import { type MrzFormat, TD1, TD3 } from './formats';
 
@@ -16,10 +18,11 @@ export interface MrzZone {
   rows: TextBox[];
 }
 
-const MINIMUM_ROW_ASPECT_RATIO = 18;
-const MAXIMUM_CANDIDATE_COUNT = 5;
-/** Two dates with their check digits around the sex: the second row of both formats. Tolerates misread digits. */
-const DATES_PATTERN = /[\dODIilSBZG]{5,7}[^\d]?[\dODIilSBZG]{6,}/;
+const MINIMUM_ROW_ASPECT_RATIO = 15;
+const MAXIMUM_CANDIDATE_COUNT = 4;
+/** The date row has at least 15 digits, of which the quick reading may lose most. */
+const MINIMUM_DIGIT_COUNT = 5;
+const MINIMUM_TD3_TEXT_LENGTH = 26;
 
 /** Returns the row directly above (`direction` -1) or below (1) `row`. */
 function findAdjacentRow(boxes: TextBox[], row: TextBox, direction: -1 | 1): TextBox | undefined {
@@ -34,6 +37,22 @@ function findAdjacentRow(boxes: TextBox[], row: TextBox, direction: -1 | 1): Tex
     );
   });
   return findMaxBy(candidates, (box) => -Math.abs(box.width - row.width));
+}
+
+/** Returns the distance between the characters of `line`, in pixels. */
+function measurePitch({ box, glyphs }: Line): number {
+  const positions = glyphs
+    .filter(({ character }) => character !== ' ')
+    .map(({ position }) => position);
+  const spans = positions
+    .slice(4, 20)
+    .map((position, index) => position - getItem(positions, index));
+  return (getQuantile(spans, 0.5) / 4) * getCropRegion(box, 1).width;
+}
+
+/** Lengthens `row` to `width` if it is clearly shorter, as when its trailing fillers were not detected. */
+function extendRow(row: TextBox, width: number): TextBox {
+  return row.width < 0.85 * width ? sliceBox(row, 0, width / row.width) : row;
 }
 
 /** Gives a row the extent of the whole zone, since the detector can lose fillers and faint characters. */
@@ -53,8 +72,8 @@ async function fitRows(page: Page, format: MrzFormat, detectedRows: TextBox[]): 
   return rows;
 }
 
-/** Finds the row that holds the dates, and returns it with its neighbours. */
-export async function findMrzZone(page: Page): Promise<MrzZone | undefined> {
+/** Yields each long row with digits, which may be the row of the dates, together with its neighbours. */
+export async function* findMrzZones(page: Page): AsyncGenerator<MrzZone> {
   const candidates = page.boxes
     .filter((box) => getAspectRatio(box) >= MINIMUM_ROW_ASPECT_RATIO)
     .flatMap((row) => {
@@ -69,13 +88,19 @@ export async function findMrzZone(page: Page): Promise<MrzZone | undefined> {
   for (const { above, row, below } of widestFirst.slice(0, MAXIMUM_CANDIDATE_COUNT)) {
     const line = await page.readLine({ ...row, height: Math.max(row.height, row.width / 45) });
     const text = line.text.replace(/[ .]/g, '');
-    const dates = DATES_PATTERN.exec(text);
-    if (!dates || text.replace(/\D/g, '').length < 9) continue;
-    const isCardRow = dates.index < 3 && text.length < 37;
-    if (isCardRow && below)
-      return { format: TD1, rows: await fitRows(page, TD1, [above, row, below]) };
-    if (!isCardRow && /\d/.test(text.slice(18, 26)))
-      return { format: TD3, rows: await fitRows(page, TD3, [above, row]) };
+    if (text.replace(/\D/g, '').length < MINIMUM_DIGIT_COUNT) continue;
+    const pitch = measurePitch(line);
+    if (below && text.length < TD3.rowLength) {
+      yield {
+        format: TD1,
+        rows: await fitRows(page, TD1, [above, extendRow(row, TD1.rowLength * pitch), below]),
+      };
+    }
+    if (text.length >= MINIMUM_TD3_TEXT_LENGTH) {
+      yield {
+        format: TD3,
+        rows: await fitRows(page, TD3, [above, extendRow(row, TD3.rowLength * pitch)]),
+      };
+    }
   }
-  return undefined;
 }

@@ -19,7 +19,7 @@ export const TD1: MrzFormat = {
   rowLength: 30,
   rows: [
     {
-      templates: ['I<TURa99a999999<99999999999', 'axnnnxxxxxxxxxc'].map(parseTemplate),
+      templates: ['I<TURa99a999999<99999999999', 'annnnxxxxxxxxxc'].map(parseTemplate),
       fieldNames: ['documentNumber', 'nationalId'],
     },
     {
@@ -43,3 +43,7 @@ export const TD3: MrzFormat = {
     },
   ],
 };
+
+export function isNameRow({ fieldNames }: RowFormat): boolean {
+  return fieldNames.includes('surname');
+}

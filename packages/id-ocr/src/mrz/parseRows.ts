@@ -1,4 +1,4 @@
-import { type Details, type FieldName as MrzFieldName, parse, type Range } from 'mrz';
+import { type Details, type FieldName as MrzFieldName, parse, type Range, states } from 'mrz';
 
 import { getItem, sortBy } from '../arrays';
 import { parseMrzDate } from '../dates';
@@ -99,18 +99,30 @@ export function parseRows(rows: Cell[][], zone: MrzZone, currentYear: number): F
     return reading && { ...reading, isChecked: isValidNationalId(reading.value) };
   };
 
-  const issuingState = readField('issuingState');
+  const readState = (field: MrzFieldName) => {
+    const reading = readField(field);
+    return reading && reading.value in states ? reading : undefined;
+  };
+
+  const issuingState = readState('issuingState');
+  const documentNumber = readCheckedField('documentNumber', (text) => text.replace(/ /g, ''));
+  if (documentNumber && formatName === 'TD1' && issuingState?.value !== 'TUR') {
+    // A character lost before the number shifts it, and the general template cannot notice that.
+    documentNumber.confidence = getConfidence(getCells(rows, { line: 0, start: 0, end: 15 }));
+  }
+  const hasNameSeparator =
+    getDetails(details, 'firstName').start > getDetails(details, 'lastName').start;
   return {
     nationalId: issuingState?.value === 'TUR' ? readNationalId() : undefined,
     surname: readField('lastName'),
-    givenNames: readField('firstName'),
+    givenNames: hasNameSeparator ? readField('firstName') : undefined,
     birthDate: readCheckedField('birthDate', (text) => parseMrzDate(text, currentYear)),
-    documentNumber: readCheckedField('documentNumber', (text) => text.replace(/ /g, '')),
+    documentNumber,
     expiryDate: readCheckedField('expirationDate', (text) =>
       parseMrzDate(text, currentYear + MAXIMUM_VALIDITY_YEARS)
     ),
     sex: readField('sex'),
-    nationality: readField('nationality'),
+    nationality: readState('nationality'),
     issuingState,
   };
 }

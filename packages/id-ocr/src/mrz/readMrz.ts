@@ -1,35 +1,74 @@
-import { getItem } from '../arrays';
+import { getItem, getQuantile, sumBy } from '../arrays';
 import { getReliability } from '../fields';
 import type { Photo } from '../inference/photo';
-import { type Crop, recognizeBox } from '../recognition/crops';
 import { getText } from '../recognition/ctc';
 import type { FieldName, FieldReadings } from '../types';
-import { type Cell, decodeRow } from './decodeRow';
+import { type Cell, decodeRow, FILLER } from './decodeRow';
 import type { MrzZone } from './findZone';
+import { isNameRow } from './formats';
 import { parseRows, repairRows } from './parseRows';
+import { recognizeRow, type RowCrop } from './recognizeRow';
 
 export interface MrzReading {
   lines: string[];
   fields: FieldReadings;
 }
 
-const FIRST_CROP: Crop = { recognizer: 'latinRecognizer', heightRatio: 1.6, stretch: 0.8 };
-const RETRY_CROPS: Crop[] = [
-  { recognizer: 'latinRecognizer', heightRatio: 1.4, stretch: 0.9 },
-  { recognizer: 'latinRecognizer', heightRatio: 1.9, stretch: 1.05 },
-];
-const DECISIVE_RELIABILITY = 0.8;
+const CLOSE_CROP: RowCrop = {
+  recognizer: 'latinRecognizer',
+  heightRatio: 1.5,
+  stretch: 0.78,
+  sharpening: 3,
+  isSegmented: false,
+};
+const DISTANT_CROP: RowCrop = { ...CLOSE_CROP, heightRatio: 2.15, stretch: 1.08 };
+const SEGMENTED_CROP: RowCrop = {
+  ...CLOSE_CROP,
+  heightRatio: 1.8,
+  stretch: 1,
+  sharpening: 2,
+  isSegmented: true,
+};
+/** In pixels. For smaller characters, a close crop magnifies the noise to the size of strokes. */
+const MINIMUM_CLOSE_CROP_PITCH = 24;
+const DECISIVE_RELIABILITY = 0.75;
+const DATE_ROW_INDEX = 1;
+/** A reading that lost characters is no less confident of the others, so each one adds to its score. */
+const SCORE_PER_CHARACTER = 0.04;
 
-/** Reads each row once, then again in other crops for as long as one of its fields fails its check. */
+/** Text that is not an MRZ fits a template only with improbable characters. */
+function fitsTemplate(row: Cell[]): boolean {
+  const confidences = row.slice(0, row.length / 2).map(({ confidence }) => confidence);
+  return getQuantile(confidences, 0.25) >= 0.3;
+}
+
+function countClearCharacters(row: Cell[]): number {
+  return row.filter(({ character, confidence }) => character !== FILLER && confidence > 0.5).length;
+}
+
+/**
+ * Reads each row once, then in other crops for as long as one of its fields is doubtful.
+ * Returns undefined if `zone` holds other text.
+ */
 export async function readMrz(
   photo: Photo,
   zone: MrzZone,
   currentYear: number
-): Promise<MrzReading> {
+): Promise<MrzReading | undefined> {
   const { format } = zone;
-  const readRow = async (index: number, crop: Crop) => {
-    const lattice = await recognizeBox(photo, getItem(zone.rows, index), crop);
-    return decodeRow(lattice, getItem(format.rows, index), format.rowLength);
+  const isLarge = getItem(zone.rows, DATE_ROW_INDEX).height >= MINIMUM_CLOSE_CROP_PITCH;
+  const firstCrop = isLarge ? CLOSE_CROP : DISTANT_CROP;
+  const retryCrops = [SEGMENTED_CROP, isLarge ? DISTANT_CROP : CLOSE_CROP];
+
+  const readRow = async (index: number, crop: RowCrop) => {
+    const rowFormat = getItem(format.rows, index);
+    const lattice = await recognizeRow(
+      photo,
+      getItem(zone.rows, index),
+      crop,
+      isNameRow(rowFormat)
+    );
+    return decodeRow(lattice, rowFormat, format.rowLength);
   };
   const getReliabilities = (rows: Cell[][], names: FieldName[]) => {
     const fields = parseRows(rows, zone, currentYear);
@@ -39,14 +78,20 @@ export async function readMrz(
       .map((name) => getReliability(fields[name]));
   };
 
+  let dateRow = await readRow(DATE_ROW_INDEX, firstCrop);
+  if (!fitsTemplate(dateRow)) dateRow = await readRow(DATE_ROW_INDEX, SEGMENTED_CROP);
+  if (!fitsTemplate(dateRow)) return undefined;
+
   let rows: Cell[][] = [];
-  for (const index of format.rows.keys()) rows.push(await readRow(index, FIRST_CROP));
+  for (const index of format.rows.keys())
+    rows.push(index === DATE_ROW_INDEX ? dateRow : await readRow(index, firstCrop));
   rows = repairRows(rows);
 
   for (const [index, { fieldNames }] of format.rows.entries()) {
     const getScore = (candidate: Cell[][]) =>
-      getReliabilities(candidate, fieldNames).reduce((sum, value) => sum + value);
-    for (const crop of RETRY_CROPS) {
+      sumBy(getReliabilities(candidate, fieldNames), Number) +
+      SCORE_PER_CHARACTER * countClearCharacters(getItem(candidate, index));
+    for (const crop of retryCrops) {
       if (Math.min(...getReliabilities(rows, fieldNames)) >= DECISIVE_RELIABILITY) break;
       const retriedRow = await readRow(index, crop);
       const candidate = repairRows(

@@ -53,8 +53,9 @@ export class Page {
     const glyphs = decodeGreedily(
       await recognizeBox(this.photo, box, {
         recognizer: this.recognizer,
-        heightRatio: 1.7,
-        stretch: 1,
+        heightRatio: 2.1,
+        stretch: 1.1,
+        sharpening: 3,
       })
     );
     return { box, text: getText(glyphs), glyphs };
@@ -62,7 +63,7 @@ export class Page {
 }
 
 /** Returns the part of `line` that matches `pattern`, for a value that was detected together with its neighbour. */
-export function locateMatch({ box, text, glyphs }: Line, pattern: RegExp): TextBox | undefined {
+function locateMatch({ box, text, glyphs }: Line, pattern: RegExp): TextBox | undefined {
   const match = pattern.exec(text);
   if (!match) return undefined;
   const endIndex = match.index + match[0].length;
@@ -75,4 +76,8 @@ export function locateMatch({ box, text, glyphs }: Line, pattern: RegExp): TextB
       ? getItem(glyphs, endIndex - 1).position + halfHeight
       : 1 - halfHeight;
   return sliceBox(region, start, end);
+}
+
+export function locateMatches(lines: Line[], pattern: RegExp): TextBox[] {
+  return lines.flatMap((line) => locateMatch(line, pattern) ?? []);
 }

@@ -1,0 +1,31 @@
+import { getText } from '../src/recognition/ctc';
+import { decodeTemplate, parseTemplate } from '../src/recognition/template';
+import { createLattice, type Frame } from './lattices';
+
+function decodeFrames(frames: Iterable<Frame>, pattern: string, tailCharacters = ''): string {
+  return getText(decodeTemplate(createLattice(frames), parseTemplate(pattern), tailCharacters));
+}
+
+test('reads a lookalike as the kind of character that its position requires', () => {
+  expect(decodeFrames('_0_O_I_', 'a99')).toBe('O01');
+});
+
+test('recovers a character that was less probable than the blank', () => {
+  expect(decodeFrames(['1', '_', { _: 0.7, 2: 0.3 }, '_', '3', '_'], '999')).toBe('123');
+});
+
+test('splits a doubled digit that has no blank between its halves', () => {
+  expect(decodeFrames(['4', { 4: 0.6, _: 0.4 }, '4', '7', '_'], '999')).toBe('447');
+});
+
+test('skips the separators of a date', () => {
+  expect(decodeFrames('08.02.1984_', '99999999')).toBe('08021984');
+});
+
+test('continues after the template with the tail characters', () => {
+  expect(decodeFrames('1_A_B_A_', '9', 'AB')).toBe('1ABA');
+});
+
+test('returns nothing when there are too few frames for the template', () => {
+  expect(decodeFrames('12', '99999')).toBe('');
+});
