@@ -1,14 +1,21 @@
 import { render } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
 import { createRef, useImperativeHandle as mockUseImperativeHandle, type Ref } from 'react';
+import { Platform } from 'react-native';
 
 import type { CardCameraHandle } from '../camera';
-import { CardCamera } from './CardCamera';
+import { cameraPermission, CardCamera } from './CardCamera';
 
 const mockDeleteFile = jest.fn();
 const mockCrop = jest.fn();
+const mockGetPhotoSize = jest.fn<{ width: number; height: number }, []>();
 const mockSaveImage = jest.fn();
 
 jest.mock('expo-camera', () => ({
+  Camera: {
+    getCameraPermissionsAsync: () => Promise.resolve({ granted: true }),
+    requestCameraPermissionsAsync: jest.fn(),
+  },
   CameraView: ({ ref }: { ref: Ref<unknown> }) => {
     mockUseImperativeHandle(ref, () => ({
       takePictureAsync: () => Promise.resolve({ uri: 'file:///original.jpg' }),
@@ -29,8 +36,7 @@ jest.mock('expo-image-manipulator', () => ({
       release: jest.fn(),
       renderAsync: () =>
         Promise.resolve({
-          width: 3000,
-          height: 4000,
+          ...mockGetPhotoSize(),
           release: jest.fn(),
           saveAsync: mockSaveImage,
         }),
@@ -45,24 +51,50 @@ function takePhoto() {
 }
 
 beforeEach(() => {
+  mockGetPhotoSize.mockReturnValue({ width: 3000, height: 4000 });
   mockSaveImage.mockResolvedValue({ uri: 'file:///cropped.jpg' });
 });
 
-test('keeps only the band that the preview shows', async () => {
-  await takePhoto();
-
-  expect(mockCrop).toHaveBeenCalledWith({ originX: 0, originY: 875, width: 3000, height: 2250 });
+test('does not request a permission that is already granted', async () => {
+  expect(await cameraPermission.request()).toBe(true);
+  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
 
-test('leaves no file once the caller has deleted the photo', async () => {
-  (await takePhoto())?.deleteFile();
+test('on iOS, returns the photo that the library cropped', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
 
-  expect(mockDeleteFile.mock.calls).toEqual([['file:///original.jpg'], ['file:///cropped.jpg']]);
+  expect((await takePhoto())?.uri).toBe('file:///original.jpg');
 });
 
-test('deletes the original when cropping fails', async () => {
-  mockSaveImage.mockRejectedValue(new Error('disk full'));
+describe('on Android', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
 
-  await expect(takePhoto()).rejects.toThrow('disk full');
-  expect(mockDeleteFile).toHaveBeenCalledWith('file:///original.jpg');
+  test('keeps only the band that the preview shows', async () => {
+    await takePhoto();
+
+    expect(mockCrop).toHaveBeenCalledWith({ originX: 0, originY: 875, width: 3000, height: 2250 });
+  });
+
+  test('keeps a vertical band when the phone is tilted sideways', async () => {
+    mockGetPhotoSize.mockReturnValue({ width: 4000, height: 3000 });
+
+    await takePhoto();
+
+    expect(mockCrop).toHaveBeenCalledWith({ originX: 875, originY: 0, width: 2250, height: 3000 });
+  });
+
+  test('leaves no file once the caller has deleted the photo', async () => {
+    (await takePhoto())?.deleteFile();
+
+    expect(mockDeleteFile.mock.calls).toEqual([['file:///original.jpg'], ['file:///cropped.jpg']]);
+  });
+
+  test('deletes the original when cropping fails', async () => {
+    mockSaveImage.mockRejectedValue(new Error('disk full'));
+
+    await expect(takePhoto()).rejects.toThrow('disk full');
+    expect(mockDeleteFile).toHaveBeenCalledWith('file:///original.jpg');
+  });
 });

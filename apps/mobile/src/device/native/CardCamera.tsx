@@ -1,9 +1,9 @@
-import { PHOTO_LONG_SIDE } from '@miyar/id-ocr';
+import { getReadingSize } from '@miyar/id-ocr';
 import { Camera, CameraView } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { CameraPermission, CardCameraProps, TemporaryPhoto } from '../camera';
 
@@ -11,10 +11,18 @@ import type { CameraPermission, CardCameraProps, TemporaryPhoto } from '../camer
 const PHOTO_DIRECTORY_NAMES = ['Camera', 'ImageManipulator'];
 const PHOTO_ASPECT_RATIO = 4 / 3;
 const JPEG_QUALITY = 0.92;
+/** Android selects the closest supported size. Its default, the largest, is slow and aliases when scaled. */
+const ANDROID_PICTURE_SIZE = '2592x1944';
+
+async function isCameraGranted(): Promise<boolean> {
+  return (await Camera.getCameraPermissionsAsync()).granted;
+}
 
 export const cameraPermission: CameraPermission = {
-  request: async () => (await Camera.requestCameraPermissionsAsync()).granted,
-  isGranted: async () => (await Camera.getCameraPermissionsAsync()).granted,
+  // On Android a request can move the app to the background even when no prompt is shown.
+  request: async () =>
+    (await isCameraGranted()) || (await Camera.requestCameraPermissionsAsync()).granted,
+  isGranted: isCameraGranted,
 };
 
 /** Deletes the unencrypted photos that remain when the app is killed during a scan. */
@@ -25,19 +33,30 @@ export function deleteTemporaryPhotos(): void {
   }
 }
 
-/** Keeps the middle band of an upright photo, which is the part that the landscape preview shows. */
+/**
+ * Returns the band that the preview shows, which spans the photo's short side. A photo is rotated
+ * by the phone's tilt although the screen is not, so the band can be horizontal or vertical.
+ */
+function getPreviewBand(photoWidth: number, photoHeight: number) {
+  const thickness = Math.floor(Math.min(photoWidth, photoHeight) / PHOTO_ASPECT_RATIO);
+  const isPortrait = photoWidth < photoHeight;
+  const width = isPortrait ? photoWidth : thickness;
+  const height = isPortrait ? thickness : photoHeight;
+  return {
+    originX: Math.floor((photoWidth - width) / 2),
+    originY: Math.floor((photoHeight - height) / 2),
+    width,
+    height,
+  };
+}
+
 async function cropToPreview(sourceUri: string): Promise<TemporaryPhoto> {
   const context = ImageManipulator.manipulate(sourceUri);
   const source = await context.renderAsync();
-  const height = Math.min(source.height, Math.floor(source.width / PHOTO_ASPECT_RATIO));
+  const band = getPreviewBand(source.width, source.height);
   const cropped = await context
-    .crop({
-      originX: 0,
-      originY: Math.floor((source.height - height) / 2),
-      width: source.width,
-      height,
-    })
-    .resize({ width: PHOTO_LONG_SIDE })
+    .crop(band)
+    .resize(getReadingSize(band.width, band.height))
     .renderAsync();
   const { uri } = await cropped.saveAsync({ compress: JPEG_QUALITY });
   for (const nativeObject of [cropped, source, context]) nativeObject.release();
@@ -54,7 +73,9 @@ export function CardCamera({ ref, isTorchOn, onReady, onError }: CardCameraProps
         quality: JPEG_QUALITY,
         shutterSound: false,
       });
-      return cropToPreview(uri).finally(() => new File(uri).delete());
+      const deleteFile = () => new File(uri).delete();
+      // On iOS the library has already cropped the photo to the preview.
+      return Platform.OS === 'ios' ? { uri, deleteFile } : cropToPreview(uri).finally(deleteFile);
     },
   }));
 
@@ -65,6 +86,7 @@ export function CardCamera({ ref, isTorchOn, onReady, onError }: CardCameraProps
       enableTorch={isTorchOn}
       onCameraReady={onReady}
       onMountError={onError}
+      pictureSize={Platform.OS === 'android' ? ANDROID_PICTURE_SIZE : undefined}
       style={StyleSheet.absoluteFill}
     />
   );
