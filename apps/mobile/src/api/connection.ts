@@ -12,8 +12,9 @@ export function connectApi({ apiUrl, network }: Adapters): void {
   httpClient.defaults.baseURL = apiUrl;
   onlineManager.setEventListener((setOnline) => network.subscribe(setOnline));
   focusManager.setEventListener((setFocused) => {
+    // iOS is `inactive` under Face ID, the NFC sheet and permission prompts, which need no refetch.
     const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active')
+      setFocused(state !== 'background')
     );
     return () => subscription.remove();
   });

@@ -2,6 +2,9 @@ import { Platform } from 'react-native';
 import NfcManager, { NfcError, NfcTech } from 'react-native-nfc-manager';
 
 import { nfc } from './nfc';
+import { security } from './security';
+
+jest.mock('./security', () => ({ security: { setHiddenInAppSwitcher: jest.fn() } }));
 
 jest.mock('react-native-nfc-manager', () => {
   const { NativeModules } = jest.requireActual<{ NativeModules: Record<string, unknown> }>(
@@ -144,6 +147,14 @@ describe('iOS', () => {
     expect(manager.requestTechnology.mock.calls).toEqual([
       ['IsoDep', { alertMessage: 'Hold the card' }],
     ]);
+  });
+
+  test('suspends the app switcher blur only while the sheet is open', async () => {
+    const { session } = await connectToCard();
+
+    await session.close();
+
+    expect(jest.mocked(security.setHiddenInAppSwitcher).mock.calls).toEqual([[false], [true]]);
   });
 
   test('reconnects inside the open sheet', async () => {

@@ -2,6 +2,7 @@ import NfcManager, { NfcError, NfcEvents, NfcTech } from 'react-native-nfc-manag
 
 import { NfcSessionError, type NfcErrorCode, type NfcSession } from '../nfc';
 import { createTransport } from './nfcTransport';
+import { security } from './security';
 
 const ERROR_CODES: readonly [typeof NfcError.NfcErrorBase, NfcErrorCode][] = [
   [NfcError.UserCancel, 'cancelled'],
@@ -35,6 +36,8 @@ export function createIosSession(): NfcSession {
       return NfcManager.restartTechnologyRequestIOS();
     }
     hasSheet = true;
+    // The sheet makes the app inactive, which would blur the instructions behind it.
+    void security.setHiddenInAppSwitcher(false);
     // Only this event tells why the sheet closed during a read. It has no error for Cancel.
     NfcManager.setEventListener(NfcEvents.SessionClosed, (error?: NfcError.NfcErrorBase) => {
       closingError = error ?? new NfcError.UserCancel();
@@ -51,6 +54,7 @@ export function createIosSession(): NfcSession {
     },
     showMessage,
     async close(errorMessage) {
+      if (hasSheet) void security.setHiddenInAppSwitcher(true);
       NfcManager.setEventListener(NfcEvents.SessionClosed, null);
       if (errorMessage === undefined) await NfcManager.cancelTechnologyRequest();
       else await NfcManager.invalidateSessionWithErrorIOS(errorMessage).catch(ignoreClosedSheet);
