@@ -6,6 +6,9 @@ import { useSessionStore } from '@/session';
 
 import * as sessionServices from './services.registry';
 
+// From iOS 26 the back swipe starts anywhere by default, so a signature stroke would trigger it.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function SignedInLayout() {
   const isSignedIn = useSessionStore(({ session }) => session !== null);
 
@@ -14,7 +17,7 @@ export function SignedInLayout() {
   return (
     <AppLock>
       <BottomSheetModalProvider>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={screenOptions}>
           <Stack.Screen name="(tabs)" />
         </Stack>
         {Object.entries(sessionServices).map(([name, Service]) => (
