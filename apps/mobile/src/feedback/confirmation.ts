@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export interface Confirmation {
@@ -20,6 +21,8 @@ export const useConfirmationStore = create<{ queue: readonly PendingConfirmation
 
 /** Shows a dialog and resolves with the user's answer. Concurrent requests are shown in order. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  // The keyboard is a window above the dialog, and would cover its buttons.
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     useConfirmationStore.setState(({ queue }) => ({
       queue: [...queue, { ...confirmation, resolve }],
