@@ -22,6 +22,19 @@ export function parseDecimal(text: string, language: Language): string | undefin
   return Big(compactText.replaceAll(notation.group, '').replace(notation.decimal, '.')).toFixed();
 }
 
+/** If `text` is `previousText` plus one `.` or `,`, makes that the decimal separator of `language`. */
+export function localizeTypedSeparator(
+  previousText: string,
+  text: string,
+  language: Language
+): string {
+  return text.replace(/[.,]/g, (separator, index: number) =>
+    text.slice(0, index) + text.slice(index + 1) === previousText
+      ? notations[language].decimal
+      : separator
+  );
+}
+
 export interface DecimalFormat {
   /** Pads the fraction with zeros to this length. The default is 0. */
   readonly minDecimals?: number;

@@ -5,6 +5,7 @@ import { useAdapters } from '@/device/adapters';
 import { fontFamilies, textVariants, useColors, useScheme } from '@/theme';
 
 import { MAX_FONT_SCALE } from '../content/Text';
+import { useIosNumberPadProps } from './useIosNumberPadProps';
 
 export const IsInSheetContext = createContext(false);
 
@@ -18,6 +19,7 @@ export function BareInput({ isMonospaced = false, style, ...inputProps }: BareIn
   const { SheetTextInput } = useAdapters();
   const colors = useColors();
   const scheme = useScheme();
+  const numberPadProps = useIosNumberPadProps(inputProps);
   const Component = use(IsInSheetContext) ? SheetTextInput : TextInput;
   return (
     <Component
@@ -27,6 +29,7 @@ export function BareInput({ isMonospaced = false, style, ...inputProps }: BareIn
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textTertiary}
       {...inputProps}
+      {...numberPadProps}
       style={[
         {
           flex: 1,

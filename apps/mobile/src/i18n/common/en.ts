@@ -26,6 +26,7 @@ export const en = {
   saved: 'Saved',
   search: 'Search',
   select: 'Select',
+  send: 'Send',
   share: 'Share',
   show: 'Show',
   today: 'Today',

@@ -28,6 +28,7 @@ export const tr: typeof en = {
   saved: 'Kaydedildi',
   search: 'Ara',
   select: 'Seçin',
+  send: 'Gönder',
   share: 'Paylaş',
   show: 'Göster',
   today: 'Bugün',
