@@ -1,8 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { DehydrateOptions, InfiniteData } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
@@ -23,6 +23,26 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
 function keepFirstPage(data: unknown): unknown {
   if (!isInfiniteData(data)) return data;
   return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
+const dehydrateOptions: DehydrateOptions = {
+  shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted === true && state.data !== undefined,
+  shouldDehydrateMutation: () => false,
+  serializeData: keepFirstPage,
+};
+
+/**
+ * Calls `listener` when a persisted query's data changes. The library would save on every cache
+ * event, and each save blocks the JavaScript thread while it encrypts all persisted queries.
+ */
+function subscribeToDataChanges(listener: () => void): () => void {
+  const dataByQuery = new WeakMap<object, unknown>();
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    const data: unknown = type === 'removed' ? undefined : query.state.data;
+    if (query.meta?.isPersisted !== true || dataByQuery.get(query) === data) return;
+    dataByQuery.set(query, data);
+    listener();
+  });
 }
 
 /**
@@ -57,15 +77,9 @@ export async function startQueryPersistence(userId: string): Promise<() => void>
     // The library has deleted the unreadable cache, and the queries will be fetched again.
   }
 
-  const unsubscribe = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.isPersisted === true && state.data !== undefined,
-      shouldDehydrateMutation: () => false,
-      serializeData: keepFirstPage,
-    },
-  });
+  const unsubscribe = subscribeToDataChanges(
+    () => void persistQueryClientSave({ ...options, dehydrateOptions })
+  );
 
   return () => {
     isStopped = true;

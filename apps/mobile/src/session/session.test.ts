@@ -56,6 +56,17 @@ test('restores a query that opted in to persistence', async () => {
   expect(queryClient.getQueryData(['list'])).toEqual(['row']);
 });
 
+test('does not encrypt the cache again after a refetch that changed nothing', async () => {
+  await fetchPersistedList();
+  await advanceTime(2 * PERSIST_THROTTLE_MS);
+  const writeValue = jest.spyOn(encryptedDatabase, 'set');
+
+  await fetchPersistedList();
+  await advanceTime(2 * PERSIST_THROTTLE_MS);
+
+  expect(writeValue).not.toHaveBeenCalled();
+});
+
 test('does not persist other queries', async () => {
   await queryClient.query({ queryKey: ['detail'], queryFn: () => '10000000146' });
 

@@ -4,6 +4,16 @@ import { StyleSheet } from 'react-native';
 
 const PNG_FIRST_BYTE = 0x89;
 
+/** Several field crops show one photo, and encoding it blocks the JavaScript thread. */
+const dataUrlCache = new WeakMap<Uint8Array, string>();
+
+function getDataUrl(bytes: Uint8Array): string {
+  const mediaType = bytes[0] === PNG_FIRST_BYTE ? 'image/png' : 'image/jpeg';
+  const dataUrl = dataUrlCache.get(bytes) ?? `data:${mediaType};base64,${base64.encode(bytes)}`;
+  dataUrlCache.set(bytes, dataUrl);
+  return dataUrl;
+}
+
 interface PrivateImageProps {
   /** A JPEG or PNG. */
   readonly bytes: Uint8Array;
@@ -13,10 +23,9 @@ interface PrivateImageProps {
 
 /** An image that fills its parent and never enters the phone's image caches. */
 export function PrivateImage({ bytes, label, fit = 'contain' }: PrivateImageProps) {
-  const uri = `data:image/${bytes[0] === PNG_FIRST_BYTE ? 'png' : 'jpeg'};base64,${base64.encode(bytes)}`;
   return (
     <Image
-      source={{ uri }}
+      source={{ uri: getDataUrl(bytes) }}
       accessibilityLabel={label}
       cachePolicy="none"
       contentFit={fit}
