@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ChipCheck } from '@/api';
-import type { ChipResult } from '@/features/chip';
+import type { ChipResult } from '@/features/chipScan';
 import {
   advanceTime,
   createTestNfc,

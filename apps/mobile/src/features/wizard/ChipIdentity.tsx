@@ -1,7 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 
 import { Button } from '@/components';
-import { ChipSummary } from '@/features/chip';
+import { ChipSummary } from '@/features/chipScan';
 import { isDocumentExpired } from '@/features/identity';
 import { requestConfirmation } from '@/feedback';
 import { useTranslation } from '@/i18n';

@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import type { Identity } from '@/api';
 import { DocumentScanner, type DocumentScan } from '@/features/cardScan';
-import { ChipFlow, useIsNfcSupported, type ChipCapture, type FrameProps } from '@/features/chip';
+import { useIsNfcSupported } from '@/features/chip';
+import { ChipFlow, type ChipCapture, type FrameProps } from '@/features/chipScan';
 import { createLocalFile, type LocalFile } from '@/features/sync';
 import { useProfile } from '@/session';
 import { ThemeScope } from '@/theme';

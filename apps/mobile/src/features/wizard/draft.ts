@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { FileKind, Identity, SkippableField, Verification, VerificationFields } from '@/api';
-import type { ChipCapture, ChipResult } from '@/features/chip';
+import type { ChipCapture, ChipResult } from '@/features/chipScan';
 import type { LocalFile, QueueItem } from '@/features/sync';
 
 export const SKIPPABLE_FIELDS: readonly SkippableField[] = ['address', 'occupation', 'phone'];

@@ -4,6 +4,7 @@ import { getRandomValues } from 'expo-crypto';
 import { useState } from 'react';
 
 import { SideScanner, type SideCapture } from '@/features/cardScan';
+import { takeChallenge, useChallengeRefill } from '@/features/chip';
 import { playHaptic, showToast } from '@/feedback';
 import { useSchemaForm } from '@/forms';
 import { useTranslation } from '@/i18n';
@@ -12,7 +13,6 @@ import { ThemeScope } from '@/theme';
 
 import { AccessForm } from './AccessForm';
 import type { ChipCapture } from './capture';
-import { takeChallenge, useChallengeRefill } from './challenges';
 import type { Failure } from './failures';
 import { FailureView } from './FailureView';
 import type { FrameComponent } from './frame';

@@ -3,11 +3,11 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { View } from 'react-native';
 
 import { Notice, RowGroup, StepHeading, Text, ValueRow } from '@/components';
+import { OutcomeNotice } from '@/features/chip';
 import { formatFullName, listFieldValues, PrivateImage } from '@/features/identity';
 import { useTranslation } from '@/i18n';
 
 import type { ChipCapture } from './capture';
-import { OutcomeNotice } from './Outcome';
 
 /** Shows the read-only identity from a chip, and whether the chip is genuine. */
 export function ChipSummary({ identity, chip: { check, portrait } }: ChipCapture) {
