@@ -60,6 +60,7 @@ CREATE TABLE account_entries (
     created_at        timestamptz NOT NULL
 );
 CREATE INDEX ON account_entries (contact_id, branch_id, sequence_no);
+CREATE INDEX ON account_entries (contact_id, created_at);
 CREATE UNIQUE INDEX ON account_entries (document_id, kind) WHERE document_id IS NOT NULL AND reversed_entry_id IS NULL;
 CREATE TRIGGER protect_entries BEFORE UPDATE OR DELETE ON account_entries
     FOR EACH ROW EXECUTE FUNCTION reject_change();

@@ -15,6 +15,7 @@ CREATE TABLE beneficial_owners (
     share_percent numeric(5, 2)
 );
 CREATE INDEX ON beneficial_owners (contact_id);
+CREATE INDEX ON beneficial_owners (national_id);
 
 -- The threshold is from Decision 11845 and the cash limit from VUK communiqué 459. No legal text
 -- defines the window within which transactions are linked.

@@ -76,7 +76,7 @@ func MatchParties(ctx context.Context, db database.Querier, orgID uuid.UUID, par
 	foldedNames := lo.Map(parties, func(party Party, _ int) string { return turkish.FoldText(party.Name) })
 	rows, err := store.New(db).ListPartyCandidates(ctx, store.ListPartyCandidatesParams{
 		OrgID:       orgID,
-		FoldedNames: foldedNames,
+		FoldedNames: lo.Reject(foldedNames, func(_ string, index int) bool { return turkish.IsValidTaxID(parties[index].TaxID) }),
 		TaxIds:      lo.Map(parties, func(party Party, _ int) string { return party.TaxID }),
 	})
 	if err != nil {

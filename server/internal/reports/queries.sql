@@ -1,4 +1,5 @@
 -- name: ListTotals :many
+-- Here and in ListLines, the ordered subquery keeps the planner from scanning the lines of all years.
 -- A purchase by voucher carries no VAT, so its sale_treatment is empty whatever the product's is.
 SELECT b.id AS branch_id, b.name AS branch_name,
     (CASE WHEN d.doc_type = 'invoice' THEN l.tax_treatment ELSE '' END)::text AS sale_treatment,
@@ -6,7 +7,7 @@ SELECT b.id AS branch_id, b.name AS branch_name,
     sum(l.tax_base)::numeric AS tax_base, sum(l.vat_amount)::numeric AS vat_amount,
     sum(l.withholding_amount)::numeric AS withholding_amount
 FROM documents d
-JOIN document_lines l ON l.document_id = d.id
+CROSS JOIN LATERAL (SELECT * FROM document_lines line WHERE line.document_id = d.id ORDER BY line.line_index) l
 JOIN branches b ON b.id = d.branch_id
 WHERE d.org_id = @org_id AND d.issued_at >= @start_time::timestamptz AND d.issued_at < @end_time::timestamptz
     AND d.branch_id = ANY(@branch_ids::uuid[]) AND d.status = 'issued' AND d.doc_type <> 'dispatch'
@@ -19,7 +20,7 @@ SELECT d.id, d.issued_at, d.series_kind, d.number, b.name AS branch_name,
     (CASE WHEN d.doc_type = 'invoice' THEN l.tax_treatment ELSE '' END)::text AS sale_treatment,
     l.product_name, l.grams, l.amount, l.tax_base, l.vat_rate, l.vat_amount, l.withholding_amount
 FROM documents d
-JOIN document_lines l ON l.document_id = d.id
+CROSS JOIN LATERAL (SELECT * FROM document_lines line WHERE line.document_id = d.id ORDER BY line.line_index) l
 JOIN branches b ON b.id = d.branch_id
 WHERE d.org_id = @org_id AND d.issued_at >= @start_time::timestamptz AND d.issued_at < @end_time::timestamptz
     AND d.branch_id = ANY(@branch_ids::uuid[]) AND d.status = @status AND d.doc_type <> 'dispatch'
