@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import { useIsFocused } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -50,7 +49,7 @@ export function PreviewStep({ setup, form, original, onBack, onIssue }: PreviewS
   const { submit, isSubmitting, error } = useSubmit(form, onIssue);
   const contactQuery = useCheckedContact(original.contact_id, docType === 'invoice');
   const lineValues = useWatch({ control: form.control, name: 'lines' });
-  useAndroidBack(useIsFocused(), onBack);
+  useAndroidBack(true, onBack);
 
   const hasPrices = docType !== 'dispatch';
   const entries = original.lines.map((originalLine, index) => {
