@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { router, Stack, type Href } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -67,7 +67,14 @@ async function renderRoutes(
 
   const view = renderRouter(routes, { initialUrl, wrapper: AdaptersProvider });
   await advanceTime(0);
-  return { user: userEvent.setup(), adapters, getUrl: () => view.getPathnameWithParams() };
+  const user = userEvent.setup();
+
+  async function pressButton(name: string | RegExp) {
+    await user.press(await screen.findByRole('button', { name }));
+    await advanceTime(0);
+  }
+
+  return { user, pressButton, adapters, getUrl: () => view.getPathnameWithParams() };
 }
 
 /** Renders the app's real routes at `url`. Timers are fake. */

@@ -39,15 +39,10 @@ async function renderFlow(options: Parameters<typeof renderScreen>[1] = {}) {
   const nfc = createTestNfc(session);
   const onComplete = jest.fn<undefined, [ChipCapture]>();
   const onUseCamera = jest.fn();
-  const { user } = await renderScreen(
+  const { user, pressButton } = await renderScreen(
     <ChipFlow Frame={Frame} onBack={jest.fn()} onUseCamera={onUseCamera} onComplete={onComplete} />,
     { adapters: { nfc }, ...options }
   );
-
-  async function pressButton(name: string | RegExp) {
-    await user.press(await screen.findByRole('button', { name }));
-    await advanceTime(0);
-  }
 
   async function startReading(documentNumber = 'A58F69537') {
     await user.paste(screen.getByLabelText('Document no'), documentNumber);

@@ -30,7 +30,7 @@ async function startContactFromSearch(search: string) {
   return user;
 }
 
-it('shows the selected contact', async () => {
+test('shows the selected contact', async () => {
   const user = await openPicker();
 
   await user.press(await screen.findByRole('radio', { name: /Ayşe Yıldırım/ }));
@@ -38,7 +38,7 @@ it('shows the selected contact', async () => {
   expect(await screen.findByRole('button', { name: 'Buyer: Ayşe Yıldırım' })).toBeOnTheScreen();
 });
 
-it('creates and selects a contact from the searched name and a tax ID', async () => {
+test('creates and selects a contact from the searched name and a tax ID', async () => {
   const requests = mockApi('post', '/contacts', contact);
   const user = await startContactFromSearch('Ayşe Yıldırım');
 
@@ -49,7 +49,7 @@ it('creates and selects a contact from the searched name and a tax ID', async ()
   expect(requests[0]?.body).toMatchObject({ name: 'Ayşe Yıldırım', tax_id: '10000000146' });
 });
 
-it('rejects a tax ID with a wrong check digit', async () => {
+test('rejects a tax ID with a wrong check digit', async () => {
   const user = await startContactFromSearch('12345678901');
 
   await user.press(screen.getByRole('button', { name: 'Save and select' }));
@@ -57,7 +57,7 @@ it('rejects a tax ID with a wrong check digit', async () => {
   expect(await screen.findByText(/fails the checksum/)).toBeOnTheScreen();
 });
 
-it('shows a duplicate tax ID under its field', async () => {
+test('shows a duplicate tax ID under its field', async () => {
   mockApi(
     'post',
     '/contacts',
@@ -71,7 +71,7 @@ it('shows a duplicate tax ID under its field', async () => {
   expect(await screen.findByText('Another record already has this value.')).toBeOnTheScreen();
 });
 
-it('keeps a half-typed contact when the sheet is closed and reopened', async () => {
+test('keeps a half-typed contact when the sheet is closed and reopened', async () => {
   const user = await startContactFromSearch('');
   await user.paste(screen.getByLabelText('Name'), 'Derya');
 

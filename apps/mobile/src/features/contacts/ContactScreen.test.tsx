@@ -40,7 +40,7 @@ beforeEach(() => {
   });
 });
 
-it.each([
+test.each([
   ['250', 'Owes you'],
   ['-250', 'You owe'],
   ['0', 'Settled'],
@@ -52,7 +52,7 @@ it.each([
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });
 
-it('lets a manager reverse a payment after a confirmation', async () => {
+test('lets a manager reverse a payment after a confirmation', async () => {
   const requests = mockApi('post', '/account-entries/{id}/reversal', undefined);
   const { user } = await renderScreen(<ContactScreen />, { params });
 
@@ -63,7 +63,7 @@ it('lets a manager reverse a payment after a confirmation', async () => {
   await waitFor(() => expect(requests[0]?.path).toEqual({ id: payment.id }));
 });
 
-it('hides the reversal from staff', async () => {
+test('hides the reversal from staff', async () => {
   const { user } = await renderScreen(<ContactScreen />, { params, profile: staffProfile });
 
   await user.press(await screen.findByRole('button', { name: /Payment/ }));
@@ -72,7 +72,7 @@ it('hides the reversal from staff', async () => {
   expect(screen.queryByRole('button', { name: 'Reverse entry' })).toBeNull();
 });
 
-it('shows the result of the registration check', async () => {
+test('shows the result of the registration check', async () => {
   const checkedContact = buildContact({
     einvoice_registered: false,
     checked_at: payment.created_at,
@@ -87,7 +87,7 @@ it('shows the result of the registration check', async () => {
   expect(await screen.findByText('Not registered for e-invoice')).toBeOnTheScreen();
 });
 
-it('needs a connection for the registration check', async () => {
+test('needs a connection for the registration check', async () => {
   const { user } = await renderScreen(<ContactScreen />, { params, profile: staffProfile });
   await user.press(await screen.findByRole('radio', { name: 'Details' }));
 
@@ -97,7 +97,7 @@ it('needs a connection for the registration check', async () => {
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
 });
 
-it('collects the whole balance in the chosen branch', async () => {
+test('collects the whole balance in the chosen branch', async () => {
   const requests = mockApi('post', '/contacts/{id}/transactions', payment);
   const { user } = await renderScreen(<TransactionScreen />, { params });
 
@@ -135,7 +135,7 @@ async function submitCashAboveLimit() {
   return { user, requests: mockApi('post', '/contacts/{id}/transactions', payment) };
 }
 
-it('saves cash above the limit after a confirmation', async () => {
+test('saves cash above the limit after a confirmation', async () => {
   const { user, requests } = await submitCashAboveLimit();
 
   await user.press(screen.getByRole('button', { name: 'Save anyway' }));
@@ -143,7 +143,7 @@ it('saves cash above the limit after a confirmation', async () => {
   await waitFor(() => expect(requests[0]?.body).toMatchObject({ confirms_cash_limit: true }));
 });
 
-it('saves nothing when the cash warning is cancelled', async () => {
+test('saves nothing when the cash warning is cancelled', async () => {
   const { user, requests } = await submitCashAboveLimit();
 
   await user.press(screen.getByRole('button', { name: 'Cancel' }));
@@ -152,7 +152,7 @@ it('saves nothing when the cash warning is cancelled', async () => {
   expect(requests).toHaveLength(0);
 });
 
-it('saves a foreign customer with their placeholder tax ID', async () => {
+test('saves a foreign customer with their placeholder tax ID', async () => {
   const foreignContact = buildContact({ tax_id: FOREIGN_TAX_ID });
   mockApi('get', '/contacts/{id}', foreignContact);
   const requests = mockApi('put', '/contacts/{id}', foreignContact);

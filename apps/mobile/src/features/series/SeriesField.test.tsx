@@ -51,19 +51,19 @@ async function typeNewPrefix(prefix: string) {
   return view;
 }
 
-it('is hidden from staff', async () => {
+test('is hidden from staff', async () => {
   await renderEditor({ profile: staffProfile });
 
   expect(screen.queryByRole('radio', { name: 'Other' })).toBeNull();
 });
 
-it('shows the next number of the branch default', async () => {
+test('shows the next number of the branch default', async () => {
   await renderEditor();
 
   expect(await screen.findByText('Next number: KPC2027000000001')).toBeOnTheScreen();
 });
 
-it('requires a series once Other is selected', async () => {
+test('requires a series once Other is selected', async () => {
   const { user } = await renderEditor();
 
   await user.press(screen.getByRole('radio', { name: 'Other' }));
@@ -72,7 +72,7 @@ it('requires a series once Other is selected', async () => {
   expect(await screen.findByText('Select a series or add one.')).toBeOnTheScreen();
 });
 
-it('clears a series of another kind', async () => {
+test('clears a series of another kind', async () => {
   const { user } = await renderEditor({ seriesId: einvoiceSeries.id });
 
   await user.press(screen.getByRole('button', { name: 'Save' }));
@@ -80,19 +80,19 @@ it('clears a series of another kind', async () => {
   expect(await screen.findByText('Select a series or add one.')).toBeOnTheScreen();
 });
 
-it('previews the first number of a short prefix', async () => {
+test('previews the first number of a short prefix', async () => {
   await typeNewPrefix('b');
 
   expect(screen.getByText(/^B0020\d\d000000001$/)).toBeOnTheScreen();
 });
 
-it('rejects a prefix with a Turkish letter', async () => {
+test('rejects a prefix with a Turkish letter', async () => {
   await typeNewPrefix('ŞB');
 
   expect(await screen.findByText(/without Turkish letters/)).toBeOnTheScreen();
 });
 
-it('selects a series as soon as it is added', async () => {
+test('selects a series as soon as it is added', async () => {
   const newSeries = buildSeries({ prefix: 'B00' });
   mockApi('post', '/series', newSeries);
   const { user, onSubmit } = await typeNewPrefix('B');

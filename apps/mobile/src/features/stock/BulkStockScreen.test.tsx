@@ -30,7 +30,7 @@ async function renderOutgoingRow(quantity: string) {
   return view;
 }
 
-it('saves a picked product for the active branch', async () => {
+test('saves a picked product for the active branch', async () => {
   mockApi('get', '/products', { items: [buildProduct()] });
   const requests = mockApi('post', '/stock-batches', savedBatch);
   const { user } = await renderScreen(<BulkStockScreen />);
@@ -49,7 +49,7 @@ it('saves a picked product for the active branch', async () => {
   );
 });
 
-it('warns with text and a haptic when a row goes below zero', async () => {
+test('warns with text and a haptic when a row goes below zero', async () => {
   jest.mocked(playHaptic).mockClear();
 
   await renderOutgoingRow('5');
@@ -58,7 +58,7 @@ it('warns with text and a haptic when a row goes below zero', async () => {
   expect(playHaptic).toHaveBeenCalledWith('warning');
 });
 
-it('starts a repeated product from the result of its previous row', async () => {
+test('starts a repeated product from the result of its previous row', async () => {
   const { user } = await renderRows([coin, coin]);
 
   for (const input of await screen.findAllByLabelText('Quantity')) await user.paste(input, '3');
@@ -66,7 +66,7 @@ it('starts a repeated product from the result of its previous row', async () => 
   expect(screen.getByLabelText('Stock: from 5 to 8 pcs')).toBeOnTheScreen();
 });
 
-it('sends nothing when the negative stock is not confirmed', async () => {
+test('sends nothing when the negative stock is not confirmed', async () => {
   const requests = mockApi('post', '/stock-batches', savedBatch);
   const { user } = await renderOutgoingRow('5');
 
@@ -77,7 +77,7 @@ it('sends nothing when the negative stock is not confirmed', async () => {
   expect(requests).toHaveLength(0);
 });
 
-it('asks with the current stock when another user has lowered it', async () => {
+test('asks with the current stock when another user has lowered it', async () => {
   const { user } = await renderOutgoingRow('2');
   mockApi('post', '/stock-batches', new ApiError('stock_negative', { status: 409 }));
   mockApi('get', '/products', { items: [{ ...coin, stock: '1' }] });
@@ -87,7 +87,7 @@ it('asks with the current stock when another user has lowered it', async () => {
   expect(await screen.findByText('Çeyrek altın: −1 pcs')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['', 'This field is required.'],
   ['0', 'Enter a value above zero.'],
   ['1.5', 'Enter a whole number.'],
@@ -100,7 +100,7 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it('repeats a failed save with the same batch ID and rows', async () => {
+test('repeats a failed save with the same batch ID and rows', async () => {
   const requests = mockApi('post', '/stock-batches', new ApiError('network_error'));
   const { user } = await renderOutgoingRow('1');
   await user.press(screen.getByRole('button', { name: 'Save 1 row' }));
@@ -111,7 +111,7 @@ it('repeats a failed save with the same batch ID and rows', async () => {
   await waitFor(() => expect(requests[1]?.body).toEqual(requests[0]?.body));
 });
 
-it('needs a connection to save', async () => {
+test('needs a connection to save', async () => {
   await renderOutgoingRow('1');
 
   await setOnline(false);
@@ -119,7 +119,7 @@ it('needs a connection to save', async () => {
   expect(screen.getByRole('button', { name: 'Save 1 row' })).toBeDisabled();
 });
 
-it('renders only the edited one of 100 rows for each keystroke', async () => {
+test('renders only the edited one of 100 rows for each keystroke', async () => {
   await renderRows(
     Array.from({ length: 100 }, (_, index) =>
       buildProduct({ id: `product-${index}`, name: `Product ${index}` })

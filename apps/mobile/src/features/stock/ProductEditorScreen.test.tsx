@@ -5,7 +5,7 @@ import { buildProduct, mockApi, renderScreen } from '@/testing';
 import { EditProductScreen, NewProductScreen } from './ProductEditorScreen';
 import { parsePurity } from './schema';
 
-it.each([
+test.each([
   ['916', '0.916'],
   ['0,916', '0.916'],
   ['0.585', '0.585'],
@@ -17,7 +17,7 @@ it.each([
   expect(parsePurity(text)).toBe(expected);
 });
 
-it('creates a product with the purity of a karat', async () => {
+test('creates a product with the purity of a karat', async () => {
   const requests = mockApi('post', '/products', buildProduct());
   const { user } = await renderScreen(<NewProductScreen />);
 
@@ -34,7 +34,7 @@ it('creates a product with the purity of a karat', async () => {
   );
 });
 
-it('requires the weight of a product that is counted by the piece', async () => {
+test('requires the weight of a product that is counted by the piece', async () => {
   const { user } = await renderScreen(<NewProductScreen />);
   await user.paste(screen.getByLabelText('Name'), 'Reşat altın');
   await user.press(screen.getByRole('radio', { name: '22k' }));
@@ -45,7 +45,7 @@ it('requires the weight of a product that is counted by the piece', async () => 
   expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
 });
 
-it('keeps the decimals of an unchanged coin in Turkish', async () => {
+test('keeps the decimals of an unchanged coin in Turkish', async () => {
   const coin = buildProduct({ unit: 'piece', unit_grams: '1.754', purity: '0.9166' });
   mockApi('get', '/products', { items: [coin] });
   const requests = mockApi('put', '/products/{id}', coin);
@@ -65,7 +65,7 @@ it('keeps the decimals of an unchanged coin in Turkish', async () => {
   );
 });
 
-it('reports a product that is not in the catalogue', async () => {
+test('reports a product that is not in the catalogue', async () => {
   mockApi('get', '/products', { items: [] });
 
   await renderScreen(<EditProductScreen />, { params: { id: 'missing' } });

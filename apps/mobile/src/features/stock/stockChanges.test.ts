@@ -14,7 +14,7 @@ describe.each(vectors.previews)('$name', (vector) => {
     qty,
   }));
 
-  it('gives the resulting stock of each row', () => {
+  test('gives the resulting stock of each row', () => {
     const changes = accumulateChanges(rows);
 
     const resultingStocks = rows.map((row, index) =>
@@ -25,7 +25,7 @@ describe.each(vectors.previews)('$name', (vector) => {
     expect(resultingStocks).toEqual(vector.resulting_stocks);
   });
 
-  it('counts the products that end below zero', () => {
+  test('counts the products that end below zero', () => {
     const products = [...stockById].map(([id, stock]) => ({ id, stock }));
 
     expect(listNegativeProducts(rows, products)).toHaveLength(vector.negative_count);

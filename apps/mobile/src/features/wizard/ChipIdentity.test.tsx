@@ -32,7 +32,7 @@ function createChipDraft(chip: ChipResult, identity = sampleIdentity): Draft {
 
 async function renderStep(draft: Draft, nfc = createTestNfc(createTestNfcSession())) {
   const onComplete = jest.fn<Promise<void>, [Draft]>().mockResolvedValue();
-  const { user } = await renderScreen(
+  const { pressButton } = await renderScreen(
     <IdentityStep
       draft={draft}
       navigation={{ step: 'identity' }}
@@ -42,8 +42,6 @@ async function renderStep(draft: Draft, nfc = createTestNfc(createTestNfcSession
     { adapters: { nfc }, profile: staffProfile }
   );
   await advanceTime(0);
-  const pressButton = async (name: string | RegExp) =>
-    user.press(await screen.findByRole('button', { name }));
   return { onComplete, pressButton };
 }
 
