@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { z } from 'zod';
 
 import { ApiError } from '@/api';
@@ -29,13 +30,8 @@ function Editor({ saveRecord }: { readonly saveRecord: SaveRecord }) {
 }
 
 async function renderEditor(text: string, saveRecord: SaveRecord = () => Promise.resolve()) {
-  const { user, getUrl } = await renderScreen(<Editor saveRecord={saveRecord} />);
+  const { user, pressButton, getUrl } = await renderScreen(<Editor saveRecord={saveRecord} />);
   await user.paste(screen.getByLabelText('Grams'), text);
-
-  async function pressButton(name: string) {
-    await user.press(await screen.findByRole('button', { name }));
-    await advanceTime(0);
-  }
 
   return { getUrl, pressButton };
 }
@@ -71,6 +67,34 @@ test('ignores a second press while saving', async () => {
   await pressButton('Save');
 
   expect(saveRecord).toHaveBeenCalledTimes(1);
+});
+
+test('ignores a second press that arrives before the next render', async () => {
+  const saveRecord = jest.fn(() => new Promise<void>(jest.fn()));
+  await renderEditor('1', saveRecord);
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await advanceTime(0);
+
+  expect(saveRecord).toHaveBeenCalledTimes(1);
+});
+
+test('a save that finishes after its screen was closed does not navigate', async () => {
+  const saveDurationMs = 20_000;
+  const { pressButton, getUrl } = await renderEditor(
+    '1',
+    () => new Promise((resolve) => setTimeout(resolve, saveDurationMs))
+  );
+  await pressButton('Save');
+  await pressButton('Back');
+  await pressButton('Discard');
+  act(() => router.push('/contacts'));
+
+  await advanceTime(saveDurationMs);
+
+  expect(getUrl()).toBe('/contacts');
 });
 
 test.each([

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { useId } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { ApiError, type ApiErrorCode } from '@/api';
+import { ApiError, queryClient, type ApiErrorCode } from '@/api';
 import { playHaptic } from '@/feedback';
 import { getTranslator } from '@/i18n';
 
@@ -43,7 +44,9 @@ export function useSubmit<Values extends FieldValues, Output>(
   onSubmit: (output: Output) => unknown,
   errorFields?: ErrorFields<Values>
 ) {
+  const mutationKey = ['form', useId()];
   const { mutate, isPending, error } = useMutation({
+    mutationKey,
     mutationFn: () =>
       form
         .handleSubmit(
@@ -57,7 +60,8 @@ export function useSubmit<Values extends FieldValues, Output>(
   });
 
   function submit() {
-    if (!isPending) mutate();
+    // `isPending` changes only with the next render, which a double tap can precede.
+    if (queryClient.isMutating({ mutationKey }) === 0) mutate();
   }
 
   return { submit, isSubmitting: isPending, error };

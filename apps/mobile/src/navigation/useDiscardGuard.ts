@@ -41,6 +41,8 @@ export function useDiscardGuard(hasChanges: boolean, texts?: Partial<Confirmatio
   });
 
   return (navigate = goBack) => {
+    // A save can finish after its screen was closed. Navigating then would remove another screen.
+    if (!navigation.isFocused()) return;
     isLeavingRef.current = true;
     navigate();
   };
