@@ -116,13 +116,19 @@ test('an item that was deleted on the server is dropped', async () => {
   expect(queue.items.getState()).toEqual([]);
 });
 
-test('a failing item does not block the next one', async () => {
-  const queue = await createQueueWithItem();
-  await queue.saveItem({ ...sampleRequest, id: 'later', captured_at: '2027-01-09T00:00:00Z' }, []);
-  mockApi('put', FILE_PATH, new ApiError('internal_error', { status: 500 }));
-  mockApi('post', '/verifications', sampleVerification);
+test.each([new ApiError('internal_error', { status: 500 }), new ApiError('network_error')])(
+  'an upload that fails with $code does not block the next item',
+  async (error) => {
+    const queue = await createQueueWithItem();
+    await queue.saveItem(
+      { ...sampleRequest, id: 'later', captured_at: '2027-01-09T00:00:00Z' },
+      []
+    );
+    mockApi('put', FILE_PATH, error);
+    mockApi('post', '/verifications', sampleVerification);
 
-  await sendQueue(queue, new AbortController().signal);
+    await sendQueue(queue, new AbortController().signal);
 
-  expect(queue.findItem('later')).toBeUndefined();
-});
+    expect(queue.findItem('later')).toBeUndefined();
+  }
+);

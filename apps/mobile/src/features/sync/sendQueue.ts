@@ -45,8 +45,8 @@ export async function sendQueue(queue: VerificationQueue, signal: AbortSignal): 
   for (const item of queue.items.getState().filter(isWaiting).reverse()) {
     try {
       await sendItem(queue, item, signal);
-    } catch (error) {
-      if (signal.aborted || hasErrorCode(error, 'network_error')) return false;
+    } catch {
+      if (signal.aborted) return false;
       isComplete = false;
     }
   }
