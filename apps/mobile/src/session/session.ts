@@ -52,6 +52,13 @@ export async function closeSession(expiredPhone: string | null = null): Promise<
   await getSecureStorage().removeItem(TOKEN_KEY);
 }
 
+/** Calls `listener` whenever a session ends, so that a module can release that user's data. */
+export function subscribeToSessionEnd(listener: () => void): void {
+  useSessionStore.subscribe(({ session }) => {
+    if (!session) listener();
+  });
+}
+
 /** Resumes the stored session, if any. With a stored profile this needs no connection. */
 export async function restoreSession(): Promise<void> {
   const token = await getSecureStorage().getItem(TOKEN_KEY);

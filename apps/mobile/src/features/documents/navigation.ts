@@ -2,6 +2,8 @@ import Big from 'big.js';
 import { router } from 'expo-router';
 import { create } from 'zustand';
 
+import { subscribeToSessionEnd } from '@/session';
+
 /** A bank movement that a document is made from. */
 export interface MovementSource {
   readonly id: string;
@@ -17,6 +19,8 @@ export interface MovementSource {
 export const useBulkSources = create<{ sources: readonly MovementSource[] }>(() => ({
   sources: [],
 }));
+
+subscribeToSessionEnd(() => useBulkSources.setState({ sources: [] }));
 
 export function openDocument(id: string): void {
   router.push({ pathname: '/documents/[id]', params: { id } });

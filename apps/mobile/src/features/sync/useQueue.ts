@@ -2,11 +2,16 @@ import { useStore } from 'zustand';
 
 import { useAdapters } from '@/device/adapters';
 import type { PrivateFiles } from '@/device/privateFiles';
-import { useProfile } from '@/session';
+import { subscribeToSessionEnd, useProfile } from '@/session';
 
 import { VerificationQueue, type QueueItem } from './VerificationQueue';
 
 let sharedQueue: VerificationQueue | undefined;
+
+// The queue holds its items decrypted.
+subscribeToSessionEnd(() => {
+  sharedQueue = undefined;
+});
 
 function getQueue(userId: string, privateFiles: PrivateFiles): VerificationQueue {
   if (sharedQueue?.userId !== userId || sharedQueue.privateFiles !== privateFiles) {
