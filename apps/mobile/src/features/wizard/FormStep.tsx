@@ -82,7 +82,7 @@ function SigningScreen({
       title={form[language].title}
       layout="scroll"
       isScrollEnabled={!isDrawing}
-      hasChanges={signaturePng !== undefined}
+      hasChanges={signaturePng !== undefined || values !== initialAnswerValues}
       onLater={signaturePng ? undefined : () => onComplete(draft)}
       footer={
         <>

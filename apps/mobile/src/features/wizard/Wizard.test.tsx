@@ -27,12 +27,10 @@ async function renderStep(
     createDraftFromRecord({ ...sampleVerification, phone_verified_at: undefined }),
     fields
   );
-  const { user, getUrl } = await renderScreen(
+  const { user, pressButton, getUrl } = await renderScreen(
     <Wizard initialDraft={draft} initialStep={step} canSaveOffline onSave={onSave} />,
     { profile }
   );
-  const pressButton = async (name: string) =>
-    user.press(await screen.findByRole('button', { name }));
 
   async function saveDraft() {
     await pressButton('Save');
@@ -144,6 +142,15 @@ test('the signed form holds the answers and the fields that it did not show', as
     source_of_funds: 'savings',
     omitted_fields: ['phone'],
   });
+});
+
+test('Back asks before it discards the answers of an unsigned form', async () => {
+  const { user, pressButton } = await renderStep('form');
+  await user.press(await screen.findByRole('radio', { name: 'Another' }));
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });
 
 test('closing asks before it discards the draft', async () => {
