@@ -4,7 +4,14 @@ import { getTradeSide } from '../documentTypes';
 import { findPureRate, findRecentProduct } from '../rates';
 import type { DocumentValues } from './documentSchema';
 import type { LineValues } from './lineSchema';
-import { applyProduct, applyRate, emptyLine, formatInput, formatPurityInput } from './lineValues';
+import {
+  applyProduct,
+  applyRate,
+  emptyLine,
+  formatInput,
+  formatPurityInput,
+  formatQuantityInput,
+} from './lineValues';
 import { buildShipmentValues } from './shipmentSchema';
 
 export interface Catalogue {
@@ -71,12 +78,12 @@ function buildDraftLine(
   products: readonly Product[],
   isFromMovement: boolean
 ): LineValues {
-  const isCounted = line.piece_count !== undefined;
+  const unit = line.piece_count === undefined ? 'gram' : 'piece';
   const values: LineValues = {
     product_id: line.product_id,
     product: products.find(({ id }) => id === line.product_id) ?? null,
-    unit: isCounted ? 'piece' : 'gram',
-    quantity: isCounted ? formatInput(line.piece_count, 0) : formatInput(line.grams),
+    unit,
+    quantity: formatQuantityInput(line.piece_count ?? line.grams, unit),
     purity: formatPurityInput(line.purity),
     pure_rate: formatInput(line.pure_rate),
     unit_price: formatInput(line.unit_price),

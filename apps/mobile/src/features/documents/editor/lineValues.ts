@@ -1,6 +1,6 @@
 import Big, { type BigSource } from 'big.js';
 
-import type { Product } from '@/api';
+import type { Product, ProductUnit } from '@/api';
 import { puritySchema, quantitySchemas } from '@/features/stock';
 import { formatDecimal } from '@/format';
 import { getTranslator } from '@/i18n';
@@ -25,6 +25,10 @@ export const emptyLine: LineValues = {
 /** Writes a value as the user would type it. */
 export function formatInput(value: BigSource | undefined, minDecimals = 2): string {
   return value === undefined ? '' : formatDecimal(value, getTranslator().language, { minDecimals });
+}
+
+export function formatQuantityInput(quantity: BigSource, unit: ProductUnit): string {
+  return formatInput(quantity, unit === 'gram' ? 2 : 0);
 }
 
 export function formatPurityInput(purity: string): string {
@@ -52,7 +56,7 @@ export function applyRate(line: LineValues): LineValues {
   if (quantity.eq(0)) return { ...line, quantity: '', unit_price: '' };
   return {
     ...line,
-    quantity: formatInput(quantity, line.unit === 'gram' ? 2 : 0),
+    quantity: formatQuantityInput(quantity, line.unit),
     unit_price: formatInput(deriveUnitPrice(line.fixed_amount, quantity)),
   };
 }

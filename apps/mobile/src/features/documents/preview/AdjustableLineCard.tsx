@@ -19,7 +19,7 @@ import { useTranslation } from '@/i18n';
 import { getTileClassName, LineCard, useQuantityText } from '../cards/LineCard';
 import type { DocumentForm } from '../editor/documentSchema';
 import type { LineValues, ValidLine } from '../editor/lineSchema';
-import { formatInput } from '../editor/lineValues';
+import { formatInput, formatQuantityInput } from '../editor/lineValues';
 import { updateLine } from '../editor/updateLine';
 import { changeQuantity } from '../gold';
 
@@ -64,6 +64,12 @@ export function AdjustableLineCard({ form, index, line, original }: AdjustableLi
     void form.trigger(name);
   }
 
+  /** Shows whether `2.000` was read as two or as two thousand. */
+  function reformatQuantity() {
+    const quantity = quantitySchemas[original.unit].safeParse(value).data;
+    if (quantity !== undefined) form.setValue(name, formatQuantityInput(quantity, original.unit));
+  }
+
   const caption = (
     <Text variant="caption" color="textSecondary">
       {label}
@@ -83,6 +89,7 @@ export function AdjustableLineCard({ form, index, line, original }: AdjustableLi
           hitSlop={{ top: 24, bottom: 8 }}
           value={value}
           onChangeText={(quantity) => adjustLine({ quantity })}
+          onBlur={reformatQuantity}
         />
         <Text color="textSecondary">{t(`stock.unitSymbols.${original.unit}`)}</Text>
       </View>

@@ -32,7 +32,7 @@ async function openPreview(docType = 'invoice') {
     branch_id: secondBranch.id,
     amount: '19236',
   };
-  const { user, getUrl } = await renderScreen(
+  const { user, pressButton, getUrl } = await renderScreen(
     <>
       <NewDocumentScreen />
       <IssuePromptHost />
@@ -40,10 +40,6 @@ async function openPreview(docType = 'invoice') {
     { params }
   );
   await screen.findByText('Ayşe Yıldırım');
-
-  async function pressButton(name: string | RegExp) {
-    await user.press(await screen.findByRole('button', { name }));
-  }
 
   async function changeQuantity(text: string) {
     await pressButton(/^Quantity/);
@@ -80,6 +76,14 @@ test('in rate mode a new quantity changes the rate', async () => {
   await changeQuantity('12');
 
   expect(screen.getByText('₺1,750.00')).toBeVisible();
+});
+
+test('an ambiguous quantity shows how it was read when the field is left', async () => {
+  const { changeQuantity } = await openPreview();
+
+  await changeQuantity('1,754');
+
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('1,754.00');
 });
 
 test('switching to price mode recomputes from the original price', async () => {
