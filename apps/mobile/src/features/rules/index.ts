@@ -1,1 +1,1 @@
-export { confirmRuleWarnings, confirmWarnings, getUnacknowledgedWarnings } from './confirmation';
+export { confirmRuleWarnings } from './confirmation';

@@ -1,6 +1,6 @@
 import { api, type ApiError, type ApiErrorCode, type IssueRequest } from '@/api';
 import { confirmCashLimit, offerVerification } from '@/features/compliance';
-import { confirmWarnings, getUnacknowledgedWarnings } from '@/features/rules';
+import { confirmRuleWarnings } from '@/features/rules';
 
 import { showPrompt } from './prompts';
 
@@ -16,10 +16,7 @@ export const resolvers: Partial<Record<ApiErrorCode, Resolver>> = {
     const metal = params.metal === 'silver' ? 'silver' : 'gold';
     return (await showPrompt({ kind: 'referenceRate', metal })) ? {} : null;
   },
-  rule_warning_unacknowledged: async (error) => {
-    const ruleIds = await confirmWarnings(getUnacknowledgedWarnings(error) ?? []);
-    return ruleIds && { acknowledged_rule_ids: ruleIds };
-  },
+  rule_warning_unacknowledged: confirmRuleWarnings,
   seller_confirmation_required: async (_error, documentId) => {
     const { party } = await api.get('/documents/{id}', { path: { id: documentId } });
     return (await showPrompt({ kind: 'sellerCode', documentId, phone: party.phone })) ? {} : null;
