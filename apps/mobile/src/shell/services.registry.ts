@@ -1,6 +1,6 @@
 // Each component exported here is mounted, above all screens, while a user is signed in.
-export { ChallengePrefetch } from '@/features/chip';
 export { AppSwitcherProtection } from '@/features/appLock';
+export { ChallengePrefetch } from '@/features/chip';
 export { IssuePromptHost } from '@/features/documents';
 export { KycFormPrefetch } from '@/features/kycForm';
 export { LiveUpdates } from '@/features/live';

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import type { Verification } from '@/api';
 import { Icon, Pressable, Tag, Text } from '@/components';
 import { formatFullName } from '@/features/identity';
+import { maskNationalId } from '@/format';
 import { useTranslation } from '@/i18n';
 
 import { RecordImage } from './RecordImage';
@@ -68,7 +69,7 @@ function MaskedNationalId({ nationalId }: { readonly nationalId: string }) {
       onPress={() => setIsRevealed(!isRevealed)}
       className="-my-2.5 min-h-11 flex-row items-center gap-2 self-start">
       <Text color="textSecondary" isMonospaced>
-        {isRevealed ? nationalId : `${nationalId.slice(0, 3)}•••••${nationalId.slice(-3)}`}
+        {isRevealed ? nationalId : maskNationalId(nationalId)}
       </Text>
       <Icon icon={isRevealed ? EyeOff : Eye} size={16} color="textTertiary" />
     </Pressable>
