@@ -6,9 +6,7 @@ import { requestConfirmation, type Confirmation } from '@/feedback';
 import { getTranslator } from '@/i18n';
 
 import { goBack } from './goBack';
-
-/** Runs `navigate` without the discard question. The default goes back. */
-export type LeaveScreen = (navigate?: () => void) => void;
+import { useLeaveScreen, type LeaveScreen } from './useLeaveScreen';
 
 export function confirmDiscard(texts?: Partial<Confirmation>): Promise<boolean> {
   const { t } = getTranslator();
@@ -28,6 +26,7 @@ export function confirmDiscard(texts?: Partial<Confirmation>): Promise<boolean> 
  */
 export function useDiscardGuard(hasChanges: boolean, texts?: Partial<Confirmation>): LeaveScreen {
   const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const isLeavingRef = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) => {
@@ -40,10 +39,9 @@ export function useDiscardGuard(hasChanges: boolean, texts?: Partial<Confirmatio
     });
   });
 
-  return (navigate = goBack) => {
-    // A save can finish after its screen was closed. Navigating then would remove another screen.
-    if (!navigation.isFocused()) return;
-    isLeavingRef.current = true;
-    navigate();
-  };
+  return (navigate = goBack) =>
+    leaveScreen(() => {
+      isLeavingRef.current = true;
+      navigate();
+    });
 }

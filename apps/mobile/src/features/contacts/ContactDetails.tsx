@@ -9,7 +9,7 @@ import { IdentificationSections } from '@/features/compliance';
 import { copyText, requestConfirmation, showToast } from '@/feedback';
 import { formatPhone } from '@/format';
 import { useTranslation } from '@/i18n';
-import { goBack } from '@/navigation';
+import { useLeaveScreen } from '@/navigation';
 import { useIsManager } from '@/session';
 
 import { RegistrationCheck } from './RegistrationCheck';
@@ -19,6 +19,7 @@ export function ContactDetails({ contact }: { readonly contact: Contact }) {
   const isManager = useIsManager();
   const { phone, email } = contact;
   const iconProps = { size: 16, color: 'accent' } as const;
+  const leaveScreen = useLeaveScreen();
 
   async function deleteContact() {
     const isConfirmed = await requestConfirmation({
@@ -32,7 +33,7 @@ export function ContactDetails({ contact }: { readonly contact: Contact }) {
       path: { id: contact.id },
       query: { expected_version: contact.version },
     });
-    goBack();
+    leaveScreen();
     invalidateResources('contacts', 'verifications');
     showToast(t('contacts.deletion.done'));
   }

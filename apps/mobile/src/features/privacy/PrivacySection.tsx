@@ -8,7 +8,7 @@ import { SharePdfRow } from '@/features/evidence';
 import { formatFullName } from '@/features/identity';
 import { formatDate } from '@/format';
 import { useTranslation } from '@/i18n';
-import { goBack } from '@/navigation';
+import { useLeaveScreen } from '@/navigation';
 import { useIsManager } from '@/session';
 
 import { confirmErasure } from './confirmErasure';
@@ -19,9 +19,10 @@ export function PrivacySection({ verification }: { readonly verification: Verifi
   const isManager = useIsManager();
   const { id, fields } = verification;
   const query = useRetention(id);
+  const leaveScreen = useLeaveScreen();
 
   async function eraseRecord() {
-    if (await confirmErasure(id, formatFullName(fields.identity))) goBack();
+    if (await confirmErasure(id, formatFullName(fields.identity))) leaveScreen();
   }
 
   function renderRetention({ retain_until, year_count, is_erasable }: Retention) {

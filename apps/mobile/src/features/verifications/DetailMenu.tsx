@@ -7,7 +7,7 @@ import { ActionSheet, IconButton, useDisclosure, type SheetAction } from '@/comp
 import { formatFullName } from '@/features/identity';
 import { requestConfirmation, showToast } from '@/feedback';
 import { useTranslation } from '@/i18n';
-import { goBack } from '@/navigation';
+import { useLeaveScreen } from '@/navigation';
 import { useIsManager } from '@/session';
 
 import { invalidateVerificationLists } from './queries';
@@ -19,6 +19,7 @@ export function DetailMenu({ verification }: { readonly verification: Verificati
   const sheet = useDisclosure();
   const { id, version, status, fields } = verification;
   const isEditable = status !== 'sealed';
+  const leaveScreen = useLeaveScreen();
 
   async function deleteRecord() {
     const isConfirmed = await requestConfirmation({
@@ -31,7 +32,7 @@ export function DetailMenu({ verification }: { readonly verification: Verificati
     await api.delete('/verifications/{id}', { path: { id }, query: { expected_version: version } });
     invalidateVerificationLists();
     showToast(t('verifications.deletion.done'));
-    goBack();
+    leaveScreen();
   }
 
   // An action that does not apply to this record or user is false.

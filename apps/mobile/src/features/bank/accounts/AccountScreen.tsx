@@ -20,7 +20,7 @@ import {
 import { copyText, requestConfirmation, showToast } from '@/feedback';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
-import { goBack } from '@/navigation';
+import { useLeaveScreen } from '@/navigation';
 import { useIsManager, useProfile } from '@/session';
 
 import { AccountCard } from './AccountCard';
@@ -94,6 +94,7 @@ function AccountDetails({ account }: AccountProps) {
 
 function ManagerActions({ account }: AccountProps) {
   const { t } = useTranslation();
+  const leaveScreen = useLeaveScreen();
 
   async function deleteAccount() {
     const isConfirmed = await requestConfirmation({
@@ -107,7 +108,7 @@ function ManagerActions({ account }: AccountProps) {
       path: { id: account.id },
       query: { expected_version: account.version },
     });
-    goBack();
+    leaveScreen();
     invalidateBankData();
     showToast(t('bank.accounts.deletion.done'));
   }

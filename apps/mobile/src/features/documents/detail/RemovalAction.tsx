@@ -5,7 +5,7 @@ import { Button, ErrorNotice, Notice, Sheet, Text, useDisclosure } from '@/compo
 import { showToast } from '@/feedback';
 import { createTextSchema, TextField, useSchemaForm, useSubmit } from '@/forms';
 import { useTranslation } from '@/i18n';
-import { goBack } from '@/navigation';
+import { useLeaveScreen } from '@/navigation';
 import { useIsManager } from '@/session';
 
 import { deleteDraft } from '../deleteDraft';
@@ -17,9 +17,10 @@ const cancellationSchema = z.object({ reason: createTextSchema(200) });
 export function RemovalAction({ record }: { readonly record: Document }) {
   const { t } = useTranslation();
   const isManager = useIsManager();
+  const leaveScreen = useLeaveScreen();
 
   async function deleteAndLeave() {
-    if (await deleteDraft(record)) goBack();
+    if (await deleteDraft(record)) leaveScreen();
   }
 
   if (record.is_editable)
