@@ -1,16 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Send from 'lucide-react-native/icons/send';
 import { View } from 'react-native';
 
 import { api, invalidateResources, type SmsAccount } from '@/api';
 import { Button, ErrorNotice, Notice, Spinner, ValueRow } from '@/components';
-import { requestConfirmation, showToast } from '@/feedback';
+import { showToast } from '@/feedback';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
 import { useProfile } from '@/session';
 
+import { AccountActions } from './ConnectionActions';
 import { IntegrationCard } from './IntegrationCard';
 import { smsProviderNames } from './providers';
 import { useSmsBalance } from './queries';
@@ -74,44 +74,12 @@ export function ConnectedSmsCard({ account, serverAddresses }: ConnectedSmsCardP
           onPress={() => testMessage.mutate()}
           requiresConnection
         />
-        <AccountActions />
+        <AccountActions
+          keyPrefix="integrations.sms"
+          href="/integrations/sms"
+          onDisconnect={() => api.delete('/integrations/sms')}
+        />
       </View>
     </IntegrationCard>
-  );
-}
-
-function AccountActions() {
-  const { t } = useTranslation();
-
-  async function disconnectAccount() {
-    const isConfirmed = await requestConfirmation({
-      title: t('integrations.sms.disconnection.title'),
-      message: t('integrations.sms.disconnection.message'),
-      confirmLabel: t('integrations.disconnect'),
-      kind: 'destructive',
-    });
-    if (!isConfirmed) return;
-    await api.delete('/integrations/sms');
-    invalidateResources('integrations');
-    showToast(t('integrations.sms.disconnection.done'));
-  }
-
-  return (
-    <View className="flex-row gap-2">
-      <Button
-        label={t('integrations.replace')}
-        variant="secondary"
-        size="small"
-        className="flex-1"
-        onPress={() => router.push('/integrations/sms')}
-      />
-      <Button
-        label={t('integrations.disconnect')}
-        variant="destructive"
-        size="small"
-        className="flex-1"
-        onPress={disconnectAccount}
-      />
-    </View>
   );
 }

@@ -1,12 +1,10 @@
-import { router } from 'expo-router';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import Plug from 'lucide-react-native/icons/plug';
-import { View } from 'react-native';
 
-import { Button, QueryView, SkeletonRows, Text } from '@/components';
+import { QueryView, SkeletonRows } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import { ConnectedSmsCard } from './ConnectedSmsCard';
+import { ConnectAction } from './ConnectionActions';
 import { IntegrationCard } from './IntegrationCard';
 import { useSmsIntegration } from './queries';
 
@@ -36,15 +34,7 @@ function DefaultSmsCard() {
       title={t('integrations.sms.title')}
       subtitle={t('integrations.sms.providers')}
       isConnected={false}>
-      <View className="gap-3 p-4">
-        <Text color="textSecondary">{t('integrations.sms.explanation')}</Text>
-        <Button
-          label={t('integrations.sms.connect')}
-          icon={Plug}
-          variant="secondary"
-          onPress={() => router.push('/integrations/sms')}
-        />
-      </View>
+      <ConnectAction keyPrefix="integrations.sms" href="/integrations/sms" />
     </IntegrationCard>
   );
 }

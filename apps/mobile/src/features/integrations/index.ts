@@ -1,2 +1,3 @@
+export { AccountActions, ConnectAction } from './ConnectionActions';
 export { IntegrationCard } from './IntegrationCard';
 export { useSmsIntegration } from './queries';

@@ -1,19 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
-import Plug from 'lucide-react-native/icons/plug';
 import { View } from 'react-native';
 
-import { api, invalidateResources, type IntegratorConnection } from '@/api';
-import { Button, QueryView, SkeletonRows, Text, ValueRow } from '@/components';
-import { IntegrationCard } from '@/features/integrations';
-import { requestConfirmation, showToast } from '@/feedback';
+import { api, type IntegratorConnection } from '@/api';
+import { QueryView, SkeletonRows, ValueRow } from '@/components';
+import { AccountActions, ConnectAction, IntegrationCard } from '@/features/integrations';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
 
-function openAccountScreen(): void {
-  router.push('/integrations/mysoft');
-}
+const actionProps = { keyPrefix: 'integrator', href: '/integrations/mysoft' } as const;
 
 export function MysoftCard() {
   const query = useQuery({
@@ -36,31 +31,10 @@ function ConnectionCard({ connection }: { readonly connection: IntegratorConnect
     subtitle: t('integrator.provider'),
   };
 
-  async function disconnectAccount() {
-    const isConfirmed = await requestConfirmation({
-      title: t('integrator.disconnection.title'),
-      message: t('integrator.disconnection.message'),
-      confirmLabel: t('integrations.disconnect'),
-      kind: 'destructive',
-    });
-    if (!isConfirmed) return;
-    await api.delete('/integrations/einvoice');
-    invalidateResources('integrations');
-    showToast(t('integrator.disconnection.done'));
-  }
-
   if (connection.connected_at === undefined) {
     return (
       <IntegrationCard {...cardProps} isConnected={false}>
-        <View className="gap-3 p-4">
-          <Text color="textSecondary">{t('integrator.explanation')}</Text>
-          <Button
-            label={t('integrator.connect')}
-            icon={Plug}
-            variant="secondary"
-            onPress={openAccountScreen}
-          />
-        </View>
+        <ConnectAction {...actionProps} />
       </IntegrationCard>
     );
   }
@@ -71,20 +45,10 @@ function ConnectionCard({ connection }: { readonly connection: IntegratorConnect
         label={t('integrator.connectedAt')}
         value={formatLongDate(connection.connected_at)}
       />
-      <View className="flex-row gap-2 p-4">
-        <Button
-          label={t('integrations.replace')}
-          variant="secondary"
-          size="small"
-          className="flex-1"
-          onPress={openAccountScreen}
-        />
-        <Button
-          label={t('integrations.disconnect')}
-          variant="destructive"
-          size="small"
-          className="flex-1"
-          onPress={disconnectAccount}
+      <View className="p-4">
+        <AccountActions
+          {...actionProps}
+          onDisconnect={() => api.delete('/integrations/einvoice')}
         />
       </View>
     </IntegrationCard>
