@@ -1,4 +1,5 @@
 export * from './binding';
+export * from './EmailSheet';
 export * from './FormScreen';
 export * from './PasswordField';
 export * from './PeriodFields';

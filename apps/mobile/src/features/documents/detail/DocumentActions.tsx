@@ -12,7 +12,7 @@ import { useTranslation } from '@/i18n';
 import { issueDocument } from '../issuing/issueDocument';
 import { openDraft } from '../navigation';
 import { isInProgress } from '../status';
-import { EmailSheet } from './EmailSheet';
+import { DocumentEmailSheet } from './DocumentEmailSheet';
 
 interface ActionProps {
   readonly record: Document;
@@ -91,7 +91,7 @@ function ShareActions({ record }: ActionProps) {
           isDisabled={!isOnline}
         />
       </View>
-      <EmailSheet isOpen={emailSheet.isOpen} onClose={emailSheet.close} record={record} />
+      <DocumentEmailSheet isOpen={emailSheet.isOpen} onClose={emailSheet.close} record={record} />
     </>
   );
 }
