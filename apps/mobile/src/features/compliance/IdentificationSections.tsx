@@ -1,7 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 
-import type { ContactIdentification } from '@/api';
+import type { ContactIdentification, VerificationListItem } from '@/api';
 import {
   NavigationRow,
   QueryView,
@@ -13,7 +13,7 @@ import {
   useDisclosure,
 } from '@/components';
 import { formatFullName } from '@/features/identity';
-import { openVerification } from '@/features/verifications';
+import { openVerification, VerificationSearch } from '@/features/verifications';
 import { formatDate } from '@/format';
 import { useTranslation } from '@/i18n';
 
@@ -21,7 +21,6 @@ import { BeneficialOwnersSection } from './BeneficialOwnersSection';
 import { linkVerification, useIdentification } from './queries';
 import { startVerification } from './startVerification';
 import { stateAppearances } from './states';
-import { VerificationSearch } from './VerificationSearch';
 
 /** A contact's verification and, for a company, its beneficial owners. */
 export function IdentificationSections({ contactId }: { readonly contactId: string }) {
@@ -55,8 +54,8 @@ function VerificationSection({ contactId, identification }: VerificationSectionP
   const { kind, state, verification } = identification;
   const stateLabel = t(`compliance.states.${state}`);
 
-  async function selectRecord(verificationId: string) {
-    await linkVerification(contactId, verificationId);
+  async function selectRecord({ id }: VerificationListItem) {
+    await linkVerification(contactId, id);
     picker.close();
   }
 

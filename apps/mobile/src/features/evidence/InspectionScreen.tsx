@@ -15,13 +15,13 @@ import {
   useDisclosure,
 } from '@/components';
 import { formatFullName } from '@/features/identity';
+import { VerificationSearch } from '@/features/verifications';
 import { PeriodFields, usePeriodForm, useTypedPeriod } from '@/forms';
 import { useTranslation } from '@/i18n';
 import { useBranchOptions } from '@/session';
 
 import { DownloadView } from './DownloadView';
 import { InspectionSummaryView } from './InspectionSummaryView';
-import { PersonSearch } from './PersonSearch';
 import { useInspectionSummary } from './queries';
 import { useInspectionDownload } from './useInspectionDownload';
 
@@ -114,7 +114,7 @@ export function InspectionScreen() {
         isOpen={personSheet.isOpen}
         onClose={personSheet.close}
         title={t('evidence.inspection.customer')}>
-        <PersonSearch selectedId={person.id} onSelect={selectPerson} />
+        <VerificationSearch selectedId={person.id} onSelect={selectPerson} />
       </Sheet>
     </StackScreen>
   );

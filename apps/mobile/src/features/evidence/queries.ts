@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { api, usePagedQuery, type operations } from '@/api';
+import { api, type operations } from '@/api';
 
 export type InspectionFilters = NonNullable<
   operations['GetInspectionSummary']['parameters']['query']
@@ -12,13 +12,5 @@ export function useInspectionSummary(filters: InspectionFilters | undefined) {
     queryFn: filters
       ? ({ signal }) => api.get('/inspection-export', { query: filters, signal })
       : skipToken,
-  });
-}
-
-/** Searches the records of all of the user's branches. */
-export function useRecordSearch(search: string) {
-  return usePagedQuery({
-    queryKey: ['verifications', 'search', search],
-    fetchPage: (cursor, signal) => api.get('/verifications', { query: { search, cursor }, signal }),
   });
 }

@@ -1,11 +1,7 @@
 // Nothing here may import registry.ts, which imports the features that use this one.
 export { CheckRow } from './CheckRow';
 export { NewVerificationCard, useVerificationAttention } from './homeEntries';
-export {
-  invalidateVerificationLists,
-  storeVerification,
-  useVerification,
-  useVerificationList,
-} from './queries';
+export { invalidateVerificationLists, storeVerification, useVerification } from './queries';
 export { openVerification } from './routes';
 export { statusTiles } from './status';
+export { VerificationSearch } from './VerificationSearch';

@@ -25,6 +25,14 @@ export function useVerificationList(filters: ListFilters) {
   });
 }
 
+/** Searches the records of all of the user's branches. */
+export function useVerificationSearch(search: string) {
+  return usePagedQuery({
+    queryKey: ['verifications', 'search', search],
+    fetchPage: (cursor, signal) => api.get('/verifications', { query: { search, cursor }, signal }),
+  });
+}
+
 export function useVerificationSummary(branchId: string) {
   return useQuery({
     queryKey: ['verifications', 'summary', branchId],

@@ -4,23 +4,22 @@ import { useWindowDimensions, View } from 'react-native';
 import type { VerificationListItem } from '@/api';
 import { Avatar, NoResultsState, OptionRow, QueryView, RowGroup, SearchInput } from '@/components';
 import { formatFullName } from '@/features/identity';
-import { useFormatter } from '@/format';
+import { formatDate } from '@/format';
 import { useTranslation } from '@/i18n';
 
-import { useRecordSearch } from './queries';
+import { useVerificationSearch } from './queries';
 
-interface PersonSearchProps {
+interface VerificationSearchProps {
   readonly selectedId: string | undefined;
-  readonly onSelect: (record: VerificationListItem) => void;
+  readonly onSelect: (record: VerificationListItem) => unknown;
 }
 
-/** Selects a person by one of their records. */
-export function PersonSearch({ selectedId, onSelect }: PersonSearchProps) {
+/** Its minimum height keeps the sheet from jumping as the results change. */
+export function VerificationSearch({ selectedId, onSelect }: VerificationSearchProps) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
   const { height: windowHeight } = useWindowDimensions();
   const [search, setSearch] = useState('');
-  const query = useRecordSearch(search);
+  const query = useVerificationSearch(search);
 
   function renderRecords(records: readonly VerificationListItem[]) {
     if (records.length === 0) return <NoResultsState />;
@@ -31,7 +30,7 @@ export function PersonSearch({ selectedId, onSelect }: PersonSearchProps) {
             key={record.id}
             leading={<Avatar name={formatFullName(record)} />}
             title={formatFullName(record)}
-            subtitle={formatDateTime(record.created_at)}
+            subtitle={`${formatDate(record.created_at)} · ${t(`verifications.statuses.${record.status}`)}`}
             isSelected={record.id === selectedId}
             onPress={() => onSelect(record)}
           />
