@@ -26,6 +26,7 @@ export * from './inputs/Picker';
 export * from './inputs/SearchInput';
 export * from './inputs/Select';
 export * from './inputs/SelectBox';
+export * from './inputs/SelectChip';
 export * from './layout/Card';
 export * from './layout/GradientCard';
 export * from './layout/Section';

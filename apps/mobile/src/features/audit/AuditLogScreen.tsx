@@ -3,7 +3,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 
 import type { AuditCategory } from '@/api';
-import { ChipRow, PagedList, StackScreen } from '@/components';
+import { ChipRow, PagedList, SelectChip, StackScreen } from '@/components';
 import { useUsers } from '@/features/team';
 import { useFormatter, type Period } from '@/format';
 import { useTranslation } from '@/i18n';
@@ -11,7 +11,6 @@ import { useBranchOptions } from '@/session';
 
 import { categories } from './categories';
 import { EventRow } from './EventRow';
-import { FilterChip } from './FilterChip';
 import { LogCheck } from './LogCheck';
 import { PeriodChip } from './PeriodChip';
 import { useAuditEvents } from './queries';
@@ -45,20 +44,20 @@ export function AuditLogScreen() {
       layout="fill"
       toolbar={
         <ChipRow>
-          <FilterChip
+          <SelectChip
             label={t('audit.filters.category')}
             options={categories.map((value) => ({ value, label: t(`audit.categories.${value}`) }))}
             value={category}
             onChange={setCategory}
           />
-          <FilterChip
+          <SelectChip
             label={t('audit.filters.user')}
             options={users.map(({ id, fields }) => ({ value: id, label: fields.name }))}
             value={userId}
             onChange={setUserId}
           />
           {isWholeLog && branchOptions.length > 1 && (
-            <FilterChip
+            <SelectChip
               label={t('common.branch')}
               options={branchOptions}
               value={branchId}

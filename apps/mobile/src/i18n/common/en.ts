@@ -21,6 +21,7 @@ export const en = {
   optional: 'optional',
   refresh: 'Refresh',
   remove: 'Remove',
+  removeFilter: 'Remove filter: {{name}}',
   retry: 'Retry',
   save: 'Save',
   saved: 'Saved',

@@ -23,6 +23,7 @@ export const tr: typeof en = {
   optional: 'isteğe bağlı',
   refresh: 'Yenile',
   remove: 'Kaldır',
+  removeFilter: 'Filtreyi kaldır: {{name}}',
   retry: 'Yeniden dene',
   save: 'Kaydet',
   saved: 'Kaydedildi',

@@ -91,7 +91,6 @@ export const en = {
     account: 'Account',
     onlyTransfers: 'Only internal transfers',
     noTransfers: 'No internal transfers',
-    remove: 'Remove filter: {{name}}',
     clear: 'Clear filters',
     noMatch: 'No movement matches these filters.',
     noUninvoiced: 'No payment here is waiting for an invoice.',

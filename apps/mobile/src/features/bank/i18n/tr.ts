@@ -95,7 +95,6 @@ export const tr: typeof en = {
     account: 'Hesap',
     onlyTransfers: 'Yalnız virmanlar',
     noTransfers: 'Virmanlar hariç',
-    remove: 'Filtreyi kaldır: {{name}}',
     clear: 'Filtreleri temizle',
     noMatch: 'Bu filtrelere uyan hareket yok.',
     noUninvoiced: 'Burada fatura bekleyen tahsilat yok.',

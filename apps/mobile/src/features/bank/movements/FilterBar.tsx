@@ -1,9 +1,7 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
 
 import type { BankAccount } from '@/api';
-import { Chip, ChipRow, OptionSheet, useDisclosure, type Option } from '@/components';
+import { Chip, ChipRow, SelectChip } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import { maskIban } from '../accounts/iban';
@@ -29,13 +27,13 @@ export function FilterBar({ accounts, filters }: FilterBarProps) {
         trailingIcon={filters.uninvoiced && X}
         onPress={() => updateFilters({ uninvoiced: filters.uninvoiced ? undefined : 'true' })}
       />
-      <FilterChip
+      <SelectChip
         label={t('bank.filters.bank')}
         options={bankOptions}
         value={filters.bank}
         onChange={(bank) => updateFilters({ bank, account: undefined })}
       />
-      <FilterChip
+      <SelectChip
         label={t('bank.filters.account')}
         options={accounts.map(({ id, name, bank, iban }) => ({
           value: id,
@@ -45,7 +43,7 @@ export function FilterBar({ accounts, filters }: FilterBarProps) {
         value={filters.account}
         onChange={(account) => updateFilters({ account, bank: undefined })}
       />
-      <FilterChip
+      <SelectChip
         label={t('bank.movements.transfer')}
         options={[
           { value: 'only', label: t('bank.filters.onlyTransfers') },
@@ -55,49 +53,5 @@ export function FilterBar({ accounts, filters }: FilterBarProps) {
         onChange={(transfer) => updateFilters({ transfer })}
       />
     </ChipRow>
-  );
-}
-
-interface FilterChipProps<Value extends string> {
-  readonly label: string;
-  readonly options: readonly Option<Value>[];
-  readonly value: Value | undefined;
-  readonly onChange: (value: Value | undefined) => void;
-}
-
-/** Opens its options while it has no value, and clears the value otherwise. */
-function FilterChip<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: FilterChipProps<Value>) {
-  const { t } = useTranslation();
-  const sheet = useDisclosure();
-  const selectedLabel = options.find((option) => option.value === value)?.label;
-  return (
-    <>
-      {selectedLabel === undefined ? (
-        <Chip label={label} trailingIcon={ChevronDown} onPress={sheet.open} />
-      ) : (
-        <View className="max-w-56">
-          <Chip
-            label={selectedLabel}
-            accessibilityLabel={t('bank.filters.remove', { name: selectedLabel })}
-            trailingIcon={X}
-            isSelected
-            onPress={() => onChange(undefined)}
-          />
-        </View>
-      )}
-      <OptionSheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={label}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
-    </>
   );
 }
