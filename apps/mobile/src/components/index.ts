@@ -11,7 +11,7 @@ export * from './content/Tag';
 export * from './content/Text';
 export * from './controls/ActionCard';
 export * from './controls/Button';
-export * from './controls/Checkbox';
+export * from './controls/CheckboxIcon';
 export * from './controls/Chip';
 export * from './controls/IconButton';
 export * from './controls/option';

@@ -6,7 +6,7 @@ import { getTranslator } from '@/i18n';
 
 import { playHaptic } from './haptics';
 
-export interface Toast {
+interface Toast {
   readonly message: string;
   readonly tone: 'success' | 'warning' | 'error';
 }

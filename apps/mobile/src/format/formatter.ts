@@ -54,9 +54,7 @@ export function createFormatter({ language, t }: Translator) {
   };
 }
 
-export type Formatter = ReturnType<typeof createFormatter>;
-
 /** Returns the formatting functions for the app's language. Times are in Europe/Istanbul. */
-export function useFormatter(): Formatter {
+export function useFormatter() {
   return createFormatter(useTranslation());
 }

@@ -17,7 +17,7 @@ const periodSchema = z
     path: ['end_date'],
   });
 
-export type PeriodForm = SchemaForm<typeof periodSchema>;
+type PeriodForm = SchemaForm<typeof periodSchema>;
 
 function formatPeriod({ start_date, end_date }: Period) {
   return { start_date: formatDate(start_date), end_date: formatDate(end_date) };

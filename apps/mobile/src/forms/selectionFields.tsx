@@ -1,13 +1,6 @@
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
-import {
-  Checkbox,
-  FieldFrame,
-  Picker,
-  SegmentedControl,
-  Select,
-  type SelectProps,
-} from '@/components';
+import { FieldFrame, Picker, SegmentedControl, Select, type SelectProps } from '@/components';
 
 import { useStringField, type FieldBinding } from './binding';
 
@@ -48,19 +41,6 @@ export function SegmentedField<Values extends FieldValues, Output>({
         value={value}
         onChange={setValue}
       />
-    </FieldFrame>
-  );
-}
-
-export function CheckboxField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-}: FieldBinding<Values, Output> & { readonly label: string }) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <FieldFrame label={label} isLabelHidden error={fieldState.error?.message}>
-      <Checkbox label={label} isChecked={field.value === true} onChange={field.onChange} />
     </FieldFrame>
   );
 }

@@ -1,6 +1,6 @@
 import { useWatch, type FieldValues } from 'react-hook-form';
 
-import { CodeInput, Input, type CodeInputProps, type InputProps } from '@/components';
+import { Input, type InputProps } from '@/components';
 import {
   formatDateInput,
   formatDecimal,
@@ -116,23 +116,6 @@ export function DecimalField<Values extends FieldValues, Output>({
       selectTextOnFocus
       formatText={formatText}
       {...fieldProps}
-    />
-  );
-}
-
-export function CodeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...inputProps
-}: FieldBinding<Values, Output> & Omit<CodeInputProps, 'value' | 'onChange' | 'error' | 'ref'>) {
-  const { value, error, setValue, registerInput } = useStringField({ control, name });
-  return (
-    <CodeInput
-      {...inputProps}
-      ref={registerInput}
-      value={value}
-      error={error}
-      onChange={setValue}
     />
   );
 }

@@ -12,7 +12,7 @@ export type ErrorFields<Values extends FieldValues> = Partial<
 >;
 
 /** Shows a server error under the fields that it names. Returns false if the form has none of them. */
-export function applyFieldErrors<Values extends FieldValues, Output>(
+function applyFieldErrors<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   error: unknown,
   errorFields: ErrorFields<Values> = {}

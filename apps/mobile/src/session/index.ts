@@ -2,4 +2,4 @@ export { selectBranch, useActiveBranch, useBranchOptions } from './branch';
 export * from './BranchChip';
 export * from './BranchField';
 export * from './profile';
-export { signIn, signOut, subscribeToSessionEnd, useSessionStore, type Session } from './session';
+export { signIn, signOut, subscribeToSessionEnd, useSessionStore } from './session';

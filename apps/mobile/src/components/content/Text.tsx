@@ -11,7 +11,7 @@ import {
 
 export const MAX_FONT_SCALE = 2;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
   readonly color?: ColorName;
   /** Overrides the variant's weight. */

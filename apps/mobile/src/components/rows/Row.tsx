@@ -9,7 +9,7 @@ import { palettes, useColors, type ColorName, type Tone } from '@/theme';
 import { Icon } from '../content/Icon';
 import { IconTile } from '../content/IconTile';
 import { Text } from '../content/Text';
-import { CheckboxIcon } from '../controls/Checkbox';
+import { CheckboxIcon } from '../controls/CheckboxIcon';
 import { Pressable, type PressHandler } from '../controls/Pressable';
 
 interface RowContentProps {

@@ -1,2 +1,2 @@
 export { PhoneCodeButton, PhoneCodeFields } from './PhoneCodeFields';
-export { usePhoneCode, type PhoneCodeFlow, type VerifiedCode } from './usePhoneCode';
+export { usePhoneCode } from './usePhoneCode';

@@ -20,7 +20,7 @@ const SLIDE_HINT_DELAY_MS = 13_000;
 const DETECTION_TIMEOUT_MS = 30_000;
 const MAX_RECONNECTION_COUNT = 3;
 
-export interface ReadOptions {
+interface ReadOptions {
   readonly session: NfcSession;
   readonly reader: Pick<ChipReader, 'readCard'>;
   readonly signal: AbortSignal;

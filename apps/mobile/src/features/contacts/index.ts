@@ -1,6 +1,6 @@
 export { ContactField } from './ContactField';
 export { ContactPickerSheet } from './ContactPickerSheet';
 export { PaymentMethodField, paymentMethodSchema } from './PaymentMethodField';
-export { cacheContact, useContact } from './queries';
+export { useContact } from './queries';
 export { checkRegistration, RegistrationCheck } from './RegistrationCheck';
 export { VerificationContactRow } from './VerificationContactRow';

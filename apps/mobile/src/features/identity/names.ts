@@ -1,6 +1,6 @@
 import type { Identity } from '@/api';
 
-export const TURKISH_NATIONALITY = 'TUR';
+const TURKISH_NATIONALITY = 'TUR';
 
 type Person = Pick<Identity, 'first_name' | 'last_name' | 'nationality'>;
 

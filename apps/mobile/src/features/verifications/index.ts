@@ -3,5 +3,4 @@ export { CheckRow } from './CheckRow';
 export { NewVerificationCard, useVerificationAttention } from './homeEntries';
 export { invalidateVerificationLists, storeVerification, useVerification } from './queries';
 export { openVerification } from './routes';
-export { statusTiles } from './status';
 export { VerificationSearch } from './VerificationSearch';

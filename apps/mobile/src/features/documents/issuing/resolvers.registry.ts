@@ -7,7 +7,7 @@ import { showPrompt } from './prompts';
 export type Confirmations = Omit<IssueRequest, 'expected_version'>;
 
 /** Asks the user for what the server is missing. Returns the fields to repeat the request with, or null to stop. */
-export type Resolver = (error: ApiError, documentId: string) => Promise<Confirmations | null>;
+type Resolver = (error: ApiError, documentId: string) => Promise<Confirmations | null>;
 
 export const resolvers: Partial<Record<ApiErrorCode, Resolver>> = {
   cash_limit_exceeded: confirmCashLimit,
