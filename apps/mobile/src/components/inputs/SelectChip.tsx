@@ -29,7 +29,12 @@ export function SelectChip<Value extends string>({
   return (
     <>
       {selectedLabel === undefined ? (
-        <Chip label={label} trailingIcon={ChevronDown} onPress={sheet.open} />
+        <Chip
+          label={label}
+          accessibilityLabel={`${label}: ${t('common.all')}`}
+          trailingIcon={ChevronDown}
+          onPress={sheet.open}
+        />
       ) : (
         <View className="max-w-56">
           <Chip

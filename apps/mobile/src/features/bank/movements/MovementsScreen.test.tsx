@@ -60,7 +60,7 @@ test('tapping an account card filters the list', async () => {
 test('choosing a bank selects all of its accounts', async () => {
   const { user } = await renderMovements([incomingPayment], { account: bankAccount.id });
 
-  await user.press(screen.getByRole('button', { name: 'Bank' }));
+  await user.press(screen.getByRole('button', { name: 'Bank: All' }));
   await user.press(screen.getByRole('radio', { name: 'Garanti BBVA · 2 accounts' }));
 
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
@@ -69,7 +69,7 @@ test('choosing a bank selects all of its accounts', async () => {
 test('internal transfers can be left out', async () => {
   const { user, getLastQuery } = await renderMovements([incomingPayment]);
 
-  await user.press(screen.getByRole('button', { name: 'Transfer' }));
+  await user.press(screen.getByRole('button', { name: 'Transfer: All' }));
   await user.press(screen.getByRole('radio', { name: 'No internal transfers' }));
 
   await waitFor(() => expect(getLastQuery()).toMatchObject({ transfer: false }));
