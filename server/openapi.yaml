@@ -2422,6 +2422,7 @@ components:
         - cash_limit_exceeded
         - verification_link_mismatch
         - contact_not_company
+        - sector_locked
         - contact_in_use
         - document_not_editable
         - mixed_tax_treatments

@@ -57,6 +57,7 @@ components:
         - cash_limit_exceeded
         - verification_link_mismatch
         - contact_not_company
+        - sector_locked
     AuditAction:
       enum: [cash_limit_confirmed]
     IssueRequest:

@@ -48,6 +48,9 @@ func (s *Service) UpdateOrganisation(ctx context.Context, actor access.Actor, up
 		if err := problem.CheckVersion(update.ExpectedVersion, current.Version); err != nil {
 			return err
 		}
+		if err := checkSectorChange(ctx, tx, current, update.Sector); err != nil {
+			return err
+		}
 		err = store.New(tx).UpdateOrganisation(ctx, store.UpdateOrganisationParams{
 			ID:        actor.OrgID,
 			Name:      turkish.NormalizeText(update.Name),

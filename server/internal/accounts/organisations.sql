@@ -16,3 +16,9 @@ WHERE id = @id;
 
 -- name: FinishSetup :exec
 UPDATE organisations SET is_setup_pending = false WHERE id = @id;
+
+-- name: HasSealedVerification :one
+SELECT EXISTS (
+    SELECT 1 FROM branches b JOIN verifications v ON v.branch_id = b.id
+    WHERE b.org_id = @org_id AND v.status = 'sealed'
+);

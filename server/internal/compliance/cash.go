@@ -16,6 +16,7 @@ import (
 	"miyar.app/server/internal/audit"
 	"miyar.app/server/internal/clock"
 	"miyar.app/server/internal/compliance/store"
+	"miyar.app/server/internal/contacts"
 	"miyar.app/server/internal/issuing"
 	"miyar.app/server/internal/legalsettings"
 	"miyar.app/server/internal/problem"
@@ -33,6 +34,13 @@ type cashUse struct {
 // CheckTransaction is a contacts.TransactionHook. Collections and payments are totalled apart from
 // documents, because the collection for a cash invoice is the same money.
 func (s *Service) CheckTransaction(ctx context.Context, tx pgx.Tx, actor access.Actor, contactID uuid.UUID, request api.NewCustomerTransaction) error {
+	contact, err := contacts.GetContact(ctx, tx, actor.OrgID, contactID)
+	if err != nil {
+		return err
+	}
+	if err := s.checkSanctions(ctx, tx, actor.OrgID, contact); err != nil {
+		return err
+	}
 	if request.PaymentMethod != api.PaymentMethodCash {
 		return nil
 	}

@@ -118,3 +118,12 @@ func TestRepeatWithoutTheConfirmationReturnsThePostedCollection(t *testing.T) {
 
 	assert.Equal(t, expected, apitest.DecodeBody[api.AccountEntry](postTransaction(server, customer, collection)))
 }
+
+func TestConfirmedSanctionsMatchStopsACollection(t *testing.T) {
+	t.Parallel()
+	server, customer := newServerWithCustomer(t)
+
+	confirmSanctionsMatch(server)
+
+	postTransaction(server, customer, server.PrepareCollection("100")).RequireProblem(http.StatusConflict, api.ErrorCodeCustomerBlocked)
+}

@@ -59,6 +59,8 @@ export const en = {
     customer_blocked: 'This cannot be done for this customer. A manager can see why.',
     cash_limit_exceeded: 'This is above the cash limit and needs a confirmation.',
     verification_link_mismatch: 'The name on this record does not match the contact.',
+    sector_locked:
+      'Your sealed records must be kept under MASAK’s rules, so the sector must stay one that they cover.',
     contact_not_company: 'Only a company has beneficial owners.',
   },
 };

@@ -61,6 +61,8 @@ export const tr: typeof en = {
     customer_blocked: 'Bu müşteri için işlem yapılamıyor. Nedenini yönetici görebilir.',
     cash_limit_exceeded: 'Nakit sınırı aşılıyor; onay gerekir.',
     verification_link_mismatch: 'Bu kayıttaki ad, cariyle uyuşmuyor.',
+    sector_locked:
+      'Mühürlü kayıtlarınız MASAK kurallarına göre saklanmalı; yükümlü olmayan bir sektöre geçilemez.',
     contact_not_company: 'Gerçek faydalanıcı yalnızca şirketlere eklenir.',
   },
 };
