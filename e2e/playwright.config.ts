@@ -29,7 +29,9 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    contextOptions: { reducedMotion: 'reduce' },
+    // Without a GPU, Chromium emulates one, which costs more CPU than software compositing.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     storageState: {
       cookies: [],
       origins: [
