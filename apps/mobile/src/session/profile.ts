@@ -20,3 +20,12 @@ export function isManager(profile: Profile): boolean {
 export function useIsManager(): boolean {
   return isManager(useProfile());
 }
+
+/** Other sectors reach documents, bank, stock and KMTS only through the Menu. */
+export function isJeweller(profile: Profile): boolean {
+  return profile.organisation.sector === 'jewellery';
+}
+
+export function useIsJeweller(): boolean {
+  return isJeweller(useProfile());
+}

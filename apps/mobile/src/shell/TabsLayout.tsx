@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, Pressable, Text } from '@/components';
 import { playHaptic } from '@/feedback';
 import { useTranslation } from '@/i18n';
+import { useIsJeweller } from '@/session';
 
 import { tabs } from './tabs.registry';
 
@@ -13,13 +14,19 @@ export function TabsLayout() {
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
-  const activeRouteName = state.routes[state.index]?.name;
+  const isJeweller = useIsJeweller();
+  const visibleTabs = tabs.filter(({ isJewellerOnly = false }) => isJeweller || !isJewellerOnly);
+  const activeTab = visibleTabs.find(
+    ({ routeName }) => routeName === state.routes[state.index]?.name
+  );
+  // A route whose tab is hidden is opened from the Menu.
+  const activeRouteName = activeTab?.routeName ?? 'menu';
   return (
     <View
       role="tablist"
       className="flex-row border-t border-border bg-background px-1"
       style={{ paddingBottom: insets.bottom }}>
-      {tabs.map(({ routeName, icon, labelKey }) => {
+      {visibleTabs.map(({ routeName, icon, labelKey }) => {
         const isActive = routeName === activeRouteName;
         const color = isActive ? 'accent' : 'textTertiary';
         return (

@@ -12,12 +12,13 @@ interface TabDefinition {
   readonly routeName: string;
   readonly icon: LucideIcon;
   readonly labelKey: TranslationKey;
+  readonly isJewellerOnly?: boolean;
 }
 
 export const tabs: readonly TabDefinition[] = [
   { routeName: 'index', icon: House, labelKey: 'home.tab' },
   { routeName: 'verifications', icon: IdCard, labelKey: 'verifications.title' },
-  { routeName: 'documents', icon: FileText, labelKey: 'documents.title' },
-  { routeName: 'bank', icon: Landmark, labelKey: 'bank.tab' },
+  { routeName: 'documents', icon: FileText, labelKey: 'documents.title', isJewellerOnly: true },
+  { routeName: 'bank', icon: Landmark, labelKey: 'bank.tab', isJewellerOnly: true },
   { routeName: 'menu', icon: Menu, labelKey: 'menu.title' },
 ];

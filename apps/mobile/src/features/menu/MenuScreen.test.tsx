@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import Lock from 'lucide-react-native/icons/lock';
 
 import { setQueuedCount } from '@/api';
+import { isManager } from '@/session';
 import { managerProfile, renderApp, renderScreen, staffProfile } from '@/testing';
 
 import { MenuScreen } from './MenuScreen';
@@ -34,7 +35,7 @@ test.each([
     const entry = { icon: Lock, labelKey: 'common.edit', href: '/' } as const;
 
     await renderScreen(
-      <MenuSection labelKey="menu.sections.management" entries={[entry]} isManagerOnly />,
+      <MenuSection labelKey="menu.sections.management" entries={[entry]} isVisible={isManager} />,
       { profile }
     );
 

@@ -1,22 +1,20 @@
 import { router } from 'expo-router';
 
 import { NavigationRow, RowGroup, Section } from '@/components';
-import { useTranslation, type TranslationKey } from '@/i18n';
+import { useTranslation } from '@/i18n';
 import { filterVisibleEntries, type NavigationEntry } from '@/navigation';
-import { isManager, useProfile } from '@/session';
+import { useProfile } from '@/session';
 
-interface MenuSectionProps {
-  readonly labelKey: TranslationKey;
+export interface MenuSectionProps extends Pick<NavigationEntry, 'labelKey' | 'isVisible'> {
   readonly entries: readonly NavigationEntry[];
-  readonly isManagerOnly: boolean;
 }
 
-export function MenuSection({ labelKey, entries, isManagerOnly }: MenuSectionProps) {
+export function MenuSection({ labelKey, entries, isVisible }: MenuSectionProps) {
   const { t } = useTranslation();
   const profile = useProfile();
   const visibleEntries = filterVisibleEntries(entries, profile);
 
-  if (visibleEntries.length === 0 || (isManagerOnly && !isManager(profile))) return null;
+  if (visibleEntries.length === 0 || isVisible?.(profile) === false) return null;
   return (
     <Section label={t(labelKey)}>
       <RowGroup>

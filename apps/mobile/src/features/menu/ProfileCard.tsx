@@ -12,7 +12,12 @@ export function ProfileCard() {
     <Card className="flex-row items-center">
       <Avatar name={name} size="large" />
       <View className="flex-1">
-        <Text variant="subheading">{name}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="subheading" className="shrink">
+            {name}
+          </Text>
+          <Tag label={t(`common.roles.${role}`)} tone={role === 'manager' ? 'accent' : 'neutral'} />
+        </View>
         <Text variant="caption" color="textSecondary">
           {organisation.name}
         </Text>
@@ -20,7 +25,6 @@ export function ProfileCard() {
           {formatPhone(phone)}
         </Text>
       </View>
-      <Tag label={t(`common.roles.${role}`)} tone={role === 'manager' ? 'accent' : 'neutral'} />
     </Card>
   );
 }

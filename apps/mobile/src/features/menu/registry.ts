@@ -1,6 +1,8 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Building2 from 'lucide-react-native/icons/building-2';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
 import Gem from 'lucide-react-native/icons/gem';
 import Hash from 'lucide-react-native/icons/hash';
 import Info from 'lucide-react-native/icons/info';
@@ -20,18 +22,26 @@ import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
 
 import type { NavigationEntry } from '@/navigation';
+import { isJeweller, isManager } from '@/session';
+
+import type { MenuSectionProps } from './MenuSection';
 
 const records: readonly NavigationEntry[] = [
   // Lists that the business keeps.
   { icon: Users, labelKey: 'contacts.title', href: '/contacts' },
-  { icon: Gem, labelKey: 'stock.title', href: '/products' },
-  { icon: Landmark, labelKey: 'bank.accounts.title', href: '/bank-accounts' },
+  { icon: Gem, labelKey: 'stock.title', href: '/products', isVisible: isJeweller },
+  {
+    icon: Landmark,
+    labelKey: 'bank.accounts.title',
+    href: '/bank-accounts',
+    isVisible: isJeweller,
+  },
 ];
 
 const lookups: readonly NavigationEntry[] = [
   // Searches in outside registries.
   { icon: ShieldAlert, labelKey: 'sanctions.title', href: '/sanctions' },
-  { icon: ScanLine, labelKey: 'kmts.title', href: '/kmts' },
+  { icon: ScanLine, labelKey: 'kmts.title', href: '/kmts', isVisible: isJeweller },
 ];
 
 const oversight: readonly NavigationEntry[] = [
@@ -54,6 +64,14 @@ const management: readonly NavigationEntry[] = [
   { icon: Scale, labelKey: 'compliance.settings.title', href: '/legal-settings' },
 ];
 
+const goldTrade: readonly NavigationEntry[] = [
+  // The back office, for the sectors that have no tabs or quick actions for it.
+  { icon: FileText, labelKey: 'documents.title', href: '/documents' },
+  { icon: Gem, labelKey: 'stock.title', href: '/products' },
+  { icon: ArrowLeftRight, labelKey: 'bank.tab', href: '/bank' },
+  { icon: ScanLine, labelKey: 'kmts.title', href: '/kmts' },
+];
+
 const account: readonly NavigationEntry[] = [
   // Settings of the signed-in user.
   { icon: KeyRound, labelKey: 'profile.password.title', href: '/password' },
@@ -61,10 +79,15 @@ const account: readonly NavigationEntry[] = [
   { icon: Info, labelKey: 'profile.about.title', href: '/about' },
 ];
 
-export const menuSections = [
-  { labelKey: 'menu.sections.records', entries: records, isManagerOnly: false },
-  { labelKey: 'menu.sections.lookups', entries: lookups, isManagerOnly: false },
-  { labelKey: 'menu.sections.oversight', entries: oversight, isManagerOnly: true },
-  { labelKey: 'menu.sections.management', entries: management, isManagerOnly: true },
-  { labelKey: 'menu.sections.account', entries: account, isManagerOnly: false },
-] as const;
+export const menuSections: readonly MenuSectionProps[] = [
+  { labelKey: 'menu.sections.records', entries: records },
+  { labelKey: 'menu.sections.lookups', entries: lookups },
+  { labelKey: 'menu.sections.oversight', entries: oversight, isVisible: isManager },
+  { labelKey: 'menu.sections.management', entries: management, isVisible: isManager },
+  {
+    labelKey: 'menu.sections.goldTrade',
+    entries: goldTrade,
+    isVisible: (profile) => !isJeweller(profile),
+  },
+  { labelKey: 'menu.sections.account', entries: account },
+];

@@ -2,5 +2,6 @@
 export { CheckRow } from './CheckRow';
 export { NewVerificationCard, useVerificationAttention } from './homeEntries';
 export { invalidateVerificationLists, storeVerification, useVerification } from './queries';
+export { RecentVerifications } from './RecentVerifications';
 export { openVerification } from './routes';
 export { VerificationSearch } from './VerificationSearch';

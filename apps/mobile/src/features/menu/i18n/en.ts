@@ -5,6 +5,7 @@ export const en = {
     lookups: 'Lookups',
     oversight: 'Inspection and reports',
     management: 'Management',
+    goldTrade: 'Gold trade',
     account: 'Account',
     preferences: 'Preferences',
   },

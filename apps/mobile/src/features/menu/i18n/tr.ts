@@ -7,6 +7,7 @@ export const tr: typeof en = {
     lookups: 'Sorgular',
     oversight: 'Denetim ve raporlar',
     management: 'Yönetim',
+    goldTrade: 'Altın ticareti',
     account: 'Hesap',
     preferences: 'Tercihler',
   },

@@ -24,6 +24,7 @@ export const en = {
     newDescription: 'Read the ID, take the signature',
     pendingSeal_one: '{{amount}} record to seal',
     pendingSeal_other: '{{amount}} records to seal',
+    recent: 'Recent verifications',
     oldest: 'Oldest from {{time}}',
     drafts_one: '{{amount}} record is incomplete',
     drafts_other: '{{amount}} records are incomplete',

@@ -26,6 +26,7 @@ export const tr: typeof en = {
     newDescription: 'Kimliği okutun, imzayı alın',
     pendingSeal_one: '{{amount}} kayıt mühür bekliyor',
     pendingSeal_other: '{{amount}} kayıt mühür bekliyor',
+    recent: 'Son doğrulamalar',
     oldest: 'En eskisi {{time}}',
     drafts_one: '{{amount}} kayıtta eksik var',
     drafts_other: '{{amount}} kayıtta eksik var',
