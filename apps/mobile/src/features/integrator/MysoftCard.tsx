@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import { View } from 'react-native';
 
@@ -8,13 +7,12 @@ import { AccountActions, ConnectAction, IntegrationCard } from '@/features/integ
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
 
+import { useIntegratorConnection } from './queries';
+
 const actionProps = { keyPrefix: 'integrator', href: '/integrations/mysoft' } as const;
 
 export function MysoftCard() {
-  const query = useQuery({
-    queryKey: ['integrations', 'einvoice'],
-    queryFn: ({ signal }) => api.get('/integrations/einvoice', { signal }),
-  });
+  const query = useIntegratorConnection();
   return (
     <QueryView query={query} skeleton={<SkeletonRows rowCount={3} />}>
       {(connection) => <ConnectionCard connection={connection} />}

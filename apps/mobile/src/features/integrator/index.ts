@@ -1,1 +1,3 @@
 export { MysoftCard } from './MysoftCard';
+export { NotConnectedNotice } from './NotConnectedNotice';
+export { useIntegratorConnection } from './queries';

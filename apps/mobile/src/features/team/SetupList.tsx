@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Check from 'lucide-react-native/icons/check';
+import FileText from 'lucide-react-native/icons/file-text';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
@@ -9,9 +10,10 @@ import { View } from 'react-native';
 import { api, invalidateResources } from '@/api';
 import { NavigationRow, ProgressBar, RowGroup, Section, Text, TextButton } from '@/components';
 import { useSmsIntegration } from '@/features/integrations';
+import { useIntegratorConnection } from '@/features/integrator';
 import { showErrorToast } from '@/feedback';
 import { useTranslation } from '@/i18n';
-import { isManager, useProfile } from '@/session';
+import { isManager, useIsJeweller, useProfile } from '@/session';
 
 import { useUsers } from './queries';
 
@@ -25,7 +27,9 @@ function useSetupSteps() {
   const { organisation } = useProfile();
   const { data: users = [] } = useUsers();
   const { data: sms } = useSmsIntegration();
-  return [
+  const { data: integrator } = useIntegratorConnection();
+  const isJeweller = useIsJeweller();
+  const steps = [
     {
       name: 'organisation',
       icon: Building2,
@@ -34,12 +38,19 @@ function useSetupSteps() {
     },
     { name: 'users', icon: Users, href: '/users', isDone: users.length > 1 },
     {
+      name: 'integrator',
+      icon: FileText,
+      href: '/integrations',
+      isDone: integrator?.connected_at !== undefined,
+    },
+    {
       name: 'sms',
       icon: MessageSquareText,
       href: '/integrations',
       isDone: sms?.account !== undefined,
     },
   ] as const;
+  return steps.filter(({ name }) => isJeweller || name !== 'integrator');
 }
 
 function SetupSteps() {

@@ -58,7 +58,7 @@ test('counts the finished set-up steps', async () => {
     profile: { ...managerProfile, organisation: newOrganisation },
   });
 
-  expect(screen.getByText('1 of 3 steps done')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 4 steps done')).toBeOnTheScreen();
 });
 
 test.each([

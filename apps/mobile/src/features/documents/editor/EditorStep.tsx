@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ApiError } from '@/api';
 import { Button, ErrorNotice, Section, StackScreen, Text } from '@/components';
 import { useContact } from '@/features/contacts';
+import { NotConnectedNotice } from '@/features/integrator';
 import { useSubmit } from '@/forms';
 import { useTranslation } from '@/i18n';
 
@@ -91,6 +92,7 @@ export function EditorStep({
 
   return (
     <StackScreen title={title} backIcon="close" actions={actions} footer={footer}>
+      {setup.docType !== 'expense_voucher' && <NotConnectedNotice />}
       <PartyFields setup={setup} form={form} contact={contact} />
       <Section label={t('documents.line.section')}>
         <LineList setup={setup} form={form} />

@@ -4,10 +4,14 @@ export const en = {
   explanation:
     'Invoices, e-expense vouchers and dispatch notes reach the tax authority through your Mysoft account.',
   connect: 'Connect Mysoft',
+  notConnected: {
+    message: 'Until Mysoft is connected, you can only save a draft.',
+    action: 'Connect',
+  },
   company: 'Company',
   connectedAt: 'Connected on',
   instructions:
-    'Create an access key under "Erişim Anahtarı" in the Mysoft portal, and paste its two values here.',
+    'Create an access key under “Erişim Anahtarı” in the Mysoft portal, and paste its two values here.',
   clientId: 'Client ID',
   clientSecret: 'Client secret',
   connectionDone: 'Mysoft connected',
@@ -20,7 +24,7 @@ export const en = {
     integrator_not_connected:
       'Mysoft is not connected. A manager can connect it in Menu, under Integrations.',
     integrator_credentials_rejected: 'Mysoft did not accept the access key.',
-    integrator_company_mismatch: "This key does not cover your business's tax ID.",
+    integrator_company_mismatch: 'This key does not cover your business’s tax ID.',
     integrator_rejected: 'Mysoft refused the request.',
     integrator_unreachable: 'Mysoft could not be reached. Try again.',
   },

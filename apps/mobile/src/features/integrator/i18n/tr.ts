@@ -6,6 +6,10 @@ export const tr: typeof en = {
   explanation:
     'Fatura, e-Gider pusulası ve irsaliyeler Gelir İdaresi’ne Mysoft hesabınız üzerinden iletilir.',
   connect: 'Mysoft’u bağla',
+  notConnected: {
+    message: 'Mysoft bağlanana kadar yalnızca taslak kaydedebilirsiniz.',
+    action: 'Bağla',
+  },
   company: 'Firma',
   connectedAt: 'Bağlantı tarihi',
   instructions:
@@ -14,9 +18,9 @@ export const tr: typeof en = {
   clientSecret: 'Gizli anahtar (Client Secret)',
   connectionDone: 'Mysoft bağlandı',
   disconnection: {
-    title: 'Mysoft bağlantısı kaldırılsın mı?',
+    title: 'Mysoft bağlantısı kesilsin mi?',
     message: 'Yeniden bağlayana kadar e-belge kesilemez, paylaşılamaz ve iptal edilemez.',
-    done: 'Mysoft bağlantısı kaldırıldı',
+    done: 'Mysoft bağlantısı kesildi',
   },
   errors: {
     integrator_not_connected:
@@ -24,6 +28,6 @@ export const tr: typeof en = {
     integrator_credentials_rejected: 'Mysoft erişim anahtarını kabul etmedi.',
     integrator_company_mismatch: 'Bu anahtar işletmenizin vergi numarasını kapsamıyor.',
     integrator_rejected: 'Mysoft isteği reddetti.',
-    integrator_unreachable: 'Mysoft’a ulaşılamadı. Tekrar deneyin.',
+    integrator_unreachable: 'Mysoft’a ulaşılamadı. Yeniden deneyin.',
   },
 };

@@ -83,8 +83,12 @@ export const en = {
     title: 'Set-up',
     progress: '{{doneCount}} of {{stepCount}} steps done',
     completed: 'Completed',
-    organisation: { title: 'Enter business details', message: 'Documents need your tax number.' },
+    organisation: {
+      title: 'Enter business details',
+      message: 'They appear on forms and documents.',
+    },
     users: { title: 'Add your staff', message: 'Everyone signs in with their own number.' },
+    integrator: { title: 'Connect Mysoft', message: 'Invoices are issued through it.' },
     sms: { title: 'Connect your SMS account', message: 'Optional. Codes go out in your name.' },
   },
   errors: {

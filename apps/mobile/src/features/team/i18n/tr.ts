@@ -3,11 +3,11 @@ import type { en } from './en';
 export const tr: typeof en = {
   organisation: {
     title: 'İşletme bilgileri',
-    name: 'Ticari unvan',
+    name: 'Ticaret unvanı',
     nameHint: 'Belgelerde, müşteri formunda ve SMS kodlarında görünür.',
     sector: 'Sektör',
     lodgingHint: 'KVKK gereği konaklama işletmelerinde kimlik görüntüsü ve fotoğraf saklanmaz.',
-    taxId: 'Vergi no veya T.C. kimlik no',
+    taxId: 'TCKN / VKN',
     taxOffice: 'Vergi dairesi',
     address: 'Adres',
     district: 'İlçe',
@@ -88,9 +88,10 @@ export const tr: typeof en = {
     completed: 'Tamamlandı',
     organisation: {
       title: 'İşletme bilgilerini girin',
-      message: 'Belge kesmek için vergi no gerekir.',
+      message: 'Formlarda ve belgelerde görünür.',
     },
     users: { title: 'Personelinizi ekleyin', message: 'Herkes kendi numarasıyla girer.' },
+    integrator: { title: 'Mysoft’u bağlayın', message: 'Fatura kesmek için gerekir.' },
     sms: { title: 'SMS hesabınızı bağlayın', message: 'İsteğe bağlı. Kodlar adınızla gider.' },
   },
   errors: {
