@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { QueryView, RowGroup, SkeletonRows, ValueRow } from '@/components';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
@@ -5,7 +7,13 @@ import { useTranslation } from '@/i18n';
 import { CheckRow } from './CheckRow';
 import { useSealCheck } from './queries';
 
-export function SealCheckView({ id }: { readonly id: string }) {
+interface SealCheckViewProps {
+  readonly id: string;
+  /** A `CheckRow` to list after the seal's own checks. */
+  readonly extraCheck?: ReactNode;
+}
+
+export function SealCheckView({ id, extraCheck }: SealCheckViewProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const query = useSealCheck(id);
@@ -37,6 +45,7 @@ export function SealCheckView({ id }: { readonly id: string }) {
                   : 'verifications.seal.recordAltered'
               )}
             />
+            {extraCheck}
           </RowGroup>
         </>
       )}

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Button, IconTile, Notice, RowGroup, Sheet } from '@/components';
 import { ChipCheckRow } from '@/features/chip';
 import { formatFullName, formatMissingItems } from '@/features/identity';
@@ -6,7 +8,7 @@ import { useTranslation } from '@/i18n';
 import { ItemChecklist } from './ItemChecklist';
 import type { ListRow } from './listRows';
 import { sealSheetActions } from './registry';
-import { openVerification } from './routes';
+import { openVerification, openVerificationEditor } from './routes';
 import { SealCheckView } from './SealCheckView';
 import { statusTiles } from './status';
 
@@ -22,15 +24,16 @@ export function SealSheet({ row, onClose }: SealSheetProps) {
   if (!row) return <Sheet isOpen={false} onClose={onClose} title="" />;
 
   const { id, status, missing } = row;
-  const chipCheck = row.chip_outcome && (
-    <RowGroup>
-      <ChipCheckRow outcome={row.chip_outcome} />
-    </RowGroup>
-  );
+  const chipCheck = row.chip_outcome && <ChipCheckRow outcome={row.chip_outcome} />;
 
   function openRecord() {
     onClose();
     openVerification(id);
+  }
+
+  function completeRecord() {
+    onClose();
+    openVerificationEditor(id, missing[0]);
   }
 
   return (
@@ -42,8 +45,7 @@ export function SealSheet({ row, onClose }: SealSheetProps) {
       leading={<IconTile {...statusTiles[status]} size="large" />}>
       {status === 'sealed' ? (
         <>
-          <SealCheckView id={id} />
-          {chipCheck}
+          <SealCheckView id={id} extraCheck={chipCheck} />
           {sealSheetActions.map((Action, index) => (
             <Action key={index} verificationId={id} />
           ))}
@@ -56,8 +58,21 @@ export function SealSheet({ row, onClose }: SealSheetProps) {
             message={t(`verifications.seal.hints.${status}`)}
           />
           <ItemChecklist missing={missing} />
-          {chipCheck}
-          <Button label={t('verifications.openRecord')} onPress={openRecord} />
+          {chipCheck && <RowGroup>{chipCheck}</RowGroup>}
+          <View className="gap-2">
+            {status === 'draft' && (
+              <Button
+                label={t('verifications.completeRecord')}
+                onPress={completeRecord}
+                requiresConnection
+              />
+            )}
+            <Button
+              label={t('verifications.openRecord')}
+              variant={status === 'draft' ? 'secondary' : 'primary'}
+              onPress={openRecord}
+            />
+          </View>
         </>
       )}
     </Sheet>

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import type { KnownDetails } from '@/api';
-import { Button, StepHeading } from '@/components';
+import { Button, Chip, StepHeading } from '@/components';
 import { allowEmpty, createTextSchema, TextField, useSchemaForm, useSubmit } from '@/forms';
 import { useTranslation } from '@/i18n';
 
@@ -17,15 +18,24 @@ const detailsSchema = z.object({
   occupation: allowEmpty(createTextSchema(100)),
 });
 
+const COMMON_OCCUPATIONS = [
+  'retired',
+  'homemaker',
+  'civilServant',
+  'worker',
+  'shopkeeper',
+  'student',
+] as const;
+
 export function DetailsStep({ draft, navigation, onComplete }: StepProps) {
   const { t } = useTranslation();
   const { identity, address = '', occupation = '', phone } = draft.fields;
   const form = useSchemaForm(detailsSchema, { address, occupation });
   const { control } = form;
   const { isDirty } = useFormState({ control });
-  const isBlank = useWatch({ control, name: ['address', 'occupation'] }).every(
-    (text) => text.trim() === ''
-  );
+  const [addressText, occupationText] = useWatch({ control, name: ['address', 'occupation'] });
+  const isBlank = addressText.trim() === '' && occupationText.trim() === '';
+  const occupations = COMMON_OCCUPATIONS.map((name) => t(`wizard.details.occupations.${name}`));
   const [knownDetails, setKnownDetails] = useState<KnownDetails>();
   const { submit } = useSubmit(form, (details) =>
     onComplete(updateFields(draft, { ...details, phone: phone ?? knownDetails?.phone }))
@@ -65,6 +75,18 @@ export function DetailsStep({ draft, navigation, onComplete }: StepProps) {
         returnKeyType="done"
         onSubmitEditing={submit}
       />
+      <View className="-mt-2 flex-row flex-wrap gap-x-2">
+        {occupations.map((label) => (
+          <Chip
+            key={label}
+            label={label}
+            isSelected={label === occupationText}
+            onPress={() =>
+              form.setValue('occupation', label, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        ))}
+      </View>
     </StepScreen>
   );
 }

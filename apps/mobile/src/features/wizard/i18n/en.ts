@@ -44,6 +44,14 @@ export const en = {
     title: 'Customer details',
     message: 'Ask the customer. These are not on the card.',
     addressPlaceholder: 'Neighbourhood, street, number, district, city',
+    occupations: {
+      retired: 'Retired',
+      homemaker: 'Homemaker',
+      civilServant: 'Civil servant',
+      worker: 'Worker',
+      shopkeeper: 'Shopkeeper',
+      student: 'Student',
+    },
   },
   returning: { title: 'Returning customer', action: 'Use these details' },
   phone: {

@@ -46,6 +46,14 @@ export const tr: typeof en = {
     title: 'Müşteri bilgileri',
     message: 'Müşteriye sorun; bu bilgiler kartta yazmaz.',
     addressPlaceholder: 'Mahalle, sokak, no, ilçe, il',
+    occupations: {
+      retired: 'Emekli',
+      homemaker: 'Ev hanımı',
+      civilServant: 'Memur',
+      worker: 'İşçi',
+      shopkeeper: 'Esnaf',
+      student: 'Öğrenci',
+    },
   },
   returning: { title: 'Kayıtlı müşteri', action: 'Bu bilgileri kullan' },
   phone: {
