@@ -58,7 +58,7 @@ export const en = {
   },
   loadFailed: 'Could not load',
   refreshFailed: 'Could not refresh. This may be out of date.',
-  noResults: { title: 'No results', message: 'Check the spelling or change the filters.' },
+  noResults: { title: 'No results', message: 'Check the spelling or widen your search.' },
   discard: {
     title: 'Discard changes?',
     message: 'What you entered has not been saved.',

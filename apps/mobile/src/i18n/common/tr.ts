@@ -62,7 +62,7 @@ export const tr: typeof en = {
   refreshFailed: 'Yenilenemedi. Bilgiler güncel olmayabilir.',
   noResults: {
     title: 'Sonuç bulunamadı',
-    message: 'Yazımı kontrol edin veya filtreleri değiştirin.',
+    message: 'Yazımı kontrol edin veya aramayı genişletin.',
   },
   discard: {
     title: 'Değişiklikler silinsin mi?',

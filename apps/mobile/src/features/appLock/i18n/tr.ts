@@ -7,12 +7,15 @@ export const tr: typeof en = {
     message: 'Yüzünüz, parmak iziniz veya telefon şifrenizle açılır.',
   },
   rules: 'Ne zaman kilitlenir',
-  resumeRule: { title: 'Uygulamayı açarken', message: 'Arka planda bir dakika kaldığında da.' },
+  resumeRule: {
+    title: 'Uygulamayı açarken',
+    message: 'Arka planda bir dakika kalınca da kilitlenir.',
+  },
   customerRule: {
     title: 'İmza adımından çıkarken',
     message: 'Telefonu eline alan müşteri yalnızca kendi formunu görür.',
   },
-  appSwitcher: 'Kilit kapalıyken de ekranlar son uygulamalar listesinde gizlenir.',
+  appSwitcher: 'Kilidi kullanmasanız da ekranlar son uygulamalar listesinde gizlenir.',
   noScreenLock:
     'Bu telefonda ekran kilidi yok. Telefonun ayarlarından şifre belirleyip yeniden deneyin.',
   turnedOff: 'Telefonda artık ekran kilidi olmadığı için uygulama kilidi kapatıldı.',

@@ -69,7 +69,7 @@ export const en = {
       open: 'Open expense voucher',
     },
     draft: 'Draft',
-    failed: 'Sending failed',
+    failed: 'Issuing failed',
     daysLeft_one: '{{state}} · {{count}} day',
     daysLeft_other: '{{state}} · {{count}} days',
     lastDay: '{{state}} · last day',

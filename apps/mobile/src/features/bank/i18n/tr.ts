@@ -73,7 +73,7 @@ export const tr: typeof en = {
       open: 'Gider pusulasını aç',
     },
     draft: 'Taslak',
-    failed: 'Gönderilemedi',
+    failed: 'Kesilemedi',
     daysLeft_one: '{{state}} · {{count}} gün',
     daysLeft_other: '{{state}} · {{count}} gün',
     lastDay: '{{state}} · son gün',
@@ -93,7 +93,7 @@ export const tr: typeof en = {
     bankOption_one: '{{bank}} · {{count}} hesap',
     bankOption_other: '{{bank}} · {{count}} hesap',
     account: 'Hesap',
-    onlyTransfers: 'Yalnız virmanlar',
+    onlyTransfers: 'Yalnızca virmanlar',
     noTransfers: 'Virmanlar hariç',
     clear: 'Filtreleri temizle',
     noMatch: 'Bu filtrelere uyan hareket yok.',
@@ -161,7 +161,7 @@ export const tr: typeof en = {
     statement_unreadable: 'Dosya boş, bozuk ya da şifreli. Excel ya da CSV olarak yeniden indirin.',
     statement_is_pdf: 'Bu bir PDF dosyası. Ekstreyi Excel ya da CSV olarak indirin.',
     statement_too_large:
-      'Ekstre en çok 20 MB ve 100.000 satır olabilir. Daha kısa bir dönem indirin.',
+      'Ekstre en fazla 20 MB ve 100.000 satır olabilir. Daha kısa bir dönem indirin.',
     statement_header_missing:
       'Dosyada tarih ve tutar sütunları yok. Hesap ekstresi olduğunu kontrol edin.',
     statement_date_invalid: '{{row}}. satırdaki tarih okunamadı: “{{value}}”.',

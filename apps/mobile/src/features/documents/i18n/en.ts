@@ -2,7 +2,7 @@ export const en = {
   title: 'Documents',
   document: 'Document',
   new: 'New document',
-  searchPlaceholder: 'Search by name or number',
+  searchPlaceholder: 'Name or number',
   types: {
     invoice: {
       name: 'Invoice',
@@ -79,7 +79,7 @@ export const en = {
   note: 'Note',
   invoiceType: 'Invoice type',
   automatic: 'Automatic',
-  sellerStatus: "Seller's tax status",
+  sellerStatus: 'Seller’s tax status',
   withholdingKinds: {
     none: 'Private seller',
     scrap: 'Tax-exempt trader, scrap',
@@ -137,7 +137,7 @@ export const en = {
     carrier: 'Carrier',
     firstName: 'First name',
     lastName: 'Last name',
-    nationalId: "Driver's national ID",
+    nationalId: 'Driver’s national ID',
     plate: 'Licence plate',
     plateError: 'Enter a plate such as 34 ABC 123.',
     carrierName: 'Company name',
@@ -158,7 +158,7 @@ export const en = {
       silver: 'Exchange price of silver',
     },
     explanation:
-      "VAT applies only above the bullion value. Enter the last trading day's Borsa İstanbul close once, and all of today's invoices use it.",
+      'VAT applies only above the bullion value. Enter the last trading day’s Borsa İstanbul close once, and all of today’s invoices use it.',
     label: 'Closing price per pure gram',
     perGram: '{{rate}} per pure gram',
     missing: 'Not entered for today.',
@@ -166,8 +166,8 @@ export const en = {
     save: 'Save and continue',
   },
   sellerCode: {
-    title: "Seller's confirmation",
-    explanation: "The voucher must contain a code that was sent to the seller's phone.",
+    title: 'Seller’s confirmation',
+    explanation: 'The voucher must contain a code that was sent to the seller’s phone.',
     confirm: 'Confirm and issue',
   },
   notices: {
@@ -204,7 +204,7 @@ export const en = {
     confirm: 'Confirm cancellation',
     done: 'Document cancelled',
     eInvoiceHint:
-      "An e-Invoice is cancelled in the GİB portal within 8 days, with the buyer's approval.",
+      'An e-Invoice is cancelled in the GİB portal within 8 days, with the buyer’s approval.',
     dispatchHint: 'A dispatch note cannot be cancelled. Its recipient can reject it.',
   },
   failed: {
@@ -219,7 +219,7 @@ export const en = {
   bulk: {
     title: 'Bulk invoice',
     description: 'Many invoices from buyers and amounts.',
-    productHint: "Each invoice's grams follow from its amount.",
+    productHint: 'Each invoice’s grams follow from its amount.',
     productError: 'Choose a metal product that is sold by the gram.',
     rows: 'Invoices',
     buyer: 'Buyer {{number}}',
@@ -248,11 +248,11 @@ export const en = {
     buyer_registered: 'The buyer is registered for e-Invoice. Choose Automatic or e-Invoice.',
     business_details_required:
       'Documents need your tax number. A manager enters it under Menu, Business details.',
-    seller_confirmation_required: "The seller's SMS code is needed.",
+    seller_confirmation_required: 'The seller’s SMS code is needed.',
     series_busy: 'An earlier document of this series is still waiting for Mysoft. Retry shortly.',
     document_not_issued: 'Only an issued document has a PDF.',
     document_not_cancellable: 'This document cannot be cancelled in the app.',
-    reference_rate_required: "Today's exchange price is needed.",
-    reference_rate_already_set: "Today's price was already entered. Only a manager can change it.",
+    reference_rate_required: 'Today’s exchange price is needed.',
+    reference_rate_already_set: 'Today’s price was already entered. Only a manager can change it.',
   },
 };

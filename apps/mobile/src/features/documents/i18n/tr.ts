@@ -4,7 +4,7 @@ export const tr: typeof en = {
   title: 'Belgeler',
   document: 'Belge',
   new: 'Yeni belge',
-  searchPlaceholder: 'Ad veya belge no ile ara',
+  searchPlaceholder: 'Ad veya belge no',
   types: {
     invoice: {
       name: 'Fatura',
@@ -107,7 +107,7 @@ export const tr: typeof en = {
     amountWithVat: 'Tutar, KDV dahil',
     add: 'Kalem ekle',
     remove: '{{number}}. kalemi kaldır',
-    limitError: 'Bir kalem ₺0,01 ile ₺10 milyar arasında ve en çok 1.000 kg olabilir.',
+    limitError: 'Bir kalem ₺0,01 ile ₺10 milyar arasında ve en fazla 1.000 kg olabilir.',
   },
   gramMode: {
     label: 'Gram değişince',
@@ -139,7 +139,7 @@ export const tr: typeof en = {
     carrier: 'Kargo firması',
     firstName: 'Ad',
     lastName: 'Soyad',
-    nationalId: 'Şoförün T.C. kimlik no',
+    nationalId: 'Şoförün T.C. kimlik numarası',
     plate: 'Plaka',
     plateError: '34 ABC 123 gibi bir plaka girin.',
     carrierName: 'Firma unvanı',
@@ -176,7 +176,7 @@ export const tr: typeof en = {
     failedTitle: 'Belge kesilemedi',
     unknownTitle: 'Mysoft zamanında yanıt vermedi',
     unknown:
-      'Belge kesilmiş olabilir; yenisini oluşturmayın. Mysoft yanıt verince kendiliğinden tamamlanır. Tekrar denemek güvenlidir.',
+      'Belge kesilmiş olabilir; yenisini oluşturmayın. Mysoft yanıt verince kendiliğinden tamamlanır. Yeniden denemek güvenlidir.',
     integratorReason: 'Gerekçe: {{reason}}',
     cancelledTitle: 'İptal tarihi: {{time}}',
     cancelledElsewhere: 'Belge uygulama dışında iptal edildi veya reddedildi.',
@@ -211,7 +211,7 @@ export const tr: typeof en = {
     title: 'Kesilemeyenler',
     count_one: '{{count}} belge kesilemedi',
     count_other: '{{count}} belge kesilemedi',
-    hint: 'Nedenini görüp tekrar deneyin',
+    hint: 'Nedenini görüp yeniden deneyin',
     review: 'İncele',
     emptyTitle: 'Bekleyen sorun yok',
     emptyMessage: 'Bu şubede kesilemeyen belge yok.',
@@ -249,7 +249,7 @@ export const tr: typeof en = {
       'Belge kesmek için vergi numaranız gerekir. Yönetici, Menü’deki İşletme bilgileri’nden girebilir.',
     seller_confirmation_required: 'Satıcının SMS kodu gerekiyor.',
     series_busy:
-      'Bu serideki önceki bir belge Mysoft’un yanıtını bekliyor. Birazdan tekrar deneyin.',
+      'Bu serideki önceki bir belge Mysoft’un yanıtını bekliyor. Birazdan yeniden deneyin.',
     document_not_issued: 'Yalnızca kesilmiş belgenin PDF’i alınabilir.',
     document_not_cancellable: 'Bu belge uygulamadan iptal edilemez.',
     reference_rate_required: 'Bugünün borsa fiyatı gerekiyor.',

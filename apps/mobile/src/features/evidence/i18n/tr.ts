@@ -40,6 +40,6 @@ export const tr: typeof en = {
   },
   errors: {
     export_too_large:
-      'Bir dosyada en çok {{limit}} kayıt olabilir. Daha kısa bir dönem ya da tek bir şube seçin.',
+      'Bir dosyada en fazla {{limit}} kayıt olabilir. Daha kısa bir dönem ya da tek bir şube seçin.',
   },
 };

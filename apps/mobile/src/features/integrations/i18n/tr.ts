@@ -19,7 +19,7 @@ export const tr: typeof en = {
     username: 'Kullanıcı adı',
     password: 'API şifresi',
     senderName: 'SMS başlığı',
-    senderNameHint: 'Sağlayıcınızın onayladığı başlık; en çok 11 karakter.',
+    senderNameHint: 'Sağlayıcınızın onayladığı başlık; en fazla 11 karakter.',
     approvedNames: 'Bu başlık onaylı değil. Onaylı başlıklarınız: {{names}}',
     allowListHint:
       'Önce Verimor panelinde (OİM) “SMS Ayarlarım” bölümündeki izinli IP adreslerine bu adresi ekleyin.',

@@ -12,7 +12,7 @@ export const tr: typeof en = {
   documentCount_other: '{{count}} belge',
   share: 'Paylaş',
   empty: {
-    title: 'Bu ayda belge yok',
+    title: 'Bu aya ait belge yok',
     message: 'Kesilen faturalar ve gider pusulaları burada şubeye ve KDV türüne göre toplanır.',
   },
   email: {
