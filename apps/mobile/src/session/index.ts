@@ -1,5 +1,6 @@
 export { selectBranch, useActiveBranch, useBranchOptions } from './branch';
 export * from './BranchChip';
 export * from './BranchField';
+export * from './BranchSearchInput';
 export * from './profile';
 export { signIn, signOut, subscribeToSessionEnd, useSessionStore } from './session';

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon } from '../content/Icon';
@@ -65,11 +65,9 @@ export function FilterChips<Value extends string>({
   options,
   value,
   onChange,
-  leading,
-}: SelectionProps<Value> & { readonly leading?: ReactNode }) {
+}: SelectionProps<Value>) {
   return (
     <ChipRow>
-      {leading}
       {options.map((option) => (
         <Chip
           key={option.value}

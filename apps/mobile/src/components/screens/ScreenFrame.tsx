@@ -46,6 +46,11 @@ export function ScreenFrame({
   const queuedCount = useQueuedCount();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The footer's top border shows that the content continues below it.
+  const isOverflowing = Math.floor(contentHeight) > Math.ceil(viewportHeight);
+  const borderClassName = isOverflowing ? 'border-border' : 'border-background';
   const marginClassName = layout === 'scrollWide' ? 'px-6' : 'px-4';
 
   return (
@@ -61,6 +66,8 @@ export function ScreenFrame({
           bottomOffset={(footer ? footerHeight : 0) + 2 * SCREEN_MARGIN}
           contentContainerStyle={{ flexGrow: 1 }}
           keyboardShouldPersistTaps="handled"
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
           refreshControl={refreshControl}
           scrollEnabled={isScrollEnabled}
           style={{ flex: 1 }}>
@@ -74,7 +81,7 @@ export function ScreenFrame({
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomPadding - SCREEN_MARGIN }}>
           <View
-            className={`gap-2 bg-background pt-2 ${marginClassName}`}
+            className={`gap-2 border-t bg-background pt-2 ${borderClassName} ${marginClassName}`}
             style={{ paddingBottom: bottomPadding }}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
             {footer}

@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Linking, View } from 'react-native';
 
+import { hasErrorCode } from '@/api';
 import { useTranslation } from '@/i18n';
 import type { Tone } from '@/theme';
 
@@ -81,13 +82,16 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t, translateError } = useTranslation();
+  const canRetry = !hasErrorCode(error, 'not_found', 'manager_required');
   return (
     <EmptyState
       icon={TriangleAlert}
       tone="error"
       title={t('common.loadFailed')}
       message={translateError(error)}
-      secondaryAction={{ label: t('common.retry'), icon: RefreshCw, onPress: onRetry }}
+      secondaryAction={
+        canRetry ? { label: t('common.retry'), icon: RefreshCw, onPress: onRetry } : undefined
+      }
     />
   );
 }

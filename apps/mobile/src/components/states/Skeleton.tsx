@@ -11,10 +11,10 @@ const PULSE_DURATION_MS = 800;
 /** Pulses placeholder shapes, which are views with `bg-surfaceMuted`. */
 export function Skeleton({ children }: PropsWithChildren) {
   const { t } = useTranslation();
-  const opacity = useSharedValue(0.5);
+  const opacity = useSharedValue(1);
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
   return (

@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
+import Trash from 'lucide-react-native/icons/trash';
 import { Linking } from 'react-native';
 
 import { api, invalidateResources, type Contact } from '@/api';
@@ -78,8 +79,8 @@ export function ContactDetails({ contact }: { readonly contact: Contact }) {
       {isManager && (
         <Button
           label={t('contacts.deletion.action')}
+          icon={Trash}
           variant="destructive"
-          size="small"
           onPress={deleteContact}
           requiresConnection
           className="mt-auto"

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -108,7 +108,7 @@ function RuleEditor({ rule }: { readonly rule?: Rule }) {
       actions={
         original && (
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             variant="subtle"
             label={t('rules.deletion.action')}
             onPress={() => deleteRule(original)}

@@ -6,10 +6,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import type { Product } from '@/api';
-import { Chip, ChipRow, IconButton, PagedList, SearchInput, StackScreen } from '@/components';
+import { Chip, ChipRow, IconButton, PagedList, StackScreen } from '@/components';
 import { matchesSearch } from '@/format';
 import { useTranslation } from '@/i18n';
-import { BranchChip, useActiveBranch } from '@/session';
+import { BranchSearchInput, useActiveBranch } from '@/session';
 
 import { ProductRow } from './ProductRow';
 import { useProducts, useStarterCatalogueAction } from './queries';
@@ -41,9 +41,8 @@ export function ProductsScreen() {
       actions={<IconButton {...newAction} variant="primary" />}
       toolbar={
         <>
-          <SearchInput placeholder={t('stock.search')} onSearch={setSearch} />
+          <BranchSearchInput placeholder={t('stock.search')} onSearch={setSearch} />
           <ChipRow>
-            <BranchChip />
             <Chip
               label={t('stock.bulk.title')}
               icon={Layers}

@@ -3,11 +3,11 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
-import { FilterChips, IconButton, PagedList, SearchInput, TabScreen } from '@/components';
+import { FilterChips, IconButton, PagedList, TabScreen } from '@/components';
 import { useQueueItems } from '@/features/sync';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
-import { BranchChip, useActiveBranch } from '@/session';
+import { BranchSearchInput, useActiveBranch } from '@/session';
 
 import { mergeListRows } from './listRows';
 import { useVerificationList } from './queries';
@@ -44,9 +44,8 @@ export function VerificationListScreen() {
       }
       toolbar={
         <>
-          <SearchInput placeholder={t('verifications.search')} onSearch={setSearch} />
+          <BranchSearchInput placeholder={t('verifications.search')} onSearch={setSearch} />
           <FilterChips
-            leading={<BranchChip />}
             options={[
               { value: 'all', label: t('common.all') },
               ...STATUSES.map((value) => ({ value, label: t(`verifications.filters.${value}`) })),

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { PaymentMethod } from '@/api';
-import { Avatar, LabeledValue, Row, RowGroup } from '@/components';
+import { Avatar, LabeledValue, Pressable, RowGroup, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useBranchOptions } from '@/session';
 
@@ -27,15 +27,24 @@ export function PartyCard({
 }: PartyCardProps) {
   const { t } = useTranslation();
   const branch = useBranchOptions().find(({ value }) => value === branchId);
+  // The tag wraps below the subtitle, so that a long name keeps the full width.
+  const party = (
+    <View className="flex-row items-center gap-3 px-4 py-3">
+      <Avatar name={name} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <View className="shrink">
+          <Text weight="medium">{name}</Text>
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        </View>
+        {tag}
+      </View>
+    </View>
+  );
   return (
     <RowGroup>
-      <Row
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={subtitle}
-        trailing={tag}
-        onPress={onPress}
-      />
+      {onPress ? <Pressable onPress={onPress}>{party}</Pressable> : party}
       <View className="flex-row justify-between gap-4 px-4 py-3">
         <LabeledValue label={t('common.branch')} value={branch?.label ?? ''} className="shrink" />
         {seriesPrefix !== undefined && (

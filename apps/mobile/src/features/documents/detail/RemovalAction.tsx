@@ -1,3 +1,5 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Trash from 'lucide-react-native/icons/trash';
 import { z } from 'zod';
 
 import { api, ApiError, type Document } from '@/api';
@@ -27,6 +29,7 @@ export function RemovalAction({ record }: { readonly record: Document }) {
     return (
       <Button
         label={t('documents.deletion.action')}
+        icon={Trash}
         variant="destructive"
         onPress={deleteAndLeave}
         requiresConnection
@@ -61,6 +64,7 @@ function CancellationButton({ record }: { readonly record: Document }) {
     <>
       <Button
         label={t('documents.cancellation.action')}
+        icon={Ban}
         variant="destructive"
         onPress={sheet.open}
       />

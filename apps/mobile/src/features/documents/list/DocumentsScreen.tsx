@@ -10,13 +10,12 @@ import {
   IconButton,
   Notice,
   PagedList,
-  SearchInput,
   TabScreen,
   useDisclosure,
 } from '@/components';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
-import { BranchChip, useActiveBranch } from '@/session';
+import { BranchSearchInput, useActiveBranch } from '@/session';
 
 import { documentTypes } from '../documentTypes';
 import { startBulkInvoice } from '../navigation';
@@ -40,7 +39,7 @@ export function DocumentsScreen() {
 
   const toolbar = (
     <>
-      <SearchInput placeholder={t('documents.searchPlaceholder')} onSearch={setSearch} />
+      <BranchSearchInput placeholder={t('documents.searchPlaceholder')} onSearch={setSearch} />
       <FilterChips
         options={documentTypes.map((value) => ({
           value,
@@ -68,15 +67,7 @@ export function DocumentsScreen() {
       layout="fill"
       toolbar={toolbar}
       actions={
-        <>
-          <BranchChip />
-          <IconButton
-            icon={Plus}
-            variant="primary"
-            label={t('documents.new')}
-            onPress={menu.open}
-          />
-        </>
+        <IconButton icon={Plus} variant="primary" label={t('documents.new')} onPress={menu.open} />
       }>
       <PagedList
         query={query}

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   Button,
@@ -31,6 +31,9 @@ import { PreviewPartyCard } from './PreviewPartyCard';
 import { ReferenceRateNotices } from './ReferenceRateNotices';
 import { useCheckedContact } from './useCheckedContact';
 
+/** Below this window height, the totals card starts out of view and the footer repeats its total. */
+const MIN_TALL_WINDOW_HEIGHT = 760;
+
 const pricedLineSchema = createLineSchema(true);
 
 interface PreviewStepProps {
@@ -45,6 +48,7 @@ interface PreviewStepProps {
 export function PreviewStep({ setup, form, original, onBack, onIssue }: PreviewStepProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const { docType, movement } = setup;
   const { submit, isSubmitting, error } = useSubmit(form, onIssue);
   const contactQuery = useCheckedContact(original.contact_id, docType === 'invoice');
@@ -66,9 +70,16 @@ export function PreviewStep({ setup, form, original, onBack, onIssue }: PreviewS
   const footer = (
     <>
       <ErrorNotice error={error} />
-      <Text variant="caption" color="textSecondary" className="text-center">
-        {t('documents.numberHint')}
-      </Text>
+      {isWindowShort && hasPrices ? (
+        <View accessible className="flex-row items-center justify-between gap-3">
+          <Text color="textSecondary">{t('documents.totals.payable')}</Text>
+          <Text variant="subheading">{formatMoney(totals.payable_amount)}</Text>
+        </View>
+      ) : (
+        <Text variant="caption" color="textSecondary" className="text-center">
+          {t('documents.numberHint')}
+        </Text>
+      )}
       <Button
         label={t(`documents.types.${docType}.issue`)}
         onPress={submit}
