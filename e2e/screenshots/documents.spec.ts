@@ -1,31 +1,5 @@
-import type { Page } from '@playwright/test';
-
-import type { Translate } from '@/i18n/translator';
-
+import { fillDocument, getButton, selectOption } from '../support/documents';
 import { test } from '../support/screenshotFixtures';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function selectOption(page: Page, fieldLabel: string, optionName: string) {
-  await getButton(page, fieldLabel).click();
-  await page.getByRole('radio', { name: optionName }).click();
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
-}
-
-async function fillDocument(
-  page: Page,
-  t: Translate,
-  partyLabel: string,
-  contactName = 'Gülşah Çetinkaya'
-) {
-  await selectOption(page, partyLabel, contactName);
-  await selectOption(page, t('stock.product'), '14 ayar takı');
-  await page.getByLabel(t('documents.line.quantity')).fill('12');
-  await page.getByLabel(t('documents.line.unitPrice')).fill('4500');
-  await page.getByLabel(t('contacts.paymentMethod')).selectOption('transfer');
-}
 
 test('Document list and detail', async ({ app, page, t, saveScreenshot }) => {
   await app.open('/documents');
@@ -139,7 +113,9 @@ test('Bulk invoice', async ({ app, page, t, saveScreenshot }) => {
   const rows = [
     ['Gülşah Çetinkaya', '48000'],
     ['Zeynep Ağaoğlu', '18750'],
-    ['Marmara', '96300'],
+    // These two buyers are not verified, and the amounts require it.
+    ['Marmara', '496300'],
+    ['Altınbaşak', '512000'],
   ] as const;
   for (const [index, [contactName, amount]] of rows.entries()) {
     if (index > 0) await getButton(page, t('documents.bulk.addRow')).click();
@@ -151,7 +127,8 @@ test('Bulk invoice', async ({ app, page, t, saveScreenshot }) => {
 
   await getButton(page, t('documents.bulk.issue')).click();
   await getButton(page, t('documents.bulk.confirm')).click();
-  await page.getByText(t('documents.bulk.progress', { issuedCount: 3, rowCount: 3 })).waitFor();
+  await page.getByText(t('documents.bulk.progress', { issuedCount: 2, rowCount: 4 })).waitFor();
+  await getButton(page, t('documents.bulk.retryAll')).waitFor();
   await saveScreenshot('documents-bulk-progress');
 });
 
@@ -167,6 +144,14 @@ test.describe('A new shop', () => {
     await page.getByRole('radio', { name: t('documents.types.dispatch.tab') }).click();
     await page.getByText(t('common.loadFailed')).waitFor();
     await saveScreenshot('documents-error');
+  });
+
+  test('The first invoice', async ({ app, page, t, saveScreenshot }) => {
+    await app.open('/documents/new');
+    await page.getByText(t('integrator.notConnected.message')).waitFor();
+    await saveScreenshot('documents-editor-not-connected');
+    await getButton(page, t('stock.product')).click();
+    await saveScreenshot('documents-editor-no-products');
   });
 
   test('Mysoft', async ({ app, page, t, saveScreenshot }) => {

@@ -43,3 +43,24 @@ test('wizard problems', async ({ app, page, organisation, t, saveScreenshot }) =
   await wizard.typeIdentity({ national_id: '12345678901', doc_expiry: '01012026' });
   await saveScreenshot('wizard-expired');
 });
+
+test('a returning customer', async ({ app, page, t, saveScreenshot }) => {
+  const wizard = new Wizard(page, t);
+  await app.open('/verifications/new');
+  await wizard.typeIdentity();
+  await wizard.pressNext();
+  await wizard.getButton('wizard.returning.action').waitFor();
+  await saveScreenshot('wizard-returning-customer');
+});
+
+test('a passport', async ({ app, page, t, saveScreenshot }) => {
+  const wizard = new Wizard(page, t);
+  await app.open('/verifications/new');
+  await wizard.typePassport();
+  await saveScreenshot('wizard-passport');
+  await wizard.pressNext();
+  await wizard.enterDetails();
+  await wizard.verifyPhone();
+  await page.getByRole('checkbox').waitFor();
+  await saveScreenshot('wizard-passport-form');
+});

@@ -55,6 +55,21 @@ export class Wizard {
     }
   }
 
+  async typePassport(): Promise<void> {
+    await this.openCamera();
+    await this.getButton('cardScan.typeInstead').click();
+    await this.page.getByRole('button', { name: `${this.t('identity.documentType')}:` }).click();
+    await this.page.getByRole('radio', { name: this.t('identity.documentTypes.passport') }).click();
+    await this.getField('identity.fields.last_name').fill('Mustermann');
+    await this.getField('identity.fields.first_name').fill('Erika');
+    await this.getField('identity.fields.birthplace').fill('Berlin');
+    await this.getField('identity.fields.birth_date').fill('12081964');
+    await this.getField('identity.passportNumber').fill('C01X00T47');
+    await this.getField('identity.fields.doc_expiry').fill('28022036');
+    await this.page.getByRole('button', { name: this.t('identity.fields.nationality') }).click();
+    await this.page.getByRole('radio', { name: /Germany|Almanya/ }).click();
+  }
+
   async pressNext(): Promise<void> {
     await this.getButton('common.next').click();
   }
@@ -97,6 +112,17 @@ export class Wizard {
     await this.enterDetails();
     await this.verifyPhone();
     await this.signForm();
+    await this.getButton('common.save').click();
+  }
+
+  /** Goes from the second step to a saved record that has only the identity. */
+  async skipRemainingSteps(): Promise<void> {
+    for (const step of ['details', 'phone', 'form'] as const) {
+      await this.page
+        .getByRole('heading', { name: this.t(`wizard.steps.${step}`), exact: true })
+        .waitFor();
+      await this.getButton('wizard.later').click();
+    }
     await this.getButton('common.save').click();
   }
 

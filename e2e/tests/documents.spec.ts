@@ -44,7 +44,11 @@ test.describe("With the day's exchange price", () => {
     await api.put('/rates/reference', { body: { metal: 'gold', rate: '2100' } });
   });
 
-  test('Check 7: cancelling a rule warning leaves no document', async ({ api, app, page }) => {
+  test('acceptance check 7: cancelling a rule warning leaves no document', async ({
+    api,
+    app,
+    page,
+  }) => {
     await api.post('/rules', {
       body: { id: randomUUID(), party_name: BUYER, warning: 'Call before invoicing' },
     });
@@ -59,7 +63,7 @@ test.describe("With the day's exchange price", () => {
     expect((await api.get('/documents')).items).toEqual([]);
   });
 
-  test('Check 8: the automatic type is e-Archive for an unregistered buyer', async ({
+  test('acceptance check 8: the automatic type is e-Archive for an unregistered buyer', async ({
     api,
     app,
     page,
@@ -77,7 +81,7 @@ test.describe("With the day's exchange price", () => {
     ]);
   });
 
-  test('Check 9: in price mode, 12 g at 2,000 totals 24,000', async ({ app, page }) => {
+  test('acceptance check 9: in price mode, 12 g at 2,000 totals 24,000', async ({ app, page }) => {
     await app.open('/documents/new');
     await fillDocument(page);
     await getButton(page, 'Preview').click();
@@ -89,7 +93,7 @@ test.describe("With the day's exchange price", () => {
     await expect(getVisibleText(page, 'Total').locator('..')).toContainText('₺24,000.00');
   });
 
-  test('Check 12: a series added inline numbers the invoice', async ({
+  test('acceptance check 12: a series added inline numbers the invoice', async ({
     api,
     app,
     organisation,

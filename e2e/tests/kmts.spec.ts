@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 
-test('Check 10: the disclosure comes first, then a typed code returns a result card', async ({
+test('acceptance check 10: the disclosure comes first, then a typed code returns a result card', async ({
   app,
   page,
 }) => {

@@ -1,0 +1,26 @@
+import type { Page } from '@playwright/test';
+
+import type { Translate } from '@/i18n/translator';
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function selectOption(page: Page, fieldLabel: string, optionName: string) {
+  await getButton(page, fieldLabel).click();
+  await page.getByRole('radio', { name: optionName }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+export async function fillDocument(
+  page: Page,
+  t: Translate,
+  partyLabel: string,
+  contactName = 'Gülşah Çetinkaya'
+) {
+  await selectOption(page, partyLabel, contactName);
+  await selectOption(page, t('stock.product'), '14 ayar takı');
+  await page.getByLabel(t('documents.line.quantity')).fill('12');
+  await page.getByLabel(t('documents.line.unitPrice')).fill('4500');
+  await page.getByLabel(t('contacts.paymentMethod')).selectOption('transfer');
+}
