@@ -117,10 +117,9 @@ export class Wizard {
 
   /** Goes from the second step to a saved record that has only the identity. */
   async skipRemainingSteps(): Promise<void> {
-    for (const step of ['details', 'phone', 'form'] as const) {
-      await this.page
-        .getByRole('heading', { name: this.t(`wizard.steps.${step}`), exact: true })
-        .waitFor();
+    for (const stepNumber of [2, 3, 4]) {
+      const name = this.t('wizard.progress', { stepNumber, stepCount: 5 });
+      await this.page.getByRole('progressbar', { name }).waitFor();
       await this.getButton('wizard.later').click();
     }
     await this.getButton('common.save').click();

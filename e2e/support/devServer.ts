@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { type AxiosError } from 'axios';
 
 import { createApiClient, type ApiClient } from '@/api/createApiClient';
 import type { Branch, Role, Sector } from '@/api/schema.gen';
@@ -28,6 +28,12 @@ export interface TestOrganisation extends Readonly<Record<Role, Login>> {
 
 /** A client for the `/dev` endpoints, which the OpenAPI file does not describe. */
 export const devServer = axios.create({ baseURL: `${apiUrl}/dev`, proxy: false });
+
+// Axios reports only the status code, and the cause is in the body.
+devServer.interceptors.response.use(undefined, (error: AxiosError<string>) => {
+  error.message += `: ${error.response?.data ?? 'no response'}`;
+  throw error;
+});
 
 export async function createOrganisation(
   options: OrganisationOptions = {}

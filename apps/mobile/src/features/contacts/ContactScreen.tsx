@@ -97,7 +97,7 @@ function ContactHeading({ contact }: { readonly contact: Contact }) {
     <View className="mb-2 flex-row items-center gap-3">
       <Avatar name={contact.name} size="large" />
       <View className="flex-1 gap-0.5">
-        <Text role="heading" variant="heading" numberOfLines={3}>
+        <Text role="heading" variant="heading">
           {contact.name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-2">
