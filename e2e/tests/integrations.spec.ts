@@ -36,3 +36,16 @@ test('a missing IP allow-list entry says what to do', async ({ page }) => {
 
   await expect(page.getByRole('alert')).toContainText('Add the server IP');
 });
+
+test('a new shop connects Mysoft without leaving its first invoice', async ({ app, page }) => {
+  await app.open('/documents/new');
+  await page.getByLabel('Quantity').fill('10');
+
+  await page.getByRole('button', { name: 'Connect', exact: true }).click();
+  await page.getByLabel('Client ID').fill('shop');
+  await page.getByLabel('Client secret').fill('deneme');
+  await page.getByRole('button', { name: 'Check and connect' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveValue('10.00');
+  await expect(page.getByText('Until Mysoft is connected')).toHaveCount(0);
+});

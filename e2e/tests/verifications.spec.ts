@@ -74,6 +74,30 @@ test('verifying the missing phone from the detail makes the record sealable', as
   await expect(wizard.getButton('verifications.seal.action')).toBeEnabled();
 });
 
+test('the lock of an incomplete record opens its missing step', async ({ app, page }) => {
+  const wizard = new Wizard(page);
+  await app.open('/verifications/new');
+  await saveWithoutPhone(wizard);
+  await getLocks(page, 'Gülşah Çetinkaya: Incomplete').click();
+
+  await wizard.getButton('verifications.completeRecord').click();
+  await wizard.verifyPhone();
+  await wizard.getButton('common.save').click();
+
+  await expect(getLocks(page)).toHaveAccessibleName(/Pending seal/);
+});
+
+test('a common occupation is entered with one tap', async ({ app, page }) => {
+  const wizard = new Wizard(page);
+  await app.open('/verifications/new');
+  await wizard.typeIdentity();
+  await wizard.pressNext();
+
+  await page.getByRole('button', { name: 'Retired' }).click();
+
+  await expect(wizard.getField('identity.items.occupation')).toHaveValue('Retired');
+});
+
 test('an altered stored signature is reported as invalid', async ({ app, page }) => {
   const wizard = new Wizard(page);
   await app.open('/verifications/new');

@@ -31,7 +31,7 @@ test('staff are offered neither sealing nor deletion', async () => {
 
   await pressButton('More');
 
-  expect(screen.queryByText('Delete the record')).toBeNull();
+  expect(screen.queryByText('Delete record')).toBeNull();
 });
 
 test('the seal confirmation names a missing address', async () => {
@@ -89,7 +89,7 @@ test('a confirmed deletion leaves the screen', async () => {
   const { pressButton, getUrl } = await renderDetail();
 
   await pressButton('More');
-  await pressButton('Delete the record');
+  await pressButton('Delete record');
   await pressButton('Delete');
 
   await waitFor(() => expect(getUrl()).toBe('/'));

@@ -50,8 +50,8 @@ export const en = {
         'A customer’s documents within this many hours are added up, across all branches.',
       cash_limit: 'Cash above this amount with one customer on one day needs a confirmation.',
       vat_rate: 'Applies to the taxable part of each invoice line.',
-      scrap_withholding_rate: 'Withheld when you buy scrap from a tax-exempt tradesperson.',
-      goods_withholding_rate: 'Withheld when you buy other goods from a tax-exempt tradesperson.',
+      scrap_withholding_rate: 'Withheld when you buy scrap from a tax-exempt trader.',
+      goods_withholding_rate: 'Withheld when you buy other goods from a tax-exempt trader.',
     },
   },
   errors: {

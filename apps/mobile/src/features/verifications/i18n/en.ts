@@ -5,8 +5,8 @@ export const en = {
   search: 'Search by name',
   lockLabel: 'Seal of {{name}}: {{status}}',
   unreadable: 'Unreadable record',
-  openRecord: 'Open the record',
-  completeRecord: 'Complete the record',
+  openRecord: 'Open record',
+  completeRecord: 'Complete record',
   cardExpired: 'Expired card',
   politicallyExposed: 'Politically exposed',
   showNationalId: 'Show the national ID',
@@ -71,10 +71,10 @@ export const en = {
     recordAltered: 'The record does not match its seal',
   },
   deletion: {
-    action: 'Delete the record',
+    action: 'Delete record',
     title: 'Delete this record?',
     message: 'Its details, photos and signature are erased for good. The deletion is logged.',
-    done: 'The record is deleted',
+    done: 'Record deleted',
   },
   errors: {
     card_expired: 'The card has expired. Only a manager can save a verification with it.',
