@@ -41,6 +41,7 @@ export * from './screens/ScreenFrame';
 export * from './screens/StackScreen';
 export * from './screens/TabScreen';
 export * from './screens/useBottomPadding';
+export * from './screens/useIsWindowShort';
 export * from './states/EmptyState';
 export * from './states/Illustration';
 export * from './states/InlineQueryView';

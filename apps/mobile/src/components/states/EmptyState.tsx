@@ -12,6 +12,7 @@ import type { Tone } from '@/theme';
 import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
 import type { PressHandler } from '../controls/Pressable';
+import { useIsWindowShort } from '../screens/useIsWindowShort';
 import { Illustration } from './Illustration';
 
 export interface EmptyStateProps {
@@ -32,8 +33,9 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps) {
+  const spacingClassName = useIsWindowShort() ? 'gap-3 py-0' : 'gap-5 py-6';
   return (
-    <View className="grow items-center justify-center gap-5 px-4 py-6">
+    <View className={`grow items-center justify-center px-4 ${spacingClassName}`}>
       <Illustration icon={icon} tone={tone} />
       <View className="max-w-xs gap-1.5">
         <Text role="heading" variant="heading" className="text-center">

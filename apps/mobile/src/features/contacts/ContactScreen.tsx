@@ -61,7 +61,6 @@ export function ContactScreen() {
           />
           <IconButton
             icon={Pencil}
-            variant="subtle"
             label={t('common.edit')}
             onPress={() => router.push(`/contacts/${contact.id}/edit`)}
             className="-mr-2.5"

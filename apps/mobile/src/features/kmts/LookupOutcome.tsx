@@ -86,7 +86,7 @@ function LookupFailure({ error, code, onRetry }: LookupFailureProps) {
           label={t('kmts.code')}
           value={code}
           isMonospaced
-          trailing={<Icon icon={Copy} size={16} color="textTertiary" />}
+          trailing={<Icon icon={Copy} size={16} color="accent" />}
           onPress={() => copyText(code)}
         />
       </RowGroup>

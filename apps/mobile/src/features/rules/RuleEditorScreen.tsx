@@ -109,7 +109,6 @@ function RuleEditor({ rule }: { readonly rule?: Rule }) {
         original && (
           <IconButton
             icon={Trash}
-            variant="subtle"
             label={t('rules.deletion.action')}
             onPress={() => deleteRule(original)}
             className="-mr-2.5"

@@ -48,7 +48,6 @@ export function ProductScreen() {
       actions={
         <IconButton
           icon={Pencil}
-          variant="subtle"
           label={t('common.edit')}
           onPress={() => router.push(`/products/${id}/edit`)}
           className="-mr-2.5"

@@ -69,7 +69,7 @@ function AccountDetails({ account }: AccountProps) {
               {formatIban(account.iban)}
             </Text>
           }
-          trailing={<Icon icon={Copy} size={16} color="textTertiary" />}
+          trailing={<Icon icon={Copy} size={16} color="accent" />}
           onPress={() => copyText(account.iban)}
         />
         <ValueRow label={t('bank.accounts.holder')} value={account.holder_name} />

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { useWatch } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   Button,
@@ -11,6 +11,7 @@ import {
   StackScreen,
   Tag,
   Text,
+  useIsWindowShort,
 } from '@/components';
 import { useSubmit } from '@/forms';
 import { useFormatter } from '@/format';
@@ -31,9 +32,6 @@ import { PreviewPartyCard } from './PreviewPartyCard';
 import { ReferenceRateNotices } from './ReferenceRateNotices';
 import { useCheckedContact } from './useCheckedContact';
 
-/** Below this window height, the totals card starts out of view and the footer repeats its total. */
-const MIN_TALL_WINDOW_HEIGHT = 760;
-
 const pricedLineSchema = createLineSchema(true);
 
 interface PreviewStepProps {
@@ -48,7 +46,7 @@ interface PreviewStepProps {
 export function PreviewStep({ setup, form, original, onBack, onIssue }: PreviewStepProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const isWindowShort = useIsWindowShort();
   const { docType, movement } = setup;
   const { submit, isSubmitting, error } = useSubmit(form, onIssue);
   const contactQuery = useCheckedContact(original.contact_id, docType === 'invoice');
@@ -67,6 +65,7 @@ export function PreviewStep({ setup, form, original, onBack, onIssue }: PreviewS
   const totals = sumLines(lines);
   const seriesKind = resolveSeriesKind(docType, original.invoice_type, contactQuery.data);
 
+  // In a short window the totals card starts out of view, so the footer repeats its total.
   const footer = (
     <>
       <ErrorNotice error={error} />
