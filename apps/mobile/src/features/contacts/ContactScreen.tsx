@@ -50,7 +50,6 @@ export function ContactScreen() {
         <>
           <IconButton
             icon={FilePlus}
-            variant="subtle"
             label={t('contacts.account.newInvoice')}
             onPress={() =>
               router.push({
@@ -96,7 +95,7 @@ function ContactHeading({ contact }: { readonly contact: Contact }) {
     <View className="mb-2 flex-row items-center gap-3">
       <Avatar name={contact.name} size="large" />
       <View className="flex-1 gap-0.5">
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="subheading">
           {contact.name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-2">
