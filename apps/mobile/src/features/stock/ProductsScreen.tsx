@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import type { Product } from '@/api';
-import { Chip, ChipRow, IconButton, PagedList, StackScreen } from '@/components';
+import { IconButton, PagedList, StackScreen } from '@/components';
 import { matchesSearch } from '@/format';
 import { useTranslation } from '@/i18n';
 import { BranchSearchInput, useActiveBranch } from '@/session';
@@ -38,19 +38,17 @@ export function ProductsScreen() {
     <StackScreen
       title={t('stock.title')}
       layout="fill"
-      actions={<IconButton {...newAction} variant="primary" />}
-      toolbar={
+      actions={
         <>
-          <BranchSearchInput placeholder={t('stock.search')} onSearch={setSearch} />
-          <ChipRow>
-            <Chip
-              label={t('stock.bulk.title')}
-              icon={Layers}
-              onPress={() => router.push('/bulk-stock')}
-            />
-          </ChipRow>
+          <IconButton
+            icon={Layers}
+            label={t('stock.bulk.title')}
+            onPress={() => router.push('/bulk-stock')}
+          />
+          <IconButton {...newAction} variant="primary" />
         </>
-      }>
+      }
+      toolbar={<BranchSearchInput placeholder={t('stock.search')} onSearch={setSearch} />}>
       <PagedList
         query={query}
         items={
