@@ -1,4 +1,6 @@
-/** Builds the reader's ONNX models from the weights in two npm packages. Runs after each install. */
+/**
+ * Builds the reader's ONNX models from the weights in two npm packages. Runs after each install.
+ */
 import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';

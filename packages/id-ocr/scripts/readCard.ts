@@ -18,7 +18,9 @@ export interface CardResult {
   problem?: CaptureProblem | 'different_cards';
 }
 
-/** Reads a document from its image files. If one side is rejected, the other still gives its fields. */
+/**
+ * Reads a document from its image files. If one side is rejected, the other still gives its fields.
+ */
 export async function readCard(
   reader: DocumentReader,
   directory: string,

@@ -1,4 +1,7 @@
-/** Prints one JSON line for each `ID-front.jpg` in a directory, read together with its `ID-back.jpg`. */
+/**
+ * Prints one JSON line for each `ID-front.jpg` in a directory, read together with its
+ * `ID-back.jpg`.
+ */
 import { readdir } from 'node:fs/promises';
 
 import { createDocumentReader } from '../src';

@@ -5,7 +5,9 @@ export function formatIsoDate(year: number, month: number, day: number): string 
   return exists && year >= 1900 && year <= 2099 ? date.toISOString().slice(0, 10) : undefined;
 }
 
-/** Converts an MRZ date, YYMMDD, taking the latest century that does not put it after `latestYear`. */
+/**
+ * Converts an MRZ date, YYMMDD, taking the latest century that does not put it after `latestYear`.
+ */
 export function parseMrzDate(text: string, latestYear: number): string | undefined {
   const year = latestYear - ((latestYear - Number(text.slice(0, 2))) % 100);
   return formatIsoDate(year, Number(text.slice(2, 4)), Number(text.slice(4, 6)));

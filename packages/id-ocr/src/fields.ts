@@ -18,7 +18,10 @@ export const REQUIRED_FIELDS: Record<DocumentKind, readonly FieldName[]> = {
   foreign_card: [...COMMON_FIELDS, 'expiryDate'],
 };
 
-/** The old card's back is never photographed: it shows religion and blood group, and none of the fields. */
+/**
+ * The old card's back is never photographed: it shows religion and blood group, and none of the
+ * fields.
+ */
 export function hasBackSide(kind: DocumentKind): boolean {
   return kind === 'id_card' || kind === 'foreign_card';
 }

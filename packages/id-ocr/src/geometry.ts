@@ -1,6 +1,8 @@
 import type { TextBox } from './types';
 
-/** A displacement in a box's own frame: `x` along its reading direction, `y` towards the next line. */
+/**
+ * A displacement in a box's own frame: `x` along its reading direction, `y` towards the next line.
+ */
 export interface Offset {
   x: number;
   y: number;

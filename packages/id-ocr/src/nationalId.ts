@@ -1,6 +1,9 @@
 import { sumBy } from './arrays';
 
-/** Returns digits 10 and 11 of the national ID (T.C. Kimlik No) that starts with the nine digits `base`. */
+/**
+ * Returns digits 10 and 11 of the national ID (T.C. Kimlik No) that starts with the nine digits
+ * `base`.
+ */
 export function getNationalIdCheckDigits(base: string): string {
   const sumDigits = (indexes: number[]) => sumBy(indexes, (index) => Number(base[index]));
   const oddSum = sumDigits([0, 2, 4, 6, 8]);

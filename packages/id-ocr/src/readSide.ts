@@ -33,7 +33,10 @@ function isLegible(reading: PageReading): boolean {
   );
 }
 
-/** Reads the block again with a finer detection and the other recognizer, and keeps the best of both readings. */
+/**
+ * Reads the block again with a finer detection and the other recognizer, and keeps the best of both
+ * readings.
+ */
 async function improveReading(
   photo: Photo,
   block: TextBlock,
@@ -90,5 +93,5 @@ export async function readSide(
   const qualityProblem = await diagnoseQuality(photo, block.region);
   return isLegible(reading)
     ? { status: 'read', reading: { ...reading, isComplete: false, qualityProblem } }
-    : { status: 'rejected', problem: qualityProblem ?? 'blur' };
+    : { status: 'rejected', problem: qualityProblem ?? 'no_card' };
 }

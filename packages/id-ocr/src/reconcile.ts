@@ -1,4 +1,4 @@
-import { FIELD_NAMES, REQUIRED_FIELDS } from './fields';
+import { FIELD_NAMES, getReliability, REQUIRED_FIELDS } from './fields';
 import { copyDiacritics, foldName, getSimilarity } from './text';
 import type {
   DocumentKind,
@@ -33,7 +33,9 @@ function showsDifferentCards(printedFields: FieldReadings, mrzFields: FieldReadi
   const contradictions = FIELD_NAMES.filter((name) => {
     const printed = printedFields[name];
     const mrz = mrzFields[name];
-    if (!printed || !mrz?.isChecked || printed.confidence < CONTRADICTION_CONFIDENCE) return false;
+    if (!printed || !mrz?.isChecked) return false;
+    if (Math.min(getReliability(printed), getReliability(mrz)) < CONTRADICTION_CONFIDENCE)
+      return false;
     // One differing character is a misreading.
     return getSimilarity(printed.value, mrz.value) < 0.85;
   });
@@ -48,14 +50,16 @@ function resolveSingleReading(
   kind: DocumentKind
 ): Resolution {
   const { value, confidence, isChecked } = reading;
-  // Its check digit cannot tell letters from digits, such as G from 6, so it needs its printed copy.
+  // Its check digit cannot tell letters from digits, such as G from 6, so it needs its
+  // printed copy.
   if (name === 'documentNumber' && (kind === 'id_card' || kind === 'passport'))
     return { value, isConfirmed: false };
   if (isChecked) return { value, isConfirmed: confidence >= CHECKED_CONFIDENCE };
   if (name === 'nationalId') return { value, isConfirmed: false };
   if (!REQUIRED_FIELDS[kind].includes(name))
     return { value, isConfirmed: confidence >= CODE_CONFIDENCE };
-  // Every other document repeats these fields, so a single reading means that one copy was illegible.
+  // Every other document repeats these fields, so a single reading means that one copy was
+  // illegible.
   return { value, isConfirmed: kind === 'legacy_id_card' && confidence >= UNCHECKED_CONFIDENCE };
 }
 
@@ -83,7 +87,8 @@ function resolveName(
     // Only the spacing differs. A word of one letter is a sign of a misread filler.
     return { value: /\b\w\b/.test(mrz.value) ? printed.value : merged, isConfirmed: false };
   }
-  // Glare removes letters without lowering the confidence in the others, so the longer reading has a bonus.
+  // Glare removes letters without lowering the confidence in the others, so the longer
+  // reading has a bonus.
   const lengthBonus = 0.15 * Math.sign(mrz.value.length - printed.value.length);
   return {
     value: mrz.confidence ** 2 + lengthBonus > printed.confidence ? merged : printed.value,
@@ -140,7 +145,10 @@ function isRequired(name: FieldName, { kind, mrzFields }: SideReading): boolean 
   return REQUIRED_FIELDS[kind].includes(name) || (name === 'nationalId' && mayBeTurkish);
 }
 
-/** Combines the printed fields of `front` with the MRZ of `back`, or of `front` itself for a passport. */
+/**
+ * Combines the printed fields of `front` with the MRZ of `back`, or of `front` itself for a
+ * passport.
+ */
 export function reconcileSides(front: SideReading, back?: SideReading): ReconcileResult {
   if (back && showsDifferentCards(front.printedFields, back.mrzFields))
     return { status: 'different_cards' };

@@ -36,7 +36,9 @@ export function getSimilarity(first: string, second: string): number {
   return 1 - distance / Math.max(first.length, second.length, 1);
 }
 
-/** Returns `foldedName` with the diacritics of those letters of `printedName` that align with it. */
+/**
+ * Returns `foldedName` with the diacritics of those letters of `printedName` that align with it.
+ */
 export function copyDiacritics(foldedName: string, printedName: string): string {
   const foldedPrint = foldName(printedName);
   const getDistance = getPrefixDistances(foldedName, foldedPrint);

@@ -17,7 +17,9 @@ export interface TextBox {
   angle: number;
 }
 
-/** `foreign_card` is any TD1 document other than the Turkish ID card, such as a residence permit. */
+/**
+ * `foreign_card` is any TD1 document other than the Turkish ID card, such as a residence permit.
+ */
 export type DocumentKind = 'id_card' | 'legacy_id_card' | 'passport' | 'foreign_card';
 
 /** A passport's data page counts as a front. */

@@ -151,6 +151,15 @@ describe('sides of different cards', () => {
     expect(reconcileSides(createFront(), back)).toEqual({ status: 'different_cards' });
   });
 
+  test('are not inferred from barely legible characters', () => {
+    const back = createBack({
+      documentNumber: createCheckedField('A58F69537', 0.1),
+      expiryDate: createCheckedField('2035-09-16', 0.1),
+    });
+
+    expect(reconcileSides(createFront(), back).status).toBe('reconciled');
+  });
+
   test("are detected for one person's old and new card", () => {
     const back = createBack({
       documentNumber: createCheckedField('A58F69537'),

@@ -81,7 +81,9 @@ export function buildSamplerModel(): Uint8Array {
   return graph.encodeModel();
 }
 
-/** `contrasts` is the largest difference between `pixels` 1 and 8 apart, along x and then along y. */
+/**
+ * `contrasts` is the largest difference between `pixels` 1 and 8 apart, along x and then along y.
+ */
 export function buildSharpnessModel(): Uint8Array {
   const graph = new GraphBuilder(20);
   const pixels = graph.addImageInput('pixels');
@@ -96,7 +98,8 @@ export function buildSharpnessModel(): Uint8Array {
 
 /**
  * `moments` are the sums of cos 2θ, sin 2θ, cos 4θ and sin 4θ over the gradient directions θ of
- * `pixels`, weighted by gradient magnitude. `pixels` is first halved, which blurs a line into a bar.
+ * `pixels`, weighted by gradient magnitude. `pixels` is first halved, which blurs a line into a
+ * bar.
  */
 export function buildSkewModel(): Uint8Array {
   const graph = new GraphBuilder(20);

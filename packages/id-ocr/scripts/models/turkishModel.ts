@@ -6,7 +6,10 @@ import { GraphBuilder } from './graphBuilder';
 import { addLineNormalization } from './imageGraphs';
 import { type Matrix, parseTraineddata } from './traineddata';
 
-/** Tesseract stores the cell, input, forget and output gates; ONNX takes input, output, forget, cell. */
+/**
+ * Tesseract stores the cell, input, forget and output gates; ONNX takes input, output, forget,
+ * cell.
+ */
 const GATE_ORDER = [1, 3, 2, 0];
 /** Tesseract stores a 3 × 3 kernel column by column. */
 const KERNEL_ORDER = [0, 3, 6, 1, 4, 7, 2, 5, 8];
@@ -70,7 +73,10 @@ function addClassifier(graph: GraphBuilder, input: string, matrix: Matrix): stri
   return graph.addNode('Softmax', [logits]);
 }
 
-/** Converts Tesseract's Turkish LSTM: `pixels` of one line to `probabilities` [width / 3, alphabet length]. */
+/**
+ * Converts Tesseract's Turkish LSTM: `pixels` of one line to `probabilities` [width / 3, alphabet
+ * length].
+ */
 export function buildTurkishRecognizerModel(traineddata: Buffer): Uint8Array {
   const { layers, classIndexes } = parseTraineddata(traineddata);
   const graph = new GraphBuilder(11);

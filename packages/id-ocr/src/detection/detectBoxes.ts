@@ -7,7 +7,10 @@ import { findComponents } from './components';
 const DETECTOR_STRIDE = 32;
 const MINIMUM_COMPONENT_AREA = 16;
 
-/** Detects the text in `region`, resampled to about `pixelCount` pixels. The direction of a box is known only modulo π. */
+/**
+ * Detects the text in `region`, resampled to about `pixelCount` pixels. The direction of a box is
+ * known only modulo π.
+ */
 export async function detectBoxes(
   photo: Photo,
   region: TextBox,

@@ -8,7 +8,10 @@ const ROW_COUNT = 3 * ROWS_PER_HEIGHT;
 /** From this aspect ratio, each half of a line holds enough characters to be fitted by itself. */
 const LONG_LINE_ASPECT_RATIO = 6;
 
-/** Returns the fractional row at which `profile` first falls below `threshold`, going from `start` by `step`. */
+/**
+ * Returns the fractional row at which `profile` first falls below `threshold`, going from `start`
+ * by `step`.
+ */
 function findCrossing(
   profile: Float32Array,
   threshold: number,
@@ -21,7 +24,10 @@ function findCrossing(
   return row + 0.5 + (step * (inside - threshold)) / (inside - (profile[row + step] ?? 0));
 }
 
-/** Finds the rows between the baseline and the top of the capitals, where vertical strokes are dense. */
+/**
+ * Finds the rows between the baseline and the top of the capitals, where vertical strokes are
+ * dense.
+ */
 async function findTextBand(photo: Photo, box: TextBox): Promise<{ y: number; height: number }> {
   const width = Math.ceil(ROWS_PER_HEIGHT * Math.max(1, getAspectRatio(box)));
   const { rowEdges } = await photo.sampleRegion(
@@ -46,7 +52,10 @@ async function findTextBand(photo: Photo, box: TextBox): Promise<{ y: number; he
     : { y: 0, height: box.height };
 }
 
-/** Fits a detected box to the capital letters in it. The recognizers are sensitive to scale and offset. */
+/**
+ * Fits a detected box to the capital letters in it. The recognizers are sensitive to scale and
+ * offset.
+ */
 export async function fitBox(photo: Photo, box: TextBox): Promise<TextBox> {
   if (getAspectRatio(box) < LONG_LINE_ASPECT_RATIO) {
     const { y, height } = await findTextBand(photo, box);

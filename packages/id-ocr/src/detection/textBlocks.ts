@@ -20,7 +20,7 @@ const AXIS_TOLERANCE = 0.17;
 const MAXIMUM_SKEW = 0.12;
 /** The direction of a shorter box depends on the shapes of its letters. */
 const DIRECTED_ASPECT_RATIO = 5;
-const DECISIVE_LOG_ODDS = 8;
+const DECISIVE_LOG_ODDS = 12;
 const MINIMUM_LINE_COUNT = 2;
 const MAXIMUM_BLOCK_COUNT = 2;
 
@@ -28,7 +28,10 @@ function isParallel(first: TextBox, second: TextBox): boolean {
   return Math.abs(getAxisDifference(first.angle, second.angle)) < AXIS_TOLERANCE;
 }
 
-/** Returns the mean direction of `boxes`, of the two opposite ones that which is nearer `referenceAngle`. */
+/**
+ * Returns the mean direction of `boxes`, of the two opposite ones that which is nearer
+ * `referenceAngle`.
+ */
 function getMeanAngle(
   boxes: TextBox[],
   referenceAngle: number,
@@ -42,7 +45,10 @@ function getMeanAngle(
   return referenceAngle + weightedSum / sumBy(boxes, getWeight);
 }
 
-/** Groups the lines by direction, most text first, which separates a document from the clutter around it. */
+/**
+ * Groups the lines by direction, most text first, which separates a document from the clutter
+ * around it.
+ */
 function groupParallelBoxes(boxes: TextBox[]): { boxes: TextBox[]; angle: number }[] {
   const groups = [];
   let remaining = boxes.filter((box) => getAspectRatio(box) >= 2.5);
@@ -58,7 +64,10 @@ function groupParallelBoxes(boxes: TextBox[]): { boxes: TextBox[]; angle: number
   return groups.filter((group) => group.boxes.length >= MINIMUM_LINE_COUNT);
 }
 
-/** Points each box in the reading direction `angle`. A short box takes the direction of the long ones near it. */
+/**
+ * Points each box in the reading direction `angle`. A short box takes the direction of the long
+ * ones near it.
+ */
 function alignBoxes(boxes: TextBox[], angle: number): TextBox[] {
   const isDirected = (box: TextBox) => getAspectRatio(box) >= DIRECTED_ASPECT_RATIO;
   const aligned = boxes.filter(

@@ -71,7 +71,10 @@ function countAnchors(anchors: Anchors): number {
   return Object.values(anchors).filter(Boolean).length;
 }
 
-/** For a blurred card: the dates and the document number are three evenly spaced lines of about one length. */
+/**
+ * For a blurred card: the dates and the document number are three evenly spaced lines of about one
+ * length.
+ */
 function locateColumnByShape(lines: Line[]): Anchors {
   const findNext = (upper: Line) =>
     lines.find(
@@ -116,7 +119,10 @@ function isLabel(text: string): boolean {
   );
 }
 
-/** Returns the value in row `rowIndex` of the column (0 is the surname), extrapolated from the located rows. */
+/**
+ * Returns the value in row `rowIndex` of the column (0 is the surname), extrapolated from the
+ * located rows.
+ */
 async function findColumnValue(
   page: Page,
   anchors: Anchors,

@@ -2,7 +2,10 @@ import { foldName, getSimilarity } from '../text';
 
 const MINIMUM_SIMILARITY = 0.75;
 
-/** Returns whether a word of `text` is close to one of `keywords`, which are capitals without diacritics. */
+/**
+ * Returns whether a word of `text` is close to one of `keywords`, which are capitals without
+ * diacritics.
+ */
 export function hasKeyword(text: string, keywords: string[]): boolean {
   return foldName(text)
     .split(/[^A-Z]+/)

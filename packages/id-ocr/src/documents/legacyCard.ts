@@ -52,7 +52,10 @@ async function readSerialNumber(
   };
 }
 
-/** Returns the values in the first two rows under the national ID. A row that was not detected is undefined. */
+/**
+ * Returns the values in the first two rows under the national ID. A row that was not detected is
+ * undefined.
+ */
 async function findNameBoxes(page: Page, nationalId: TextBox): Promise<(TextBox | undefined)[]> {
   const getDepth = (box: TextBox) => getStartOffset(nationalId, box).y;
   const column = page.boxes.filter((box) => {

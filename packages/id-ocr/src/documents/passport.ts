@@ -1,4 +1,7 @@
-/** A passport's printed zone differs by country, so its values are found by their similarity to the MRZ. */
+/**
+ * A passport's printed zone differs by country, so its values are found by their similarity to the
+ * MRZ.
+ */
 import { sortBy } from '../arrays';
 import { getAspectRatio, getCenterOffset } from '../geometry';
 import type { Page } from '../recognition/page';
@@ -32,7 +35,9 @@ async function findPrintedCopy(
   return best.box;
 }
 
-/** Reads the printed copies of the fields that the MRZ's check digits cannot confirm by themselves. */
+/**
+ * Reads the printed copies of the fields that the MRZ's check digits cannot confirm by themselves.
+ */
 export async function readPassportPrint(
   page: Page,
   mrzFields: FieldReadings

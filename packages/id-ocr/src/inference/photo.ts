@@ -78,7 +78,10 @@ export class Photo {
     return contrasts.data;
   }
 
-  /** Returns the direction, modulo π, of the straight edges and text lines in the middle of the photo. */
+  /**
+   * Returns the direction, modulo π, of the straight edges and text lines in the middle of the
+   * photo.
+   */
   async estimateSkew(): Promise<number> {
     const region = {
       ...this.bounds,
@@ -93,7 +96,8 @@ export class Photo {
     const { moments } = await this.engine.runModel('skew', { pixels });
     const getPhase = (index: number) =>
       Math.atan2(getItem(moments.data, index + 1), getItem(moments.data, index));
-    // The fourth harmonic gives the document's two axes; the second tells which of them the gradients follow.
+    // The fourth harmonic gives the document's two axes; the second tells which of them the
+    // gradients follow.
     const axis = getPhase(2) / 4;
     return Math.cos(getPhase(0) - 2 * axis) > 0 ? axis + Math.PI / 2 : axis;
   }
@@ -110,7 +114,8 @@ export class Photo {
       ...xRow.map((value) => value / bounds.width),
       ...yRow.map((value) => value / bounds.height),
     ];
-    // Bilinear sampling aliases when it skips pixels, so a reduction starts from the half-size level.
+    // Bilinear sampling aliases when it skips pixels, so a reduction starts from the half-
+    // size level.
     const isReduced = region.height / height > 1.6;
     return this.engine.runModel('sampler', {
       image: isReduced ? this.levels.half : this.levels.full,

@@ -15,7 +15,10 @@ const CLEAR_LETTER_CONFIDENCE = 0.75;
 /** The log-probability that a general template must gain to be preferred to a Turkish one. */
 const GENERAL_TEMPLATE_PENALTY = 5;
 
-/** The recognizer was trained on text in which the filler is rare, and takes a blurred one for K or C. */
+/**
+ * The recognizer was trained on text in which the filler is rare, and takes a blurred one for K or
+ * C.
+ */
 function boostFillers({ alphabet, probabilities }: Lattice): Lattice {
   const boosted = probabilities.slice();
   const fillerClass = alphabet.indexOf(FILLER);
@@ -29,7 +32,10 @@ function boostFillers({ alphabet, probabilities }: Lattice): Lattice {
   return { alphabet, probabilities: boosted };
 }
 
-/** After the first `fixedCount` glyphs, takes a doubtful lookalike between fillers or other such lookalikes for a filler. */
+/**
+ * After the first `fixedCount` glyphs, takes a doubtful lookalike between fillers or other such
+ * lookalikes for a filler.
+ */
 function correctFillerRuns(glyphs: Glyph[], fixedCount: number): Glyph[] {
   const mayBeFiller = (glyph: Glyph | undefined) =>
     glyph === undefined ||
@@ -83,7 +89,10 @@ function padNameRow(cells: Cell[], nameStart: number, rowLength: number): Cell[]
   );
 }
 
-/** Pads a row that ends with fillers; in any other, resizes the last run of fillers so that the row has its length. */
+/**
+ * Pads a row that ends with fillers; in any other, resizes the last run of fillers so that the row
+ * has its length.
+ */
 function padDataRow(cells: Cell[], rowLength: number, endsWithFiller: boolean): Cell[] {
   const runEnd = cells.map(({ character }) => character).lastIndexOf(FILLER) + 1;
   const isRightAligned =
@@ -93,7 +102,9 @@ function padDataRow(cells: Cell[], rowLength: number, endsWithFiller: boolean): 
   return [...beginning.slice(0, rowLength - ending.length), ...ending].slice(0, rowLength);
 }
 
-/** Returns exactly `rowLength` cells, each restricted to the characters that its position permits. */
+/**
+ * Returns exactly `rowLength` cells, each restricted to the characters that its position permits.
+ */
 export function decodeRow(recognized: Lattice, format: RowFormat, rowLength: number): Cell[] {
   const lattice = boostFillers(recognized);
   const hasName = isNameRow(format);

@@ -50,12 +50,18 @@ function measurePitch({ box, glyphs }: Line): number {
   return (getQuantile(spans, 0.5) / 4) * getCropRegion(box, 1).width;
 }
 
-/** Lengthens `row` to `width` if it is clearly shorter, as when its trailing fillers were not detected. */
+/**
+ * Lengthens `row` to `width` if it is clearly shorter, as when its trailing fillers were not
+ * detected.
+ */
 function extendRow(row: TextBox, width: number): TextBox {
   return row.width < 0.85 * width ? sliceBox(row, 0, width / row.width) : row;
 }
 
-/** Gives a row the extent of the whole zone, since the detector can lose fillers and faint characters. */
+/**
+ * Gives a row the extent of the whole zone, since the detector can lose fillers and faint
+ * characters.
+ */
 async function fitRows(page: Page, format: MrzFormat, detectedRows: TextBox[]): Promise<TextBox[]> {
   const rows: TextBox[] = [];
   for (const detectedRow of detectedRows) {
@@ -72,7 +78,10 @@ async function fitRows(page: Page, format: MrzFormat, detectedRows: TextBox[]): 
   return rows;
 }
 
-/** Yields each long row with digits, which may be the row of the dates, together with its neighbours. */
+/**
+ * Yields each long row with digits, which may be the row of the dates, together with its
+ * neighbours.
+ */
 export async function* findMrzZones(page: Page): AsyncGenerator<MrzZone> {
   const candidates = page.boxes
     .filter((box) => getAspectRatio(box) >= MINIMUM_ROW_ASPECT_RATIO)

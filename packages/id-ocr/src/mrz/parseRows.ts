@@ -12,7 +12,9 @@ import type { MrzZone } from './findZone';
 const CHECKED_FIELDS = ['documentNumber', 'birthDate', 'expirationDate'] as const;
 type CheckedField = (typeof CHECKED_FIELDS)[number];
 
-/** A less probable character would satisfy a check digit more often by chance than by being right. */
+/**
+ * A less probable character would satisfy a check digit more often by chance than by being right.
+ */
 const MINIMUM_REPAIR_PROBABILITY = 0.02;
 const MAXIMUM_VALIDITY_YEARS = 50;
 
@@ -31,7 +33,10 @@ function hasValidCheckDigit(details: Details[], field: CheckedField): boolean {
   return getDetails(details, `${field}CheckDigit`).valid;
 }
 
-/** Returns `rows` with the most probable single substitution that satisfies the check digit of `field`, if one does. */
+/**
+ * Returns `rows` with the most probable single substitution that satisfies the check digit of
+ * `field`, if one does.
+ */
 function repairField(rows: Cell[][], field: CheckedField): Cell[][] {
   const { details } = parse(rows.map(getText));
   if (hasValidCheckDigit(details, field)) return rows;

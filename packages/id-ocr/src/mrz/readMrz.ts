@@ -33,7 +33,9 @@ const SEGMENTED_CROP: RowCrop = {
 const MINIMUM_CLOSE_CROP_PITCH = 24;
 const DECISIVE_RELIABILITY = 0.75;
 const DATE_ROW_INDEX = 1;
-/** A reading that lost characters is no less confident of the others, so each one adds to its score. */
+/**
+ * A reading that lost characters is no less confident of the others, so each one adds to its score.
+ */
 const SCORE_PER_CHARACTER = 0.04;
 
 /** Text that is not an MRZ fits a template only with improbable characters. */
@@ -83,8 +85,9 @@ export async function readMrz(
   if (!fitsTemplate(dateRow)) return undefined;
 
   let rows: Cell[][] = [];
-  for (const index of format.rows.keys())
+  for (const index of format.rows.keys()) {
     rows.push(index === DATE_ROW_INDEX ? dateRow : await readRow(index, firstCrop));
+  }
   rows = repairRows(rows);
 
   for (const [index, { fieldNames }] of format.rows.entries()) {

@@ -26,7 +26,8 @@ function hasEndOfName(segment: Lattice): boolean {
 
 /**
  * Recognizes `row` in overlapping segments and joins their frames: in one piece, a long run of
- * fillers makes the recognizer miss the letters before it. After the end of a name, frames stay empty.
+ * fillers makes the recognizer miss the letters before it. After the end of a name, frames stay
+ * empty.
  */
 export async function recognizeRow(
   photo: Photo,

@@ -35,7 +35,10 @@ export function getConfidence(glyphs: Pick<Glyph, 'confidence'>[]): number {
   return glyphs.length === 0 ? 0 : Math.min(...glyphs.map(({ confidence }) => confidence));
 }
 
-/** Keeps only `characters`, crediting each with the probability of its excluded lookalikes and variants. */
+/**
+ * Keeps only `characters`, crediting each with the probability of its excluded lookalikes and
+ * variants.
+ */
 export function restrictLattice(lattice: Lattice, characters: string): Lattice {
   const alphabet = BLANK + characters;
   const frameCount = getFrameCount(lattice);
@@ -74,7 +77,10 @@ export function getBestClasses(
   });
 }
 
-/** Returns the glyph of class `classIndex` that spans the frames from `startFrame` to before `endFrame`. */
+/**
+ * Returns the glyph of class `classIndex` that spans the frames from `startFrame` to before
+ * `endFrame`.
+ */
 export function createGlyph(
   lattice: Lattice,
   classIndex: number,

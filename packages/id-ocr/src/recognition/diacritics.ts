@@ -67,7 +67,8 @@ async function measureMarks(photo: Photo, box: TextBox): Promise<number[]> {
 
 /**
  * The recognizer learned vowel harmony and adds a dot to I wherever Turkish would usually have one.
- * A visibly absent dot weighs heavily against that; a dark spot little, as it may be a neighbour's mark.
+ * A visibly absent dot weighs heavily against that; a dark spot little, as it may be a neighbour's
+ * mark.
  */
 function getDotOdds(marks: number[], position: number): number {
   const column = Math.round(position * marks.length);
@@ -87,7 +88,10 @@ function getNeighbourOdds(foldedName: string, index: number): number {
     : 1;
 }
 
-/** Decides which letters of `foldedName` have a diacritic, from the Turkish recognizer's `lattices` of `box`. */
+/**
+ * Decides which letters of `foldedName` have a diacritic, from the Turkish recognizer's `lattices`
+ * of `box`.
+ */
 export async function restoreDiacritics(
   photo: Photo,
   box: TextBox,

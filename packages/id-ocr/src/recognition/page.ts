@@ -39,7 +39,10 @@ export class Page {
     return lines;
   }
 
-  /** Returns the boxes within a range of aspect ratios, largest type first: values are larger than labels. */
+  /**
+   * Returns the boxes within a range of aspect ratios, largest type first: values are larger than
+   * labels.
+   */
   getProminentBoxes(minimumAspectRatio: number, maximumAspectRatio: number): TextBox[] {
     const boxes = this.boxes.filter(
       (box) =>
@@ -62,14 +65,18 @@ export class Page {
   }
 }
 
-/** Returns the part of `line` that matches `pattern`, for a value that was detected together with its neighbour. */
+/**
+ * Returns the part of `line` that matches `pattern`, for a value that was detected together with
+ * its neighbour.
+ */
 function locateMatch({ box, text, glyphs }: Line, pattern: RegExp): TextBox | undefined {
   const match = pattern.exec(text);
   if (!match) return undefined;
   const endIndex = match.index + match[0].length;
   const region = getCropRegion(box, 1);
   const halfHeight = box.height / 2 / region.width;
-  // A single character beside the match is more likely a misread part of the value than a neighbour.
+  // A single character beside the match is more likely a misread part of the value than a
+  // neighbour.
   const start = match.index > 1 ? getItem(glyphs, match.index).position - halfHeight : halfHeight;
   const end =
     endIndex < text.length - 1

@@ -41,7 +41,10 @@ function decodeFoldedName(lattice: Lattice): Vote {
   };
 }
 
-/** Recognizers lose spaces far more often than they invent them, so letters and spacing are voted separately. */
+/**
+ * Recognizers lose spaces far more often than they invent them, so letters and spacing are voted
+ * separately.
+ */
 function countNameVotes(votes: Vote[]): Vote | undefined {
   const removeSpaces = (text: string) => text.replace(/ /g, '');
   const letters = countVotes(votes.map((vote) => ({ ...vote, text: removeSpaces(vote.text) })));

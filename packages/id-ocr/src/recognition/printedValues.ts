@@ -29,7 +29,10 @@ interface ValueOptions {
   isRepeatedInMrz?: boolean;
 }
 
-/** Reads `box` as the template `pattern`, until `isValid` accepts the text or both recognizers agree on it. */
+/**
+ * Reads `box` as the template `pattern`, until `isValid` accepts the text or both recognizers agree
+ * on it.
+ */
 export async function readPrintedValue(
   photo: Photo,
   box: TextBox,

@@ -46,7 +46,10 @@ function createState(lattice: Lattice, firstClass: number): State {
   return { lattice, emissions };
 }
 
-/** Returns the Viterbi path: one index into `states` per frame. Odd states are characters, even ones optional blanks. */
+/**
+ * Returns the Viterbi path: one index into `states` per frame. Odd states are characters, even ones
+ * optional blanks.
+ */
 function findBestPath(states: State[], frameCount: number): number[] {
   const predecessors = new Uint16Array(frameCount * states.length);
   let scores = states.map((_, index): number => (index === 0 ? 0 : -Infinity));
@@ -61,7 +64,8 @@ function findBestPath(states: State[], frameCount: number): number[] {
       const character = lattice.alphabet.charAt(classIndex);
       characters.push(character);
       const isBlank = index % 2 === 0;
-      // CTC merges equal neighbours: a character continues only as itself, and repeats only after a blank.
+      // CTC merges equal neighbours: a character continues only as itself, and repeats only
+      // after a blank.
       const canStay = isBlank || previousCharacters[index] === character;
       const canSkipBlank = !isBlank && index > 1 && previousCharacters[index - 2] !== character;
       const incoming = [

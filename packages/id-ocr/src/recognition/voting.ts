@@ -5,7 +5,9 @@ export interface Vote {
   confidence: number;
 }
 
-/** Returns the text with the highest total confidence. Votes for other texts lower its confidence. */
+/**
+ * Returns the text with the highest total confidence. Votes for other texts lower its confidence.
+ */
 export function countVotes(votes: Vote[]): Vote | undefined {
   const getSupporters = (text: string) => votes.filter((vote) => vote.text === text);
   const getWeight = (subset: Vote[]) => sumBy(subset, ({ confidence }) => confidence);
