@@ -1414,26 +1414,6 @@ paths:
                 $ref: "#/components/schemas/Rule"
         default:
           $ref: "#/components/responses/ProblemResponse"
-  /rules/match:
-    post:
-      operationId: MatchRules
-      summary: List the warnings to confirm before documents are created. Nothing is stored.
-      x-access: staff
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: "#/components/schemas/RuleMatchRequest"
-      responses:
-        "200":
-          description: The distinct warnings.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/RuleWarningList"
-        default:
-          $ref: "#/components/responses/ProblemResponse"
   /rules/{id}:
     put:
       operationId: UpdateRule
@@ -5356,35 +5336,6 @@ components:
             $ref: "#/components/schemas/Rule"
           x-oapi-codegen-extra-tags:
             validate: required,dive
-    RuleSubject:
-      type: object
-      required:
-        - contact_id
-      properties:
-        contact_id:
-          type: string
-          format: uuid
-          x-oapi-codegen-extra-tags:
-            validate: required
-        description:
-          type: string
-          maxLength: 2000
-          description: Of the document's bank movement.
-          x-oapi-codegen-extra-tags:
-            validate: omitempty,max=2000,text
-    RuleMatchRequest:
-      type: object
-      required:
-        - subjects
-      properties:
-        subjects:
-          type: array
-          minItems: 1
-          maxItems: 500
-          items:
-            $ref: "#/components/schemas/RuleSubject"
-          x-oapi-codegen-extra-tags:
-            validate: required,min=1,max=500,dive
     RuleWarning:
       type: object
       required:
@@ -5406,17 +5357,6 @@ components:
           type: string
           x-oapi-codegen-extra-tags:
             validate: required
-    RuleWarningList:
-      type: object
-      required:
-        - items
-      properties:
-        items:
-          type: array
-          items:
-            $ref: "#/components/schemas/RuleWarning"
-          x-oapi-codegen-extra-tags:
-            validate: required,dive
     SanctionsList:
       type: string
       enum:

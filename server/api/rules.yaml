@@ -25,22 +25,6 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Rule' }
-  /rules/match:
-    post:
-      operationId: MatchRules
-      summary: List the warnings to confirm before documents are created. Nothing is stored.
-      x-access: staff
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/RuleMatchRequest' }
-      responses:
-        '200':
-          description: The distinct warnings.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/RuleWarningList' }
   /rules/{id}:
     put:
       operationId: UpdateRule
@@ -112,22 +96,6 @@ components:
         items:
           type: array
           items: { $ref: '#/components/schemas/Rule' }
-    RuleSubject:
-      type: object
-      required: [contact_id]
-      properties:
-        contact_id: { type: string, format: uuid }
-        description:
-          { type: string, maxLength: 2000, description: Of the document's bank movement. }
-    RuleMatchRequest:
-      type: object
-      required: [subjects]
-      properties:
-        subjects:
-          type: array
-          minItems: 1
-          maxItems: 500
-          items: { $ref: '#/components/schemas/RuleSubject' }
     RuleWarning:
       type: object
       required: [rule_id, subject, warning]
@@ -135,10 +103,3 @@ components:
         rule_id: { type: string, format: uuid }
         subject: { type: string, description: The party or the text that matched. }
         warning: { type: string }
-    RuleWarningList:
-      type: object
-      required: [items]
-      properties:
-        items:
-          type: array
-          items: { $ref: '#/components/schemas/RuleWarning' }

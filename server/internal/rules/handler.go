@@ -22,11 +22,6 @@ func (h Handler) CreateRule(ctx context.Context, request api.CreateRuleRequestOb
 	return api.CreateRule201JSONResponse(rule), err
 }
 
-func (h Handler) MatchRules(ctx context.Context, request api.MatchRulesRequestObject) (api.MatchRulesResponseObject, error) {
-	warnings, err := h.Service.MatchRules(ctx, access.GetActor(ctx), request.Body.Subjects)
-	return api.MatchRules200JSONResponse(warnings), err
-}
-
 func (h Handler) UpdateRule(ctx context.Context, request api.UpdateRuleRequestObject) (api.UpdateRuleResponseObject, error) {
 	rule, err := h.Service.UpdateRule(ctx, access.GetActor(ctx), request.ID, *request.Body)
 	return api.UpdateRule200JSONResponse(rule), err

@@ -9,9 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
-	"miyar.app/server/internal/access"
 	"miyar.app/server/internal/api"
-	"miyar.app/server/internal/contacts"
 	"miyar.app/server/internal/database"
 	"miyar.app/server/internal/problem"
 	"miyar.app/server/internal/turkish"
@@ -88,22 +86,4 @@ func CheckAcknowledged(warnings []api.RuleWarning, acknowledgedRuleIDs []uuid.UU
 		}
 	}
 	return nil
-}
-
-// MatchRules returns the distinct warnings for the buyers of documents that do not exist yet.
-func (s *Service) MatchRules(ctx context.Context, actor access.Actor, subjects []api.RuleSubject) (api.RuleWarningList, error) {
-	contactIDs := lo.Map(subjects, func(subject api.RuleSubject, _ int) uuid.UUID { return subject.ContactID })
-	contactsByID, err := contacts.GetContacts(ctx, s.Pool, actor.OrgID, contactIDs)
-	if err != nil {
-		return api.RuleWarningList{}, err
-	}
-	matcher, err := LoadMatcher(ctx, s.Pool, actor.OrgID)
-	if err != nil {
-		return api.RuleWarningList{}, err
-	}
-	warnings := lo.FlatMap(subjects, func(subject api.RuleSubject, _ int) []api.RuleWarning {
-		contact := contactsByID[subject.ContactID]
-		return matcher.MatchSubject(Subject{Name: contact.Name, TaxID: contact.TaxID, Description: lo.FromPtr(subject.Description)})
-	})
-	return api.RuleWarningList{Items: lo.Uniq(warnings)}, nil
 }

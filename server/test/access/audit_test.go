@@ -18,7 +18,6 @@ var unauditedOperations = map[string]string{
 	"CheckEinvoiceRegistration": "caches the integrator's answer",
 	"CreateChipChallenges":      "stores only random challenges",
 	"LookUpKmtsLabel":           "is a lookup",
-	"MatchRules":                "stores nothing",
 	"RefreshBankAccounts":       "copies the bank's own data",
 	"SearchSanctions":           "has its own query log",
 	"TestSmsAccount":            "changes no setting",

@@ -18,10 +18,6 @@ func init() {
 		body := api.NewRule{ID: rule.ID, MatchText: rule.MatchText, Warning: rule.Warning}
 		return Case{Scope: SessionScope, Path: "/rules", Body: body, Marker: rule.Warning}
 	}
-	Cases["MatchRules"] = func(server *apitest.Server) Case {
-		body := api.RuleMatchRequest{Subjects: []api.RuleSubject{{ContactID: server.CreateContact().ID}}}
-		return Case{Scope: OrganisationScope, Path: "/rules/match", Body: body}
-	}
 	Cases["UpdateRule"] = func(server *apitest.Server) Case {
 		rule := createRule(server)
 		body := api.RuleUpdate{ExpectedVersion: 1, MatchText: rule.MatchText, Warning: rule.Warning}
