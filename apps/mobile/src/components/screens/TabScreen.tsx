@@ -10,11 +10,11 @@ interface TabScreenProps extends ScreenFrameProps {
   readonly actions?: ReactNode;
 }
 
-/** The root screen of a tab, with a large title. */
+/** The root screen of a tab. Its large title has a fixed size, which leaves room for `actions`. */
 export function TabScreen({ title, actions, ...frameProps }: TabScreenProps) {
   const header = (
     <View className="min-h-14 flex-row items-center gap-2 px-4 pt-1">
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} className="grow">
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1} className="grow">
         {title}
       </Text>
       {actions}

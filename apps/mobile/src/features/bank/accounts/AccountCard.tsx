@@ -14,13 +14,16 @@ import { RefreshFailure } from './RefreshFailure';
 interface AccountCardProps {
   readonly account: BankAccount;
   readonly onOpenMovements: () => void;
+  readonly className?: string;
 }
 
-export function AccountCard({ account, onOpenMovements }: AccountCardProps) {
+export function AccountCard({ account, onOpenMovements, className = '' }: AccountCardProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   return (
-    <GradientCard material="touchstone" className="gap-3 border border-border">
+    <GradientCard
+      material="touchstone"
+      className={`justify-between gap-3 border border-border ${className}`}>
       <Pressable onPress={onOpenMovements} className="gap-3">
         <View>
           <View className="flex-row items-center gap-3">

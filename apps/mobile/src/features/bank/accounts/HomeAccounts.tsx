@@ -53,6 +53,7 @@ export function HomeAccounts() {
         <View key={account.id} style={{ width: cardWidth }}>
           <AccountCard
             account={account}
+            className="grow"
             onOpenMovements={() => router.navigate(getMovementsHref(account))}
           />
         </View>

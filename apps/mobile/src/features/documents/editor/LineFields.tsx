@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Product } from '@/api';
 import { Card, IconButton, Text } from '@/components';
@@ -18,6 +18,9 @@ import { applyProduct, applyQuantity, applyRate, applyUnitPrice } from './lineVa
 import type { DocumentSetup } from './setup';
 import { updateLine } from './updateLine';
 
+/** Above this text scale, a price does not fit in half the card's width. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
+
 interface LineFieldsProps {
   readonly setup: DocumentSetup;
   readonly form: DocumentForm;
@@ -28,7 +31,9 @@ interface LineFieldsProps {
 export function LineFields({ setup: { docType, rates }, form, index, onRemove }: LineFieldsProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const { control } = form;
+  const priceClassName = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'flex-1';
   const path = `lines.${index}` as const;
   const [branchId, unit, quantityText, unitPriceText] = useWatch({
     control,
@@ -84,13 +89,13 @@ export function LineFields({ setup: { docType, rates }, form, index, onRemove }:
       </View>
       {docType !== 'dispatch' && (
         <>
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             <DecimalField
               control={control}
               name={`${path}.pure_rate`}
               label={t('documents.line.pureRate')}
               prefix="₺"
-              className="flex-1"
+              className={priceClassName}
               onChangeText={() => updateLine(form, index, applyRate)}
             />
             <DecimalField
@@ -98,7 +103,7 @@ export function LineFields({ setup: { docType, rates }, form, index, onRemove }:
               name={`${path}.unit_price`}
               label={t('documents.line.unitPrice')}
               prefix="₺"
-              className="flex-1"
+              className={priceClassName}
               onChangeText={() => updateLine(form, index, applyUnitPrice)}
             />
           </View>
