@@ -54,14 +54,14 @@ export function AccountCard({ account, onOpenMovements, className = '' }: Accoun
         <Button
           label={t('bank.movements.title')}
           icon={ArrowLeftRight}
-          variant="secondary"
+          variant="raised"
           size="small"
           onPress={onOpenMovements}
         />
         <Button
           label={t('bank.qr.button')}
           icon={QrCode}
-          variant="secondary"
+          variant="raised"
           size="small"
           onPress={() => openAccountPage(account, 'qr')}
         />
