@@ -42,7 +42,8 @@ func (s seeder) seedVerifications(ctx context.Context) error {
 }
 
 func (s seeder) seedVerification(ctx context.Context, index int, customer sampleCustomer) error {
-	s.clock.SetTime(s.now.Add(-customer.age))
+	// The cleanup job runs on the real clock, and would delete an upload that is dated in the past.
+	s.clock.SetTime(s.now)
 	manager := s.shop.Manager.Actor
 	branch := s.shop.Branches[customer.branchIndex%len(s.shop.Branches)]
 	request, err := fixture.PrepareVerification(ctx, s.services, manager, branch.ID)
@@ -56,16 +57,18 @@ func (s seeder) seedVerification(ctx context.Context, index int, customer sample
 	fields.Identity.DocNo = fmt.Sprintf("A%dB%d", 12+index, 34567+index*4111)
 	fields.Occupation = &customer.occupation
 	fields.Phone = new(fmt.Sprintf("+9053200001%02d", index))
-	request.PhoneProof = nil
+	if fields.Images, err = s.uploadCardImage(ctx, request); err != nil {
+		return err
+	}
+
+	s.clock.SetTime(s.now.Add(-customer.age))
+	request.CapturedAt, request.PhoneProof = s.clock.Now(), nil
 	if customer.status != api.VerificationStatusDraft {
 		proof, err := s.services.Auth.CreatePhoneProof(ctx, s.shop.OrgID, *fields.Phone)
 		if err != nil {
 			return err
 		}
 		request.PhoneProof = &proof
-	}
-	if fields.Images, err = s.uploadCardImage(ctx, request); err != nil {
-		return err
 	}
 	// Every third customer's card is only photographed.
 	if index%3 != 1 {
