@@ -7,18 +7,14 @@ import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { MODEL_NAMES, type ModelName } from '../src/inference/models';
-import {
-  buildGrayscaleModel,
-  buildSamplerModel,
-  buildSharpnessModel,
-  buildSkewModel,
-} from './models/imageGraphs';
+import { buildGrayscaleModel, buildSharpnessModel, buildSkewModel } from './models/imageGraphs';
 import { getModelPath, MODEL_DIRECTORY } from './models/modelPaths';
 import {
   buildDetectorModel,
   buildLatinRecognizerModel,
   buildOrientationModel,
 } from './models/paddleModels';
+import { buildSamplerModel } from './models/samplerModel';
 import { buildTurkishRecognizerModel } from './models/turkishModel';
 
 function readSource(packageName: string, filePath: string, expectedHash: string): Buffer {

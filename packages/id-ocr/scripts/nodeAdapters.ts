@@ -1,7 +1,7 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import sharp from 'sharp';
 
-import type { OnnxRuntime } from '../src/inference/models';
+import { type OnnxRuntime, SESSION_OPTIONS } from '../src/inference/models';
 import { PHOTO_LONG_SIDE } from '../src/photoSize';
 import type { RgbaImage } from '../src/types';
 import { getModelPath } from './models/modelPaths';
@@ -10,8 +10,7 @@ sharp.concurrency(1);
 
 export const nodeRuntime: OnnxRuntime = {
   Tensor,
-  createSession: (modelName) =>
-    InferenceSession.create(getModelPath(modelName), { intraOpNumThreads: 1 }),
+  createSession: (modelName) => InferenceSession.create(getModelPath(modelName), SESSION_OPTIONS),
 };
 
 /** Decodes an image file, given by its path or its bytes. */

@@ -1,7 +1,7 @@
 export { getChipAccessValues } from './chipAccess';
 export { createDocumentReader } from './documentReader';
 export { hasBackSide } from './fields';
-export { MODEL_NAMES, type ModelName, type OnnxRuntime } from './inference/models';
+export { MODEL_NAMES, type ModelName, type OnnxRuntime, SESSION_OPTIONS } from './inference/models';
 export { isValidNationalId } from './nationalId';
 export { getReadingSize, PHOTO_LONG_SIDE } from './photoSize';
 export { reconcileSides } from './reconcile';

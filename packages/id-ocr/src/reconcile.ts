@@ -1,5 +1,5 @@
 import { FIELD_NAMES, getReliability, REQUIRED_FIELDS } from './fields';
-import { copyDiacritics, foldName, getSimilarity } from './text';
+import { applyVowelHarmony, copyDiacritics, foldName, getSimilarity } from './text';
 import type {
   DocumentKind,
   FieldName,
@@ -22,7 +22,7 @@ const UNCHECKED_CONFIDENCE = 0.9;
 /** For the sex and the country codes, which have few valid values. */
 const CODE_CONFIDENCE = 0.5;
 /** For the diacritics of a name whose letters the MRZ confirms. */
-const DIACRITIC_CONFIDENCE = 0.75;
+const DIACRITIC_CONFIDENCE = 0.8;
 /** From this confidence, a reading that differs from the other side counts as a contradiction. */
 const CONTRADICTION_CONFIDENCE = 0.7;
 
@@ -39,8 +39,12 @@ function showsDifferentCards(printedFields: FieldReadings, mrzFields: FieldReadi
     // One differing character is a misreading.
     return getSimilarity(printed.value, mrz.value) < 0.85;
   });
+  // Two misread digits can pass the checksum, so the number must be legible as well.
+  const { nationalId } = printedFields;
   const hasOtherOwner =
-    contradictions.includes('nationalId') && printedFields.nationalId?.isChecked === true;
+    contradictions.includes('nationalId') &&
+    nationalId?.isChecked === true &&
+    nationalId.confidence >= CONTRADICTION_CONFIDENCE;
   return hasOtherOwner || contradictions.length >= 2;
 }
 
@@ -123,11 +127,14 @@ function resolveField(
 ): Resolution | undefined {
   const printed = front.printedFields[name];
   const mrz = mrzSide.mrzFields[name];
+  const isName = name === 'surname' || name === 'givenNames';
+  if (isName && mrz && !printed && mrzSide.mrzFields.nationality?.value === 'TUR')
+    return { value: applyVowelHarmony(mrz.value), isConfirmed: false };
   if (!printed || !mrz) {
     const reading = printed ?? mrz;
     return reading && resolveSingleReading(name, reading, mrzSide.kind);
   }
-  if (name === 'surname' || name === 'givenNames') {
+  if (isName) {
     const nameLine = mrzSide.mrzLines?.at(mrzSide.kind === 'passport' ? 0 : -1);
     return resolveName(printed, mrz, nameLine?.endsWith('<<') === false);
   }

@@ -8,6 +8,16 @@ export function foldName(text: string): string {
     .replace(/[\u0300-\u036f]/g, '');
 }
 
+/**
+ * Dots each I of the Turkish `foldedName` that follows a syllable with E, or that starts a word
+ * whose next syllable has E. By vowel harmony, the dotless letter is very rare there.
+ */
+export function applyVowelHarmony(foldedName: string): string {
+  return foldedName.replace(/E(?:[^AEIOU ]*I)+|\b[^AEIOU ]*I(?=[^AEIOU ]*E)/g, (syllables) =>
+    syllables.replace(/I/g, 'İ')
+  );
+}
+
 /** Returns the Levenshtein distance between each prefix of `first` and each prefix of `second`. */
 function getPrefixDistances(first: string, second: string) {
   const columnCount = second.length + 1;

@@ -81,6 +81,15 @@ describe('numbers and dates', () => {
     ]);
   });
 
+  test('come from the MRZ and are flagged when a faint national ID differs but passes its checksum', () => {
+    const front = createFront({ nationalId: createCheckedField('10000005646', 0.6) });
+
+    expect(getDocument(front, createBack())).toMatchObject({
+      fields: { nationalId: '10000000146' },
+      uncertainFields: ['nationalId'],
+    });
+  });
+
   test('are flagged when neither side has them', () => {
     const fields = { documentNumber: undefined };
 
@@ -102,6 +111,23 @@ describe('names', () => {
     const document = getDocument(createFront(), createBack({ surname: createField(spelling) }));
 
     expect(document).toMatchObject({ fields: { surname: 'ÖRNEK' }, uncertainFields: [] });
+  });
+
+  test.each([
+    ['TUR', 'DENIZ', 'DENİZ'],
+    ['TUR', 'BILGE IRMAK', 'BİLGE IRMAK'],
+    ['TUR', 'YILMAZER', 'YILMAZER'],
+    ['FRA', 'DENIS', 'DENIS'],
+  ])('from a %s MRZ alone turn %s into %s, and are flagged', (nationality, mrzName, expected) => {
+    const back = createBack({
+      givenNames: createField(mrzName),
+      nationality: createField(nationality),
+    });
+
+    expect(getDocument(createFront({ givenNames: undefined }), back)).toMatchObject({
+      fields: { givenNames: expected },
+      uncertainFields: ['givenNames'],
+    });
   });
 
   test('regain a letter that the front lost, and are flagged', () => {

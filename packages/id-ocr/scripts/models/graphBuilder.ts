@@ -42,6 +42,12 @@ export class GraphBuilder {
     return name;
   }
 
+  addIndexInput(name: string): string {
+    const dim = [{ dimParam: 'indexCount' }];
+    this.inputs.push({ name, type: { tensorType: { elemType: DataType.INT32, shape: { dim } } } });
+    return name;
+  }
+
   addOutput(name: string, value: string, elemType = DataType.FLOAT): string {
     this.nodes.push({ opType: 'Identity', input: [value], output: [name] });
     this.outputs.push({ name, type: { tensorType: { elemType } } });
@@ -70,6 +76,10 @@ export class GraphBuilder {
   addFloats(values: ArrayLike<number>, dims: number[] = [values.length]): string {
     const rawData = new Uint8Array(Float32Array.from(values).buffer);
     return this.addTensor({ dataType: DataType.FLOAT, dims, rawData });
+  }
+
+  addScalar(value: number): string {
+    return this.addFloats([value], []);
   }
 
   addIntegers(values: number[]): string {

@@ -1,5 +1,5 @@
 /** Graphs without trained weights. They run the per-pixel work that is too slow in Hermes. */
-import { LINE_BORDER } from '../../src/inference/models';
+import { LINE_BORDER, LINE_HEIGHT } from '../../src/inference/models';
 import { DataType, GraphBuilder } from './graphBuilder';
 
 /** `rgba` [1, H, W, 4] to `full` [1, 1, H, W] and `half` [1, 1, H/2, W/2], both from 0 to 1. */
@@ -22,7 +22,12 @@ export function buildGrayscaleModel(): Uint8Array {
   return graph.encodeModel();
 }
 
-function addShiftedDifference(graph: GraphBuilder, pixels: string, axis: number, shift: number) {
+export function addShiftedDifference(
+  graph: GraphBuilder,
+  pixels: string,
+  axis: number,
+  shift: number
+) {
   const addSlice = (start: number, end: number) =>
     graph.addNode('Slice', [
       pixels,
@@ -33,52 +38,6 @@ function addShiftedDifference(graph: GraphBuilder, pixels: string, axis: number,
     addSlice(0, -shift),
   ]);
   return graph.addNode('Abs', [difference]);
-}
-
-/** Computes what the AffineGrid operator does, in a fraction of its time. */
-function addAffineGrid(graph: GraphBuilder, transform: string, size: string): string {
-  const addScalar = (value: number) => graph.addFloats([value], []);
-  const addElement = (tensor: string, index: number) =>
-    graph.addNode('Squeeze', [
-      graph.addNode('Gather', [tensor, graph.addIntegers([index])], { axis: -1 }),
-    ]);
-  const addPixelCenters = (count: string, shape: number[]) => {
-    const offsets = graph.addNode('Range', [
-      graph.addNode('Sub', [addScalar(1), count]),
-      count,
-      addScalar(2),
-    ]);
-    return graph.addNode('Reshape', [
-      graph.addNode('Div', [offsets, count]),
-      graph.addIntegers(shape),
-    ]);
-  };
-  const y = addPixelCenters(addElement(size, 0), [1, -1, 1, 1]);
-  const x = addPixelCenters(addElement(size, 1), [-1, 1]);
-  const middleRow = graph.addNode('Add', [
-    graph.addNode('Mul', [x, addElement(transform, 0)]),
-    addElement(transform, 2),
-  ]);
-  const rowStep = graph.addNode('Expand', [
-    addElement(transform, 1),
-    graph.addNode('Shape', [middleRow]),
-  ]);
-  return graph.addNode('Add', [graph.addNode('Mul', [y, rowStep]), middleRow]);
-}
-
-/**
- * Samples `image` through the affine `transform` into `pixels` of `size` (height, width).
- * `rowEdges` is the mean horizontal gradient of each row, which is high where a row crosses text.
- */
-export function buildSamplerModel(): Uint8Array {
-  const graph = new GraphBuilder(20);
-  const image = graph.addImageInput('image');
-  const grid = addAffineGrid(graph, graph.addInput('transform'), graph.addInput('size'));
-  const pixels = graph.addNode('GridSample', [image, grid], { padding_mode: 'border' });
-  const edges = addShiftedDifference(graph, pixels, 3, 2);
-  graph.addOutput('pixels', pixels);
-  graph.addOutput('rowEdges', graph.addNode('ReduceMean', [edges, graph.addIntegers([3])]));
-  return graph.encodeModel();
 }
 
 /**
@@ -181,18 +140,39 @@ export function addPhotoNormalization(graph: GraphBuilder, pixels: string): stri
   );
 }
 
-/** The output lacks the outer `LINE_BORDER` pixels. */
-function addGaussianBlur(graph: GraphBuilder, pixels: string, sigma: number): string {
+function createGaussianKernel(sigma: number): number[] {
   const curve = Array.from({ length: 2 * LINE_BORDER + 1 }, (_, index) =>
     Math.exp(-(((index - LINE_BORDER) / sigma) ** 2) / 2)
   );
   const total = curve.reduce((sum, value) => sum + value);
-  const kernel = curve.map((value) => value / total);
-  const vertical = graph.addNode('Conv', [
+  return curve.map((value) => value / total);
+}
+
+/**
+ * Blurs a line and removes its outer `LINE_BORDER` pixels. A convolution with one channel is slow,
+ * so the vertical pass is a product with a band matrix and the horizontal one has a channel per row.
+ */
+function addGaussianBlur(graph: GraphBuilder, pixels: string, sigma: number): string {
+  const kernel = createGaussianKernel(sigma);
+  const inputHeight = LINE_HEIGHT + 2 * LINE_BORDER;
+  const rowIndexes = Array.from({ length: LINE_HEIGHT }, (_, index) => index);
+  const band = rowIndexes.flatMap((rowIndex) =>
+    Array.from({ length: inputHeight }, (_, index) => kernel[index - rowIndex] ?? 0)
+  );
+  const vertical = graph.addNode('MatMul', [
+    graph.addFloats(band, [LINE_HEIGHT, inputHeight]),
     pixels,
-    graph.addFloats(kernel, [1, 1, kernel.length, 1]),
   ]);
-  return graph.addNode('Conv', [vertical, graph.addFloats(kernel, [1, 1, 1, kernel.length])]);
+
+  const swapRowsAndChannels = (tensor: string) =>
+    graph.addNode('Transpose', [tensor], { perm: [0, 2, 1, 3] });
+  const rowKernels = graph.addFloats(
+    rowIndexes.flatMap(() => kernel),
+    [LINE_HEIGHT, 1, 1, kernel.length]
+  );
+  return swapRowsAndChannels(
+    graph.addNode('Conv', [swapRowsAndChannels(vertical), rowKernels], { group: LINE_HEIGHT })
+  );
 }
 
 /** Removes sensor noise and amplifies stroke-sized detail by the graph input `sharpening`. */

@@ -20,7 +20,8 @@ const AXIS_TOLERANCE = 0.17;
 const MAXIMUM_SKEW = 0.12;
 /** The direction of a shorter box depends on the shapes of its letters. */
 const DIRECTED_ASPECT_RATIO = 5;
-const DECISIVE_LOG_ODDS = 12;
+/** One line contributes at most 4.6, so two lines decide only if both are nearly certain. */
+const DECISIVE_LOG_ODDS = 8;
 const MINIMUM_LINE_COUNT = 2;
 const MAXIMUM_BLOCK_COUNT = 2;
 

@@ -27,6 +27,15 @@ export interface OnnxRuntime {
   createSession(modelName: ModelName): Promise<OnnxSession>;
 }
 
+/**
+ * By default, each session starts a spinning thread per core, which competes with the camera, and
+ * plans a memory pattern for each input shape, although nearly every line has a new width.
+ */
+export const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+  intraOpNumThreads: 1,
+  enableMemPattern: false,
+};
+
 export const DIGITS = '0123456789';
 export const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 export const TURKISH_LETTERS = 'ÇĞİÖŞÜ';

@@ -11,6 +11,11 @@ export interface Lattice {
 
 const ORIENTATION_ASPECT_RATIO = 4;
 const ORIENTATION_SHARPENING = 3;
+/**
+ * The Latin recognizer's time is proportional to its input height, and its four strides reduce 40
+ * rows to three, as they do `LINE_HEIGHT` rows. The trimmed rows hold only paper.
+ */
+const TRIMMED_LINE_HEIGHT = 40;
 
 /** A gray photo held in tensors, with the model operations on its regions. */
 export class Photo {
@@ -55,13 +60,19 @@ export class Photo {
     return getItem(probabilities.data, 1);
   }
 
+  /** The Latin recognizer reads only the middle `latinRowCount` rows of the line. */
   async recognizeText(
     recognizer: RecognizerName,
     region: TextBox,
     width: number,
-    sharpening: number
+    sharpening: number,
+    latinRowCount = TRIMMED_LINE_HEIGHT
   ): Promise<Lattice> {
-    const inputs = await this.sampleLine(region, width, sharpening);
+    const line = await this.sampleLine(region, width, sharpening);
+    const inputs =
+      recognizer === 'latinRecognizer'
+        ? { ...line, rowIndexes: this.createRowIndexes(latinRowCount) }
+        : line;
     const { probabilities } = await this.engine.runModel(recognizer, inputs);
     return { alphabet: ALPHABETS[recognizer], probabilities: probabilities.data };
   }
@@ -104,24 +115,35 @@ export class Photo {
 
   /** Resamples `region` to `width` × `height` brightness values from 0 to 1. */
   sampleRegion(region: TextBox, width: number, height: number) {
-    const { bounds } = this;
-    const cos = Math.cos(region.angle);
-    const sin = Math.sin(region.angle);
-    // Maps the output to the photo, both in coordinates from -1 to 1.
-    const xRow = [region.width * cos, -region.height * sin, 2 * region.centerX - bounds.width];
-    const yRow = [region.width * sin, region.height * cos, 2 * region.centerY - bounds.height];
-    const transform = [
-      ...xRow.map((value) => value / bounds.width),
-      ...yRow.map((value) => value / bounds.height),
-    ];
     // Bilinear sampling aliases when it skips pixels, so a reduction starts from the half-
     // size level.
-    const isReduced = region.height / height > 1.6;
+    const image = region.height / height > 1.6 ? this.levels.half : this.levels.full;
+    const xScale = getItem(image.dims, 3) / this.bounds.width;
+    const yScale = getItem(image.dims, 2) / this.bounds.height;
+    const halfCos = Math.cos(region.angle) / 2;
+    const halfSin = Math.sin(region.angle) / 2;
+    // Maps output coordinates from -1 to 1 to the pixel indexes of `image`.
+    const transform = [
+      xScale * region.width * halfCos,
+      -xScale * region.height * halfSin,
+      xScale * region.centerX - 0.5,
+      yScale * region.width * halfSin,
+      yScale * region.height * halfCos,
+      yScale * region.centerY - 0.5,
+    ];
     return this.engine.runModel('sampler', {
-      image: isReduced ? this.levels.half : this.levels.full,
+      image,
       transform: new this.engine.Tensor('float32', transform, [2, 3]),
       size: new this.engine.Tensor('float32', [height, width]),
     });
+  }
+
+  private createRowIndexes(rowCount: number) {
+    const firstIndex = (LINE_HEIGHT - rowCount) / 2;
+    return new this.engine.Tensor(
+      'int32',
+      Int32Array.from({ length: rowCount }, (_, index) => firstIndex + index)
+    );
   }
 
   private async sampleLine(region: TextBox, width: number, sharpening: number) {

@@ -1,5 +1,5 @@
 import { findMaxBy, getItem } from '../arrays';
-import { ALPHABETS } from '../inference/models';
+import { ALPHABETS, LINE_HEIGHT } from '../inference/models';
 import type { Lattice, Photo } from '../inference/photo';
 import { sliceBox } from '../geometry';
 import { type Crop, FRAME_WIDTH, getCropRegion, getInputWidth } from '../recognition/crops';
@@ -56,7 +56,9 @@ export async function recognizeRow(
       crop.recognizer,
       segmentRegion,
       (end - start) * FRAME_WIDTH,
-      crop.sharpening
+      crop.sharpening,
+      // A trimmed line loses more letters beside fillers, and no check digit would reveal that.
+      hasName ? LINE_HEIGHT : undefined
     );
 
     // Joining at a frame that is blank in both segments neither loses nor doubles a character.

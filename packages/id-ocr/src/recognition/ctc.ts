@@ -35,27 +35,39 @@ export function getConfidence(glyphs: Pick<Glyph, 'confidence'>[]): number {
   return glyphs.length === 0 ? 0 : Math.min(...glyphs.map(({ confidence }) => confidence));
 }
 
+const classMappings = new Map<string, number[]>();
+
+/** Returns the class of `target` that each class of `source` is credited to, or -1 for none. */
+function getClassMapping(source: string, target: string): number[] {
+  const key = `${source}\n${target}`;
+  const mapping =
+    classMappings.get(key) ??
+    Array.from(source, (character) => {
+      const readings = character + (LOOKALIKES[character] ?? foldName(character));
+      const classIndexes = Array.from(readings, (reading) => target.indexOf(reading));
+      return classIndexes.find((classIndex) => classIndex >= 0) ?? -1;
+    });
+  classMappings.set(key, mapping);
+  return mapping;
+}
+
 /**
  * Keeps only `characters`, crediting each with the probability of its excluded lookalikes and
  * variants.
  */
 export function restrictLattice(lattice: Lattice, characters: string): Lattice {
   const alphabet = BLANK + characters;
-  const frameCount = getFrameCount(lattice);
-  const probabilities = new Float32Array(frameCount * alphabet.length);
-  Array.from(lattice.alphabet).forEach((character, sourceClass) => {
-    const readings = character + (LOOKALIKES[character] ?? foldName(character));
-    const target = Array.from(readings).find((reading) => alphabet.includes(reading));
-    if (target === undefined) return;
+  const source = lattice.probabilities;
+  const sourceClassCount = lattice.alphabet.length;
+  const classCount = alphabet.length;
+  const length = getFrameCount(lattice) * classCount;
+  const probabilities = new Float32Array(length);
+  getClassMapping(lattice.alphabet, alphabet).forEach((targetClass, sourceClass) => {
+    if (targetClass < 0) return;
     let sourceIndex = sourceClass;
-    for (
-      let index = alphabet.indexOf(target);
-      index < probabilities.length;
-      index += alphabet.length
-    ) {
-      probabilities[index] =
-        (probabilities[index] ?? 0) + (lattice.probabilities[sourceIndex] ?? 0);
-      sourceIndex += lattice.alphabet.length;
+    for (let index = targetClass; index < length; index += classCount) {
+      probabilities[index] = (probabilities[index] ?? 0) + (source[sourceIndex] ?? 0);
+      sourceIndex += sourceClassCount;
     }
   });
   return { alphabet, probabilities };
@@ -66,11 +78,14 @@ export function getBestClasses(
   lattice: Lattice,
   firstClass = 0
 ): { classIndex: number; probability: number }[] {
+  const { probabilities } = lattice;
   const classCount = lattice.alphabet.length;
   return Array.from({ length: getFrameCount(lattice) }, (_, frame) => {
     let best = { classIndex: firstClass, probability: 0 };
     for (let classIndex = firstClass; classIndex < classCount; classIndex++) {
-      const probability = lattice.probabilities[frame * classCount + classIndex] ?? 0;
+      const probability = probabilities[frame * classCount + classIndex] ?? 0;
+      // A frame's probabilities sum to at most 1, so no later class can exceed this one.
+      if (probability > 0.5) return { classIndex, probability };
       if (probability > best.probability) best = { classIndex, probability };
     }
     return best;

@@ -10,7 +10,7 @@ import { countVotes, type Vote } from './voting';
 const CROPS: Crop[] = [
   { recognizer: 'turkishRecognizer', heightRatio: 2.3, stretch: 1.3, sharpening: 3 },
   { recognizer: 'latinRecognizer', heightRatio: 1.8, stretch: 0.9, sharpening: 2 },
-  { recognizer: 'latinRecognizer', heightRatio: 1.5, stretch: 1, sharpening: 4 },
+  { recognizer: 'latinRecognizer', heightRatio: 1.65, stretch: 1, sharpening: 4 },
   { recognizer: 'turkishRecognizer', heightRatio: 1.8, stretch: 1.1, sharpening: 4 },
 ];
 const DECISIVE_CONFIDENCE = 0.95;

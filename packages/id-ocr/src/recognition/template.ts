@@ -68,13 +68,13 @@ function findBestPath(states: State[], frameCount: number): number[] {
       // after a blank.
       const canStay = isBlank || previousCharacters[index] === character;
       const canSkipBlank = !isBlank && index > 1 && previousCharacters[index - 2] !== character;
-      const incoming = [
-        canStay ? getItem(previousScores, index) : -Infinity,
-        index > 0 ? getItem(previousScores, index - 1) : -Infinity,
-        canSkipBlank ? getItem(previousScores, index - 2) : -Infinity,
-      ];
-      const bestScore = Math.max(...incoming);
-      predecessors[frame * states.length + index] = index - incoming.indexOf(bestScore);
+      const stayScore = canStay ? getItem(previousScores, index) : -Infinity;
+      const stepScore = index > 0 ? getItem(previousScores, index - 1) : -Infinity;
+      const skipScore = canSkipBlank ? getItem(previousScores, index - 2) : -Infinity;
+      const bestScore = Math.max(stayScore, stepScore, skipScore);
+      let predecessor = index;
+      if (bestScore > stayScore) predecessor = bestScore === stepScore ? index - 1 : index - 2;
+      predecessors[frame * states.length + index] = predecessor;
       return bestScore + score;
     });
   }

@@ -1,4 +1,4 @@
-import type { OnnxRuntime } from '@miyar/id-ocr';
+import { type OnnxRuntime, SESSION_OPTIONS } from '@miyar/id-ocr';
 import { InferenceSession, Tensor } from 'onnxruntime-react-native';
 
 import { getModelAsset } from '../ocrModels';
@@ -8,8 +8,7 @@ export const onnxRuntime: OnnxRuntime = {
   async createSession(modelName) {
     const { localUri } = await getModelAsset(modelName).downloadAsync();
     if (localUri === null) throw new Error(`the asset of model ${modelName} has no localUri`);
-    // The native module strips the file scheme but does not decode the path. By default, each
-    // session would also start a spinning thread per core, which competes with the camera.
-    return InferenceSession.create(decodeURI(localUri), { intraOpNumThreads: 1 });
+    // The native module strips the file scheme but does not decode the path.
+    return InferenceSession.create(decodeURI(localUri), SESSION_OPTIONS);
   },
 };
