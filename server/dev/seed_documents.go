@@ -28,7 +28,8 @@ var sampleDocuments = []sampleDocument{
 	{98 * time.Hour, api.DocumentTypeExpenseVoucher, "Zeynep Ağaoğlu", "Çeyrek altın", "2", "10700", api.PaymentMethodCash, api.DocumentStatusIssued},
 	{51 * time.Hour, api.DocumentTypeInvoice, "İsmail Özdoğan", "Çeyrek altın", "4", "11250", api.PaymentMethodCard, api.DocumentStatusIssued},
 	{26 * time.Hour, api.DocumentTypeInvoice, "Ayşe Yıldırım", "14 ayar takı", "7.85", "4720", api.PaymentMethodCard, api.DocumentStatusDraft},
-	{25 * time.Minute, api.DocumentTypeExpenseVoucher, "Hüseyin Kılıç", "Hurda altın (14 ayar)", "12.4", "3890.25", api.PaymentMethodTransfer, api.DocumentStatusIssued},
+	// These two set today's purchase and sale rates, so they must be dated today even just after midnight.
+	{0, api.DocumentTypeExpenseVoucher, "Hüseyin Kılıç", "Hurda altın (14 ayar)", "12.4", "3890.25", api.PaymentMethodTransfer, api.DocumentStatusIssued},
 	{0, api.DocumentTypeInvoice, "Elif Uğurlu", "22 ayar bilezik", "20", "6700", api.PaymentMethodTransfer, api.DocumentStatusIssued},
 }
 
