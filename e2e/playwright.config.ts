@@ -19,6 +19,8 @@ export default defineConfig({
   testDir: 'tests',
   fullyParallel: true,
   forbidOnly: process.env.CI !== undefined,
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI === undefined ? 0 : 1,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

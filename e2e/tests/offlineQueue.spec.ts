@@ -18,6 +18,8 @@ async function saveOffline(app: App): Promise<void> {
   await wizard.signForm();
   await wizard.getButton('common.save').click();
   await expect(getLocks(app.page)).toHaveAccessibleName(/Waiting to be sent/);
+  // The browser's address follows the screen asynchronously, and a reload opens that address.
+  await expect(app.page).not.toHaveURL(/\/new/);
 }
 
 test('acceptance check 11: a record saved offline survives a restart and syncs', async ({
