@@ -21,6 +21,7 @@ import (
 
 	"miyar.app/server/internal/app"
 	"miyar.app/server/internal/clock"
+	"miyar.app/server/internal/jobs"
 	"miyar.app/server/test/fake"
 	"miyar.app/server/test/fixture"
 )
@@ -58,6 +59,7 @@ func runServer(ctx context.Context) error {
 
 	fakes := fixture.NewFakes(settings.ObjectDirectory)
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
+	jobs.SetRedisLogger(logger)
 	dependencies := fakes.BuildDependencies(pool, redis, clock.System{}, logger)
 	// Every local client has the same IP address.
 	dependencies.Settings.CodeLimits.LoginCodesPerIPPerHour = math.MaxInt32

@@ -11,6 +11,7 @@ import (
 
 	"miyar.app/server/internal/app"
 	"miyar.app/server/internal/clock"
+	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/mail"
 	"miyar.app/server/internal/objectstore"
 )
@@ -32,6 +33,7 @@ var configurationSteps = []func(*app.Dependencies) error{
 // loadDependencies names every missing or invalid variable in one error. The caller closes the pool.
 func loadDependencies(ctx context.Context) (app.Dependencies, error) {
 	dependencies := app.Dependencies{Logger: slog.New(slog.NewJSONHandler(os.Stderr, nil)), Clock: clock.System{}}
+	jobs.SetRedisLogger(dependencies.Logger)
 	_, err := env.ParseAs[databaseSettings]()
 	for _, configure := range configurationSteps {
 		err = errors.Join(err, configure(&dependencies))

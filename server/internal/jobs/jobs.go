@@ -10,6 +10,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -48,10 +49,26 @@ func (r *Runner) HandleTask(taskType string, handler func(ctx context.Context, a
 	})
 }
 
-// ScheduleTask registers a handler that runs once per interval.
+// ScheduleTask registers a handler that runs once per interval. A run is skipped while the previous
+// one continues on this instance, so that a provider that hangs cannot occupy every worker.
 func (r *Runner) ScheduleTask(taskType string, interval time.Duration, handler func(ctx context.Context) error) {
 	r.intervals[taskType] = interval
-	r.HandleTask(taskType, func(ctx context.Context, _ string) error { return handler(ctx) })
+	var mutex sync.Mutex
+	r.handlers.HandleFunc(taskType, func(ctx context.Context, task *asynq.Task) error {
+		if !mutex.TryLock() {
+			return nil
+		}
+		defer mutex.Unlock()
+		// asynq keeps the uniqueness lock of a task that returns an error, which can drop the next run.
+		if err := handler(ctx); err != nil {
+			r.logTaskError(ctx, task, err)
+		}
+		return nil
+	})
+}
+
+func (r *Runner) logTaskError(ctx context.Context, task *asynq.Task, err error) {
+	r.logger.ErrorContext(ctx, "task failed", "task_type", task.Type(), "error", err)
 }
 
 // EnqueueTask triggers a task. A failure is only logged, because a periodic task finds the work.
@@ -66,7 +83,9 @@ func (r *Runner) EnqueueTask(ctx context.Context, taskType, argument string) {
 
 // Run processes tasks until ctx is cancelled, then waits for the running handlers.
 func (r *Runner) Run(ctx context.Context) error {
+	libraryLogger := asynqLogger{r.logger.With("library", "asynq")}
 	scheduler := asynq.NewScheduler(r.redis, &asynq.SchedulerOpts{
+		Logger:   libraryLogger,
 		LogLevel: asynq.FatalLevel,
 		PostEnqueueFunc: func(_ *asynq.TaskInfo, err error) {
 			if err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
@@ -88,10 +107,9 @@ func (r *Runner) Run(ctx context.Context) error {
 	server := asynq.NewServer(r.redis, asynq.Config{
 		Concurrency:       workerCount,
 		TaskCheckInterval: taskCheckInterval,
+		Logger:            libraryLogger,
 		LogLevel:          asynq.ErrorLevel,
-		ErrorHandler: asynq.ErrorHandlerFunc(func(ctx context.Context, task *asynq.Task, err error) {
-			r.logger.ErrorContext(ctx, "task failed", "task_type", task.Type(), "error", err)
-		}),
+		ErrorHandler:      asynq.ErrorHandlerFunc(r.logTaskError),
 	})
 	if err := server.Start(r.handlers); err != nil {
 		return fmt.Errorf("start task workers: %w", err)
