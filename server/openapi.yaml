@@ -977,8 +977,9 @@ paths:
     post:
       operationId: IssueDocument
       summary: Number a document and send it, or retry a failed one.
-      description: A failure of the integrator is a 200 with the status `failed`. An error response means
-        that this request sent nothing. Repeating the request never issues a second document.
+      description: A failure of the integrator is a 200 with the status `failed`, and a transient one also
+        has a `retry_deadline`. An error response means that this request sent nothing. Repeating
+        the request never issues a second document.
       x-access: staff
       parameters:
         - $ref: "#/components/parameters/ID"
@@ -2418,6 +2419,7 @@ components:
         - buyer_registered
         - seller_confirmation_required
         - series_busy
+        - retry_deadline_exceeded
         - document_not_issued
         - document_not_cancellable
         - kmts_consent_required
@@ -4014,6 +4016,11 @@ components:
         - accepted
         - rejected
         - unknown
+    RetryDeadline:
+      type: string
+      format: date-time
+      description: The server retries a failed document until this time. Without it, the document waits
+        for the user.
     DeliveryStatus:
       type: string
       description: What became of an electronic document after the integrator accepted it.
@@ -4507,6 +4514,8 @@ components:
           $ref: "#/components/schemas/ErrorCode"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
+        retry_deadline:
+          $ref: "#/components/schemas/RetryDeadline"
         integrator_message:
           type: string
           description: The integrator's reason, in Turkish.
@@ -4586,6 +4595,8 @@ components:
           $ref: "#/components/schemas/ErrorCode"
           x-oapi-codegen-extra-tags:
             validate: omitempty,enum
+        retry_deadline:
+          $ref: "#/components/schemas/RetryDeadline"
         edited_at:
           type: string
           format: date-time

@@ -38,6 +38,7 @@ sql:
           - { column: documents.failure_code, go_type: { <<: *api, type: ErrorCode, pointer: true } }
           - { column: documents.series_kind, go_type: { <<: *api, type: SeriesKind, pointer: true } }
           - { column: documents.delivery_status, go_type: { <<: *api, type: DeliveryStatus, pointer: true } }
+          - { column: documents.issue_request, go_type: { <<: *api, type: IssueRequest, pointer: true } }
           - { column: document_lines.metal, go_type: { <<: *api, type: Metal } }
           - { column: document_lines.tax_treatment, go_type: { <<: *api, type: TaxTreatment } }
           - { column: document_lines.gram_mode, go_type: { <<: *api, type: GramMode } }

@@ -106,6 +106,10 @@ components:
       type: string
       description: A document has a number while it is `sending`, `accepted` or `unknown`.
       enum: [unsent, queued, sending, accepted, rejected, unknown]
+    RetryDeadline:
+      type: string
+      format: date-time
+      description: The server retries a failed document until this time. Without it, the document waits for the user.
     DeliveryStatus:
       type: string
       description: What became of an electronic document after the integrator accepted it.
@@ -314,6 +318,7 @@ components:
         integrator_ref: { type: string, description: The ETTN of an accepted electronic document. }
         delivery_status: { $ref: '#/components/schemas/DeliveryStatus' }
         failure_code: { $ref: '#/components/schemas/ErrorCode' }
+        retry_deadline: { $ref: '#/components/schemas/RetryDeadline' }
         integrator_message: { type: string, description: "The integrator's reason, in Turkish." }
         edited_at: { type: string, format: date-time }
         issued_at: { type: string, format: date-time }
@@ -338,6 +343,7 @@ components:
         total_amount: { $ref: '#/components/schemas/Decimal' }
         delivery_status: { $ref: '#/components/schemas/DeliveryStatus' }
         failure_code: { $ref: '#/components/schemas/ErrorCode' }
+        retry_deadline: { $ref: '#/components/schemas/RetryDeadline' }
         edited_at: { type: string, format: date-time }
     DocumentPage:
       type: object

@@ -37,7 +37,7 @@ paths:
       operationId: IssueDocument
       summary: Number a document and send it, or retry a failed one.
       description: >-
-        A failure of the integrator is a 200 with the status `failed`. An error response means that this request sent nothing. Repeating the request never issues a second document.
+        A failure of the integrator is a 200 with the status `failed`, and a transient one also has a `retry_deadline`. An error response means that this request sent nothing. Repeating the request never issues a second document.
       x-access: staff
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -106,6 +106,7 @@ components:
         - buyer_registered
         - seller_confirmation_required
         - series_busy
+        - retry_deadline_exceeded
         - document_not_issued
         - document_not_cancellable
     AuditAction:

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"net/http"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -13,14 +14,19 @@ import (
 	"miyar.app/server/test/fake"
 )
 
-// faultsByNote makes the first send of an invoice with one of these notes fail.
-var faultsByNote = map[string]fake.MysoftInterceptor{
-	"dev-reject":  fake.RejectRequest("Kontör bakiyeniz yetersiz."),
-	"dev-timeout": fake.DropResponse,
+// faultsByNote makes the first send of an invoice with one of these notes fail, and its further
+// sends for the duration.
+var faultsByNote = map[string]struct {
+	interceptor fake.MysoftInterceptor
+	duration    time.Duration
+}{
+	"dev-outage":  {interceptor: fake.DropRequest, duration: time.Minute},
+	"dev-reject":  {interceptor: fake.RejectRequest("Kontör bakiyeniz yetersiz.")},
+	"dev-timeout": {interceptor: fake.DropResponse},
 }
 
 func newNoteInterceptor() fake.MysoftInterceptor {
-	var failedETTNs sync.Map
+	var firstSendTimes sync.Map
 	return func(request *http.Request, next func() *http.Response) (*http.Response, error) {
 		var invoice struct {
 			ETTN  string
@@ -30,8 +36,9 @@ func newNoteInterceptor() fake.MysoftInterceptor {
 			return nil, err
 		}
 		if fault, ok := faultsByNote[lo.FirstOrEmpty(invoice.Notes).Note]; ok {
-			if _, hasFailed := failedETTNs.LoadOrStore(invoice.ETTN, true); !hasFailed {
-				return fault(request, next)
+			firstSendTime, isRepeated := firstSendTimes.LoadOrStore(invoice.ETTN, time.Now())
+			if !isRepeated || time.Since(firstSendTime.(time.Time)) < fault.duration {
+				return fault.interceptor(request, next)
 			}
 		}
 		return next(), nil

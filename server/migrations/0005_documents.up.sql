@@ -88,9 +88,16 @@ CREATE TABLE documents (
     cancelled_at          timestamptz,
     cancellation_reason   text,
 
+    -- The request that a job repeats for a bulk row or after a transient failure, until there is a number.
+    issue_request         jsonb,
+    requested_by          uuid REFERENCES users,
+    requested_at          timestamptz,
+    next_retry_at         timestamptz CHECK (next_retry_at IS NULL OR status = 'failed'),
+
     UNIQUE (series_id, number),
     CHECK (num_nonnulls(series_kind, series_id, number, issued_by, issued_at)
         = CASE WHEN send_state IN ('sending', 'accepted', 'unknown') THEN 5 ELSE 0 END),
+    CHECK (num_nonnulls(issue_request, requested_by, requested_at) IN (0, 3)),
     CHECK ((status IN ('issued', 'cancelled')) = (send_state = 'accepted'))
 );
 CREATE INDEX ON documents (branch_id, doc_type, edited_at, id);
@@ -98,6 +105,7 @@ CREATE INDEX ON documents (branch_id, doc_type, status, edited_at, id);
 CREATE INDEX ON documents (org_id, issued_at, id) WHERE issued_at IS NOT NULL;
 CREATE INDEX ON documents (contact_id, issued_at);
 CREATE INDEX ON documents (next_check_at) WHERE next_check_at IS NOT NULL;
+CREATE INDEX ON documents (next_retry_at) WHERE next_retry_at IS NOT NULL;
 CREATE INDEX ON documents (id) WHERE send_state = 'queued';
 CREATE UNIQUE INDEX documents_bank_movement ON documents (bank_movement_id)
     WHERE bank_movement_id IS NOT NULL AND status <> 'cancelled';

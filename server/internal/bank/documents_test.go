@@ -122,7 +122,7 @@ func TestSendIsResolvedAfterItsAccountMovesToAnotherBranch(t *testing.T) {
 	account.BranchID = server.Shop.Branches[1].ID
 	server.Manager.Put(formatAccountPath(account), prepareUpdate(account)).RequireSuccess()
 
-	require.NoError(t, server.Issuing.ResolveSends(t.Context()))
+	require.NoError(t, server.RunRetries())
 
 	assert.Equal(t, api.DocumentStatusIssued, server.GetDocument(invoice.ID).Status)
 }

@@ -83,6 +83,30 @@ func TestFailedRowDoesNotStopTheOthers(t *testing.T) {
 	assert.Equal(t, map[api.DocumentStatus]int{api.DocumentStatusIssued: 3, api.DocumentStatusFailed: 1}, countRowsByStatus(server, batch))
 }
 
+func TestRowsThatFailDuringAnOutageAreIssuedAfterIt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewInvoicingServer(t)
+	batch := createBatch(server, server.PrepareBulkInvoice(3))
+	endOutage := server.StartIntegratorOutage()
+	require.NoError(t, server.BulkInvoices.IssueBatch(t.Context(), batch.ID))
+	endOutage()
+
+	require.NoError(t, server.RunRetries())
+
+	assert.Equal(t, map[api.DocumentStatus]int{api.DocumentStatusIssued: 3}, countRowsByStatus(server, batch))
+}
+
+func TestBatchThatContinuesAfterMidnightNeedsNoNewReferenceRate(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewInvoicingServer(t)
+	batch := createBatch(server, server.PrepareBulkInvoice(1))
+	server.Clock.AdvanceTime(24 * time.Hour)
+
+	require.NoError(t, server.BulkInvoices.IssueBatch(t.Context(), batch.ID))
+
+	assert.Equal(t, map[api.DocumentStatus]int{api.DocumentStatusIssued: 1}, countRowsByStatus(server, batch))
+}
+
 func TestTwoWorkersSendEachRowOnce(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewInvoicingServer(t)

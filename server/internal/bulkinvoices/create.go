@@ -61,6 +61,7 @@ func (s *Service) insertBatch(ctx context.Context, tx pgx.Tx, actor access.Actor
 			return err
 		}
 		draft.SendState = api.SendStateQueued
+		documents.StoreIssueRequest(&draft, actor.UserID, api.IssueRequest{ExpectedVersion: draft.Version}, s.Clock.Now())
 		if err := s.Documents.InsertDraft(ctx, tx, actor, &draft); err != nil {
 			return err
 		}

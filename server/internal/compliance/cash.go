@@ -58,7 +58,7 @@ func (s *Service) checkCashDocument(ctx context.Context, tx pgx.Tx, attempt issu
 	if lo.FromPtr(attempt.Record.PaymentMethod) != api.PaymentMethodCash {
 		return nil
 	}
-	dayTotal, err := sumDocuments(ctx, tx, attempt, store.SumOtherDocumentsParams{IssuedFrom: s.getStartOfToday(), IsCashOnly: true})
+	dayTotal, err := s.sumDocuments(ctx, tx, attempt, store.SumOtherDocumentsParams{IssuedFrom: s.getStartOfToday(), IsCashOnly: true})
 	if err != nil {
 		return err
 	}

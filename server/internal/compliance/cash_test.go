@@ -15,6 +15,12 @@ import (
 
 func payInCash(document *api.NewDocument) { document.Fields.PaymentMethod = new(api.PaymentMethodCash) }
 
+func issueConfirmedCashSale(server *apitest.Server, contact api.Contact, amount string) api.Document {
+	draft := createSale(server, contact, amount, payInCash)
+	request := api.IssueRequest{ExpectedVersion: draft.Version, ConfirmsCashLimit: new(true)}
+	return apitest.DecodeBody[api.Document](server.Staff.Post(apitest.FormatDocumentPath(draft.ID)+"/issue", request))
+}
+
 func postTransaction(server *apitest.Server, contact api.Contact, request api.NewCustomerTransaction) apitest.Response {
 	return server.Staff.Post("/contacts/"+contact.ID.String()+"/transactions", request)
 }
@@ -36,11 +42,8 @@ func TestCashOfOneDayAddsUpAgainstTheLimit(t *testing.T) {
 func TestConfirmedCashSaleIsIssued(t *testing.T) {
 	t.Parallel()
 	server, customer := newServerWithCustomer(t)
-	draft := createSale(server, customer, "40000", payInCash)
 
-	response := server.Staff.Post(apitest.FormatDocumentPath(draft.ID)+"/issue", api.IssueRequest{ExpectedVersion: draft.Version, ConfirmsCashLimit: new(true)})
-
-	assert.Equal(t, api.DocumentStatusIssued, apitest.DecodeBody[api.Document](response).Status)
+	assert.Equal(t, api.DocumentStatusIssued, issueConfirmedCashSale(server, customer, "40000").Status)
 }
 
 func TestCashCollectionsAndPaymentsOfOneDayAddUp(t *testing.T) {

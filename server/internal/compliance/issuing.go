@@ -47,7 +47,7 @@ func (s *Service) checkThreshold(ctx context.Context, tx pgx.Tx, attempt issuing
 	}
 	threshold := settings[identificationThreshold]
 	window := time.Duration(settings[linkedWindowHours].Ceil().IntPart()) * time.Hour
-	linkedTotal, err := sumDocuments(ctx, tx, attempt, store.SumOtherDocumentsParams{IssuedFrom: s.Clock.Now().Add(-window)})
+	linkedTotal, err := s.sumDocuments(ctx, tx, attempt, store.SumOtherDocumentsParams{IssuedFrom: s.Clock.Now().Add(-window)})
 	if err != nil || linkedTotal.LessThan(threshold) {
 		return err
 	}
@@ -62,8 +62,9 @@ func (s *Service) checkThreshold(ctx context.Context, tx pgx.Tx, attempt issuing
 }
 
 // sumDocuments returns the amount of the attempt plus that of its contact's documents that match filter.
-func sumDocuments(ctx context.Context, tx pgx.Tx, attempt issuing.Attempt, filter store.SumOtherDocumentsParams) (decimal.Decimal, error) {
+func (s *Service) sumDocuments(ctx context.Context, tx pgx.Tx, attempt issuing.Attempt, filter store.SumOtherDocumentsParams) (decimal.Decimal, error) {
 	filter.ContactID, filter.DocumentID = attempt.Contact.ID, attempt.Record.ID
+	filter.RequestedUntil = lo.FromPtrOr(attempt.Record.RequestedAt, s.Clock.Now())
 	otherTotal, err := store.New(tx).SumOtherDocuments(ctx, filter)
 	if err != nil {
 		return decimal.Zero, fmt.Errorf("sum documents of contact %s: %w", attempt.Contact.ID, err)

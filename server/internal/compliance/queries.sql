@@ -31,9 +31,11 @@ WHERE o.id = @id AND c.id = o.contact_id AND c.org_id = @org_id
 RETURNING o.contact_id;
 
 -- name: SumOtherDocuments :one
--- A send that is still in flight has issued_at, so it counts.
+-- A send that is still in flight has issued_at, so it counts. So does an earlier draft that a job will retry.
 SELECT coalesce(sum(total_amount), 0)::numeric FROM documents
-WHERE contact_id = @contact_id AND issued_at >= @issued_from::timestamptz AND id <> @document_id
+WHERE contact_id = @contact_id AND id <> @document_id
+    AND (issued_at >= @issued_from::timestamptz
+        OR (issued_at IS NULL AND next_retry_at IS NOT NULL AND requested_at BETWEEN @issued_from AND @requested_until::timestamptz))
     AND status <> 'cancelled' AND doc_type <> 'dispatch'
     AND (NOT @is_cash_only::boolean OR payment_method = 'cash');
 

@@ -2,6 +2,7 @@ package documents
 
 import (
 	"cmp"
+	"time"
 
 	"github.com/samber/lo"
 
@@ -34,6 +35,7 @@ func DescribeRecord(record Record) api.Document {
 		Totals:             record.SumLines(),
 		DeliveryStatus:     record.DeliveryStatus,
 		FailureCode:        record.FailureCode,
+		RetryDeadline:      describeRetryDeadline(record.Document),
 		IntegratorMessage:  record.IntegratorMessage,
 		EditedAt:           record.EditedAt,
 		IssuedAt:           record.IssuedAt,
@@ -81,6 +83,14 @@ func describeListItem(row store.Document) api.DocumentListItem {
 		TotalAmount:    row.TotalAmount,
 		DeliveryStatus: row.DeliveryStatus,
 		FailureCode:    row.FailureCode,
+		RetryDeadline:  describeRetryDeadline(row),
 		EditedAt:       row.EditedAt,
 	}
+}
+
+func describeRetryDeadline(row store.Document) *time.Time {
+	if row.NextRetryAt == nil {
+		return nil
+	}
+	return new(Record{Document: row}.GetRetryDeadline())
 }

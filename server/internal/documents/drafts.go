@@ -84,6 +84,7 @@ func (s *Service) UpdateDocument(ctx context.Context, actor access.Actor, id uui
 		record.Version++
 		record.Status, record.SendState = api.DocumentStatusDraft, api.SendStateUnsent
 		record.FailureCode, record.IntegratorMessage = nil, nil
+		ClearIssueRequest(&record)
 		if err := s.SaveContent(ctx, tx, &record); err != nil {
 			return Record{}, err
 		}

@@ -8,13 +8,14 @@ INSERT INTO documents (
     party, issuer, invoice_type, chosen_series_id, payment_method, withholding_kind, note, shipment, seller_phone,
     seller_code, seller_code_sent_via, acknowledged_rule_ids, total_amount, status, send_state, failure_code,
     integrator_message, has_mailbox, series_kind, series_id, number, issued_by, issued_at, delivery_status,
-    next_check_at, cancelled_at, cancellation_reason
+    next_check_at, cancelled_at, cancellation_reason, issue_request, requested_by, requested_at, next_retry_at
 ) VALUES (
     @id, @org_id, @branch_id, @doc_type, @bank_movement_id, @created_by, @version, @edited_at,
     @contact_id, @party, @issuer, @invoice_type, @chosen_series_id, @payment_method, @withholding_kind, @note,
     @shipment, @seller_phone, @seller_code, @seller_code_sent_via, @acknowledged_rule_ids, @total_amount, @status,
     @send_state, @failure_code, @integrator_message, @has_mailbox, @series_kind, @series_id, @number, @issued_by,
-    @issued_at, @delivery_status, @next_check_at, @cancelled_at, @cancellation_reason
+    @issued_at, @delivery_status, @next_check_at, @cancelled_at, @cancellation_reason, @issue_request, @requested_by,
+    @requested_at, @next_retry_at
 ) ON CONFLICT (id) DO UPDATE SET
     branch_id = excluded.branch_id, version = excluded.version, edited_at = excluded.edited_at,
     contact_id = excluded.contact_id, party = excluded.party, issuer = excluded.issuer,
@@ -27,7 +28,9 @@ INSERT INTO documents (
     has_mailbox = excluded.has_mailbox, series_kind = excluded.series_kind, series_id = excluded.series_id,
     number = excluded.number, issued_by = excluded.issued_by, issued_at = excluded.issued_at,
     delivery_status = excluded.delivery_status, next_check_at = excluded.next_check_at,
-    cancelled_at = excluded.cancelled_at, cancellation_reason = excluded.cancellation_reason;
+    cancelled_at = excluded.cancelled_at, cancellation_reason = excluded.cancellation_reason,
+    issue_request = excluded.issue_request, requested_by = excluded.requested_by,
+    requested_at = excluded.requested_at, next_retry_at = excluded.next_retry_at;
 
 -- name: DeleteDocument :exec
 DELETE FROM documents WHERE id = @id;

@@ -3,28 +3,28 @@ package issuing
 import (
 	"context"
 	"errors"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
-	"github.com/samber/lo"
 
 	"miyar.app/server/internal/access"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/documents"
-	"miyar.app/server/internal/integrator"
 	"miyar.app/server/internal/issuing/store"
 	"miyar.app/server/internal/problem"
 )
 
-// retryableCodes mark the document as failed. Any other problem is the user's to correct, and leaves it unchanged.
-var retryableCodes = []api.ErrorCode{
-	api.ErrorCodeIntegratorUnreachable, api.ErrorCodeIntegratorRejected,
-	api.ErrorCodeIntegratorCredentialsRejected, api.ErrorCodeSeriesBusy,
+// issueCommand is a user's request to issue one version of a draft.
+type issueCommand struct {
+	actor      access.Actor
+	documentID uuid.UUID
+	request    api.IssueRequest
+	// isAutomatic is true when a job repeats the request that is stored on the draft.
+	isAutomatic bool
 }
 
-// IssueDocument issues a draft or retries a failed document, and returns its resulting state.
+// IssueDocument issues a draft or retries a failed document, and returns its resulting state. A
+// failure of the integrator is part of that state. Any other problem leaves the document unchanged.
 func (s *Service) IssueDocument(ctx context.Context, actor access.Actor, id uuid.UUID, request api.IssueRequest) (api.Document, error) {
 	record, err := documents.GetRecord(ctx, s.Pool, actor, id)
 	if err != nil {
@@ -33,16 +33,17 @@ func (s *Service) IssueDocument(ctx context.Context, actor access.Actor, id uuid
 	if err := problem.CheckVersion(request.ExpectedVersion, record.Version); err != nil {
 		return api.Document{}, err
 	}
+	command := issueCommand{actor: actor, documentID: id, request: request}
 	if record.Number == nil {
-		err = s.issueDraft(ctx, actor, record, request)
+		err = s.issueDraft(ctx, command, record)
 	} else {
 		isOwnLease := func(lease store.SendLease) bool { return lease.DocumentID == id }
 		err = s.waitForLease(ctx, *record.SeriesID, time.Now().Add(seriesWaitTimeout), isOwnLease)
 	}
-	if failure, ok := errors.AsType[*problem.Error](err); ok && slices.Contains(retryableCodes, failure.Code) {
-		err = s.markDraftFailed(ctx, actor, id, failure)
+	if failure, ok := matchProblem(err, rejectionCodes); ok {
+		err = s.markDraftFailed(ctx, command, failure)
 	}
-	if err != nil {
+	if err := ignoreTransientFailure(err); err != nil {
 		return api.Document{}, err
 	}
 	return s.Documents.GetDocument(ctx, actor, id)
@@ -54,19 +55,42 @@ func (s *Service) IssueQueuedDocument(ctx context.Context, id uuid.UUID) error {
 	if err != nil || record.SendState != api.SendStateQueued {
 		return err
 	}
-	actor := record.NewJobActor(record.CreatedBy)
-	err = s.issueDraft(ctx, actor, record, api.IssueRequest{ExpectedVersion: record.Version})
-	if failure, ok := errors.AsType[*problem.Error](err); ok {
-		return s.markDraftFailed(ctx, actor, id, failure)
+	return ignoreTransientFailure(s.repeatIssueRequest(ctx, record))
+}
+
+// repeatIssueRequest runs the request that is stored on a draft. It returns a transient failure.
+// Any other problem marks the draft as failed, for the user to resolve.
+func (s *Service) repeatIssueRequest(ctx context.Context, draft documents.Record) error {
+	command := issueCommand{actor: draft.NewJobActor(*draft.RequestedBy), documentID: draft.ID, request: *draft.IssueRequest, isAutomatic: true}
+	if s.Clock.Now().After(draft.GetRetryDeadline()) {
+		return s.markDraftFailed(ctx, command, newRetryDeadlineError(draft))
+	}
+	err := s.issueDraft(ctx, command, draft)
+	if failure, ok := errors.AsType[*problem.Error](ignoreTransientFailure(err)); ok {
+		return s.markDraftFailed(ctx, command, failure)
 	}
 	return err
 }
 
-func (s *Service) issueDraft(ctx context.Context, actor access.Actor, draft documents.Record, request api.IssueRequest) error {
-	plan, err := s.planIssue(ctx, actor, draft, request)
+// issueDraft returns a transient failure only after it has scheduled the retry.
+func (s *Service) issueDraft(ctx context.Context, command issueCommand, draft documents.Record) error {
+	plan, err := s.loadPlan(ctx, command, draft)
 	if err != nil {
 		return err
 	}
+	if err = s.selectSeries(ctx, &plan, draft); err == nil {
+		err = s.waitAndSend(ctx, plan)
+	}
+	if failure, ok := matchProblem(err, transientCodes); ok {
+		if err := s.scheduleRetry(ctx, plan, failure); err != nil {
+			return err
+		}
+	}
+	return err
+}
+
+// waitAndSend numbers and sends a draft as soon as its series has no unresolved send.
+func (s *Service) waitAndSend(ctx context.Context, plan issuePlan) error {
 	deadline := time.Now().Add(seriesWaitTimeout)
 	queueContext, cancel := context.WithDeadlineCause(ctx, deadline, newSeriesBusyError(plan.series.ID))
 	defer cancel()
@@ -84,22 +108,4 @@ func (s *Service) issueDraft(ctx context.Context, actor access.Actor, draft docu
 			return err
 		}
 	}
-}
-
-// markDraftFailed records a failure that occurred before the document got a number.
-func (s *Service) markDraftFailed(ctx context.Context, actor access.Actor, id uuid.UUID, failure *problem.Error) error {
-	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		record, err := documents.LockRecord(ctx, tx, actor, id)
-		if err != nil || record.Number != nil {
-			return err
-		}
-		applyFailure(&record, api.SendStateUnsent, failure)
-		return s.Documents.SaveEdit(ctx, tx, &record)
-	})
-}
-
-func applyFailure(record *documents.Record, state api.SendState, failure *problem.Error) {
-	message, _ := failure.Params[integrator.MessageParam].(string)
-	record.Status, record.SendState = api.DocumentStatusFailed, state
-	record.FailureCode, record.IntegratorMessage = &failure.Code, lo.EmptyableToPtr(message)
 }

@@ -40,11 +40,13 @@ func (s *Service) applyOutcome(ctx context.Context, tx pgx.Tx, lease store.SendL
 	if result.onLeaseEnd != nil {
 		result.onLeaseEnd()
 	}
+	record.NextRetryAt = nil
 	if result.state == api.SendStateAccepted {
 		return s.acceptDocument(ctx, tx, actor, record, movement)
 	}
 	applyFailure(&record, result.state, result.failure)
 	if result.state == api.SendStateUnknown {
+		record.NextRetryAt = computeNextRetry(*record.IssuedAt, s.Clock.Now())
 		return s.Documents.SaveState(ctx, tx, record)
 	}
 	if err := series.ReleaseNumber(ctx, tx, lease.SeriesID, *record.Number); err != nil {

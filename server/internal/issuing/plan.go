@@ -4,10 +4,8 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
-	"miyar.app/server/internal/access"
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/contacts"
 	"miyar.app/server/internal/database"
@@ -21,31 +19,30 @@ import (
 
 // issuePlan is what an issue determines before it waits for its series.
 type issuePlan struct {
-	actor      access.Actor
-	request    api.IssueRequest
-	documentID uuid.UUID
-	account    mysoft.Account
-	// partyTaxID is the tax ID for which hasMailbox holds.
-	partyTaxID string
+	issueCommand
+	account mysoft.Account
+	// contact has the tax ID for which hasMailbox holds.
+	contact    api.Contact
 	hasMailbox bool
 	series     series.Series
 }
 
-func (s *Service) planIssue(ctx context.Context, actor access.Actor, draft documents.Record, request api.IssueRequest) (issuePlan, error) {
-	contact, err := contacts.GetContact(ctx, s.Pool, draft.OrgID, draft.ContactID)
-	if err != nil {
-		return issuePlan{}, err
+// loadPlan returns the part of a plan that needs no call to the integrator.
+func (s *Service) loadPlan(ctx context.Context, command issueCommand, draft documents.Record) (plan issuePlan, err error) {
+	plan.issueCommand = command
+	if plan.contact, err = contacts.GetContact(ctx, s.Pool, draft.OrgID, draft.ContactID); err != nil || !draft.IsElectronic() {
+		return plan, err
 	}
-	plan := issuePlan{actor: actor, request: request, documentID: draft.ID, partyTaxID: contact.TaxID}
-	if draft.IsElectronic() {
-		if plan.account, err = s.Integrator.GetAccount(ctx, draft.OrgID); err != nil {
-			return plan, err
-		}
-	}
+	plan.account, err = s.Integrator.GetAccount(ctx, draft.OrgID)
+	return plan, err
+}
+
+// selectSeries completes a plan with the party's registration and the series that follows from it.
+func (s *Service) selectSeries(ctx context.Context, plan *issuePlan, draft documents.Record) error {
 	if !draft.IsPurchase() {
-		registration, err := s.lookUpContact(ctx, draft.OrgID, plan.account, contact)
+		registration, err := s.lookUpContact(ctx, draft.OrgID, plan.account, plan.contact)
 		if err != nil {
-			return plan, err
+			return err
 		}
 		plan.hasMailbox = registration.HasInvoiceMailbox
 		if draft.DocType == api.DocumentTypeDispatch {
@@ -54,18 +51,18 @@ func (s *Service) planIssue(ctx context.Context, actor access.Actor, draft docum
 	}
 	kind, err := resolveSeriesKind(draft, plan.hasMailbox)
 	if err != nil {
-		return plan, err
+		return err
 	}
 	plan.series, err = database.Transact(ctx, s.Pool, func(tx pgx.Tx) (series.Series, error) {
 		return series.ResolveSeries(ctx, tx, draft.OrgID, draft.BranchID, kind, draft.ChosenSeriesID)
 	})
 	if err != nil || !draft.IsElectronic() {
-		return plan, err
+		return err
 	}
 	_, err, _ = s.registrations.Do(plan.series.ID.String(), func() (any, error) {
-		return nil, s.registerSeries(context.WithoutCancel(ctx), plan)
+		return nil, s.registerSeries(context.WithoutCancel(ctx), *plan)
 	})
-	return plan, err
+	return err
 }
 
 // resolveSeriesKind applies the law: a registered buyer gets an e-Invoice, and any other an e-Archive invoice.

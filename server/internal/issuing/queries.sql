@@ -12,7 +12,16 @@ UPDATE send_leases SET token = @token, expires_at = @expires_at WHERE series_id 
 DELETE FROM send_leases WHERE series_id = @series_id AND token = @token;
 
 -- name: ListExpiredLeases :many
-SELECT * FROM send_leases WHERE expires_at <= @now ORDER BY expires_at LIMIT @row_limit::integer;
+SELECT l.* FROM send_leases l JOIN documents d ON d.id = l.document_id
+WHERE l.expires_at <= @now AND (d.next_retry_at IS NULL OR d.next_retry_at <= @now)
+ORDER BY l.expires_at LIMIT @row_limit::integer;
+
+-- name: ListBranchesToRetry :many
+SELECT DISTINCT branch_id FROM documents WHERE next_retry_at <= @now::timestamptz AND number IS NULL;
+
+-- name: ListDraftsToRetry :many
+SELECT id FROM documents WHERE next_retry_at <= @now::timestamptz AND number IS NULL AND branch_id = @branch_id
+ORDER BY next_retry_at LIMIT @row_limit::integer;
 
 -- name: IsSeriesRegistered :one
 SELECT EXISTS (SELECT FROM registered_series WHERE series_id = @series_id);

@@ -1,22 +1,23 @@
 package issuing
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/samber/lo"
 
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/documents"
-	"miyar.app/server/internal/gold"
 	"miyar.app/server/internal/integrator"
 	"miyar.app/server/internal/issuing/store"
 	"miyar.app/server/internal/mysoft"
 	"miyar.app/server/internal/problem"
-	"miyar.app/server/internal/turkish"
 )
+
+// maxArrivalDelay is how long a send that timed out is assumed to take at most to reach the integrator's outbox.
+const maxArrivalDelay = 5 * time.Minute
 
 // outcome is the result of a send: accepted, rejected or unknown. The last two have a failure.
 type outcome struct {
@@ -37,6 +38,15 @@ func (s *Service) sendDocument(ctx context.Context, account mysoft.Account, reco
 	default:
 		return outcome{state: api.SendStateUnknown, failure: integrator.ConvertError(err)}
 	}
+}
+
+// ResolveSends determines the outcome of each send that timed out or whose server instance died.
+func (s *Service) ResolveSends(ctx context.Context) error {
+	leases, err := store.New(s.Pool).ListExpiredLeases(ctx, s.Clock.Now(), jobRowLimit)
+	if err != nil {
+		return fmt.Errorf("list expired leases: %w", err)
+	}
+	return processConcurrently(leases, func(lease store.SendLease) error { return s.resolveLease(ctx, lease) })
 }
 
 // resolveLease takes an expired lease over and determines the outcome of its document.
@@ -61,9 +71,14 @@ func (s *Service) resolveLease(ctx context.Context, expired store.SendLease) err
 }
 
 // resendDocument repeats a send, with the same number and ETTN, unless the integrator has the document.
+// After the retry deadline its date is too old, so its number is released instead.
 func (s *Service) resendDocument(ctx context.Context, account mysoft.Account, record documents.Record) outcome {
 	if result, isMissing := s.queryOutcome(ctx, account, record); !isMissing {
 		return result
+	}
+	if timeSinceDeadline := s.Clock.Now().Sub(record.GetRetryDeadline()); timeSinceDeadline > 0 {
+		state := lo.Ternary(timeSinceDeadline > maxArrivalDelay, api.SendStateRejected, api.SendStateUnknown)
+		return outcome{state: state, failure: newRetryDeadlineError(record)}
 	}
 	resent := s.sendDocument(ctx, account, record)
 	if resent.state != api.SendStateRejected {
@@ -81,64 +96,4 @@ func (s *Service) queryOutcome(ctx context.Context, account mysoft.Account, reco
 		return outcome{state: api.SendStateUnknown, failure: integrator.ConvertError(err)}, errors.Is(err, mysoft.ErrDocumentNotFound)
 	}
 	return outcome{state: api.SendStateAccepted}, false
-}
-
-func newReference(record documents.Record) mysoft.Reference {
-	return mysoft.Reference{Kind: *record.SeriesKind, ETTN: record.ID}
-}
-
-func (s *Service) buildPayload(record documents.Record) mysoft.Document {
-	// UBL-TR requires a district and a city. Without the party's own, they name the place of the sale.
-	party := record.Party
-	party.District, party.City = cmp.Or(party.District, party.City, record.Issuer.District), cmp.Or(party.City, record.Issuer.City)
-	smsAccount := lo.FromPtr(record.SellerCodeSentVia)
-	return mysoft.Document{
-		Reference:     newReference(record),
-		Number:        *record.Number,
-		IssuedAt:      *record.IssuedAt,
-		Party:         party,
-		HasMailbox:    record.HasMailbox,
-		PaymentMethod: lo.FromPtr(record.PaymentMethod),
-		Note:          lo.FromPtr(record.Note),
-		Lines:         lo.Map(record.Lines, func(line documents.Line, _ int) mysoft.Line { return buildPayloadLine(line) }),
-		Totals:        record.SumLines(),
-		Shipment:      lo.FromPtr(record.Shipment),
-		Confirmation: mysoft.Confirmation{
-			Phone:         lo.FromPtr(record.SellerPhone),
-			Code:          lo.FromPtr(record.SellerCode),
-			OperatorName:  s.Settings.SMSOperatorNames[smsAccount],
-			OperatorTaxID: s.Settings.SMSOperatorTaxIDs[smsAccount],
-		},
-	}
-}
-
-func buildPayloadLine(line documents.Line) mysoft.Line {
-	return mysoft.Line{
-		ProductID:         line.ProductID,
-		ProductName:       line.ProductName,
-		Metal:             line.Metal,
-		TaxTreatment:      line.TaxTreatment,
-		Unit:              lo.Ternary(line.PieceCount != nil, api.ProductUnitPiece, api.ProductUnitGram),
-		Note:              formatLineNote(line),
-		Quantity:          documents.GetQuantity(line),
-		Amount:            line.Amount,
-		VATRate:           line.VatRate,
-		TaxBase:           line.TaxBase,
-		VATAmount:         line.VatAmount,
-		WithholdingRate:   line.WithholdingRate,
-		WithholdingAmount: line.WithholdingAmount,
-	}
-}
-
-// formatLineNote states the figures from which a reader can recompute the special tax base.
-func formatLineNote(line documents.Line) string {
-	pureGrams := line.Grams.Mul(line.Purity)
-	if pureGrams.IsZero() {
-		return ""
-	}
-	note := fmt.Sprintf("Milyem: %s, has: %s g", turkish.FormatDecimal(line.Purity.Shift(3), 1), turkish.FormatDecimal(pureGrams, gold.GramScale))
-	if line.ReferenceRate != nil {
-		note += ", külçe bedeli: " + turkish.FormatMoney(line.MetalValue)
-	}
-	return note
 }

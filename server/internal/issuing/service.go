@@ -5,6 +5,8 @@
 // stock, rejected releases the number, and unknown keeps the lease row, so that the series assigns
 // no further number until that document is resolved.
 //
+// After a transient failure before the numbering, the draft stores the request and a job repeats it.
+//
 // Locks are taken in this order: document, contact, bank movement, series, stock.
 package issuing
 

@@ -131,10 +131,11 @@ func decodeResponse[Data any](status int, content []byte) (Data, error) {
 	var response envelope[Data]
 	decodeErr := json.Unmarshal(content, &response)
 	isRefusal := response.Succeed != nil && !*response.Succeed
+	isTransient := status >= http.StatusInternalServerError || status == http.StatusTooManyRequests || status == http.StatusRequestTimeout
 	switch {
 	case status == http.StatusUnauthorized || status == http.StatusForbidden:
 		return response.Data, ErrCredentialsRejected
-	case status == http.StatusBadRequest || (isRefusal && status < http.StatusInternalServerError):
+	case status == http.StatusBadRequest || (isRefusal && !isTransient):
 		return response.Data, &RejectionError{Code: response.ErrorCode, Message: response.Message}
 	case status != http.StatusOK:
 		return response.Data, fmt.Errorf("response has HTTP status %d", status)

@@ -88,6 +88,8 @@ func TestOnlyADefiniteRefusalIsARejection(t *testing.T) {
 	}{
 		{http.StatusOK, refusal, true},
 		{http.StatusBadRequest, "invalid model", true},
+		{http.StatusRequestTimeout, refusal, false},
+		{http.StatusTooManyRequests, refusal, false},
 		{http.StatusInternalServerError, refusal, false},
 		{http.StatusGatewayTimeout, "timeout", false},
 		{http.StatusOK, map[string]any{}, false},

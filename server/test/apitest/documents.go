@@ -1,7 +1,10 @@
 package apitest
 
 import (
+	"errors"
+	"syscall"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
@@ -83,6 +86,18 @@ func (s *Server) IssueWithLostResponse(invoice api.Document) api.Document {
 	s.Fakes.Mysoft.InterceptOperation(sendOperation, fake.DropResponse)
 	defer s.Fakes.Mysoft.InterceptOperation(sendOperation, nil)
 	return s.IssueDocument(invoice)
+}
+
+// StartIntegratorOutage refuses every connection to the integrator until endOutage is called.
+func (s *Server) StartIntegratorOutage() (endOutage func()) {
+	s.Fakes.Mysoft.SetError(syscall.ECONNREFUSED)
+	return func() { s.Fakes.Mysoft.SetError(nil) }
+}
+
+// RunRetries advances the clock by the longest retry delay, and runs the jobs that retry failed documents.
+func (s *Server) RunRetries() error {
+	s.Clock.AdvanceTime(5 * time.Minute)
+	return errors.Join(s.Issuing.ResolveSends(s.t.Context()), s.Issuing.RetryDrafts(s.t.Context()))
 }
 
 // GetDocument returns a document as the manager.

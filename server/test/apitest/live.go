@@ -13,19 +13,6 @@ import (
 	"miyar.app/server/internal/api"
 )
 
-const (
-	waitTimeout  = time.Minute
-	pollInterval = 10 * time.Millisecond
-)
-
-// WaitUntil fails the test unless the condition becomes true within a minute.
-func WaitUntil(t testing.TB, condition func() bool) {
-	t.Helper()
-	for deadline := time.Now().Add(waitTimeout); !condition(); time.Sleep(pollInterval) {
-		require.True(t, time.Now().Before(deadline), "condition is still false after %s", waitTimeout)
-	}
-}
-
 // StartLiveInstance serves live events from a further instance, and returns its URL.
 func (s *Server) StartLiveInstance() string {
 	s.t.Helper()

@@ -50,7 +50,10 @@ function ProgressCard({ rows }: { readonly rows: readonly DocumentListItem[] }) 
   const { t } = useTranslation();
   const pendingCount = rows.filter(isInProgress).length;
   const issuedCount = rows.filter(({ send_state }) => send_state === 'accepted').length;
-  const failedRows = rows.filter(({ status }) => status === 'failed');
+  const scheduledCount = rows.filter(({ retry_deadline }) => retry_deadline !== undefined).length;
+  const failedRows = rows.filter(
+    ({ status, retry_deadline }) => status === 'failed' && retry_deadline === undefined
+  );
   const failedCount = failedRows.length;
   const retryAll = useMutation({ mutationFn: retryRows });
   const title = t('documents.bulk.progress', { issuedCount, rowCount: rows.length });
@@ -64,6 +67,11 @@ function ProgressCard({ rows }: { readonly rows: readonly DocumentListItem[] }) 
       {pendingCount > 0 && (
         <Text variant="caption" color="textSecondary">
           {t('documents.bulk.continuesInBackground')}
+        </Text>
+      )}
+      {scheduledCount > 0 && (
+        <Text variant="caption" color="warning">
+          {t('documents.automaticRetry.count', { count: scheduledCount })}
         </Text>
       )}
       {failedCount > 0 && (
@@ -86,7 +94,7 @@ function ProgressCard({ rows }: { readonly rows: readonly DocumentListItem[] }) 
 }
 
 function ProgressRow({ row }: { readonly row: DocumentListItem }) {
-  const { t, translateError } = useTranslation();
+  const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   // The state is looked up by key, because the list recycles this component.
   const mutationKey = ['documents', 'retry', row.id];
@@ -100,11 +108,7 @@ function ProgressRow({ row }: { readonly row: DocumentListItem }) {
       subtitle={
         <>
           {[formatMoney(row.total_amount), row.number].filter(Boolean).join(' · ')}
-          {row.failure_code && (
-            <Text
-              variant="caption"
-              color="error">{`\n${translateError(new ApiError(row.failure_code))}`}</Text>
-          )}
+          <FailureLine row={row} />
         </>
       }
       trailing={!hasFailed && <StatusTag state={row} />}
@@ -123,4 +127,14 @@ function ProgressRow({ row }: { readonly row: DocumentListItem }) {
       onPress={() => openDocument(row.id)}
     />
   );
+}
+
+function FailureLine({ row }: { readonly row: DocumentListItem }) {
+  const { t, translateError } = useTranslation();
+  if (!row.failure_code) return null;
+  const isScheduled = row.retry_deadline !== undefined;
+  const message = isScheduled
+    ? t('documents.automaticRetry.title')
+    : translateError(new ApiError(row.failure_code));
+  return <Text variant="caption" color={isScheduled ? 'warning' : 'error'}>{`\n${message}`}</Text>;
 }

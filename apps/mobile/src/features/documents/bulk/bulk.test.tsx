@@ -111,3 +111,17 @@ test('Retry issues only its own row', async () => {
 
   await waitFor(() => expect(issues).toMatchObject([{ path: { id: 'document-2' } }]));
 });
+
+test('a row that the server retries is not counted as a failure', async () => {
+  const scheduledRow = buildDocumentItem({
+    status: 'failed',
+    send_state: 'unsent',
+    retry_deadline: '2027-01-11T09:00:00Z',
+  });
+  mockApi('get', '/bulk-invoices/{id}', { id: 'batch-1', rows: [scheduledRow] });
+
+  await renderScreen(<BulkProgressScreen />, { params: { id: 'batch-1' } });
+
+  expect(await screen.findByText(/1 invoice will be sent automatically/)).toBeVisible();
+  expect(screen.queryByText(/could not be issued/)).toBeNull();
+});

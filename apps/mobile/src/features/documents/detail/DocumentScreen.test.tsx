@@ -35,6 +35,18 @@ test('a document with an unknown outcome cannot be edited or deleted', async () 
   expect(screen.queryByRole('button', { name: /Edit|Delete/ })).toBeNull();
 });
 
+test('a document that the server retries warns against creating it again', async () => {
+  await renderDocument(
+    buildDraft({
+      status: 'failed',
+      failure_code: 'integrator_unreachable',
+      retry_deadline: '2027-01-11T09:00:00Z',
+    })
+  );
+
+  expect(screen.getByText(/Do not create this document again/)).toBeVisible();
+});
+
 test("a rejection shows the integrator's reason", async () => {
   await renderDocument(
     buildDraft({

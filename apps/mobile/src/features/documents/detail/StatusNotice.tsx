@@ -27,6 +27,17 @@ export function StatusNotice({ record }: { readonly record: Document }) {
       />
     );
   }
+  if (record.retry_deadline !== undefined) {
+    return (
+      <Notice
+        tone="warning"
+        title={t('documents.automaticRetry.title')}
+        message={t('documents.automaticRetry.message', {
+          time: formatDateTime(record.retry_deadline),
+        })}
+      />
+    );
+  }
   if (record.failure_code) {
     return (
       <Notice

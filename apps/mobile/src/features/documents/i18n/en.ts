@@ -182,6 +182,13 @@ export const en = {
       'Mysoft accepted the document but could not deliver it. Resend it from the Mysoft portal.',
     inProgress: 'Being issued. You can leave this screen.',
   },
+  automaticRetry: {
+    title: 'Will be sent automatically',
+    message:
+      'Mysoft is not answering, so we keep trying until {{time}}. Do not create this document again. Saving a change or deleting it stops the attempts.',
+    count_one: '{{count}} invoice will be sent automatically. Do not create it again.',
+    count_other: '{{count}} invoices will be sent automatically. Do not create them again.',
+  },
   email: {
     action: 'E-mail',
     title: 'Send by e-mail',
@@ -250,6 +257,8 @@ export const en = {
       'Documents need your tax number. A manager enters it under Menu, Business details.',
     seller_confirmation_required: 'The seller’s SMS code is needed.',
     series_busy: 'An earlier document of this series is still waiting for Mysoft. Retry shortly.',
+    retry_deadline_exceeded:
+      'It could not be sent in time, and automatic sending has stopped. Retry issues it with today’s date.',
     document_not_issued: 'Only an issued document has a PDF.',
     document_not_cancellable: 'This document cannot be cancelled in the app.',
     reference_rate_required: 'Today’s exchange price is needed.',

@@ -183,6 +183,13 @@ export const tr: typeof en = {
     undelivered: 'Mysoft belgeyi aldı ancak iletemedi. Mysoft portalından yeniden gönderin.',
     inProgress: 'Belge kesiliyor. Bu ekrandan çıkabilirsiniz.',
   },
+  automaticRetry: {
+    title: 'Otomatik gönderilecek',
+    message:
+      'Mysoft yanıt vermiyor; {{time}} tarihine kadar denemeyi sürdüreceğiz. Bu belgeyi yeniden oluşturmayın. Değiştirip kaydeder veya silerseniz denemeler durur.',
+    count_one: '{{count}} fatura otomatik gönderilecek. Yeniden oluşturmayın.',
+    count_other: '{{count}} fatura otomatik gönderilecek. Yeniden oluşturmayın.',
+  },
   email: {
     action: 'E-posta',
     title: 'E-postayla gönder',
@@ -250,6 +257,8 @@ export const tr: typeof en = {
     seller_confirmation_required: 'Satıcının SMS kodu gerekiyor.',
     series_busy:
       'Bu serideki önceki bir belge Mysoft’un yanıtını bekliyor. Birazdan yeniden deneyin.',
+    retry_deadline_exceeded:
+      'Belge süresinde gönderilemedi, otomatik gönderim durdu. Yeniden denerseniz bugünün tarihiyle kesilir.',
     document_not_issued: 'Yalnızca kesilmiş belgenin PDF’i alınabilir.',
     document_not_cancellable: 'Bu belge uygulamadan iptal edilemez.',
     reference_rate_required: 'Bugünün borsa fiyatı gerekiyor.',

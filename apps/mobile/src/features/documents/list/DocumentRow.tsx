@@ -27,6 +27,11 @@ export function DocumentRow({ item }: { readonly item: DocumentListItem }) {
           <Text variant="caption" color="textSecondary">
             {typeName} · {formatTime(item.edited_at)}
           </Text>
+          {item.retry_deadline !== undefined && (
+            <Text variant="caption" color="warning">
+              {t('documents.automaticRetry.title')}
+            </Text>
+          )}
         </View>
         <View className="items-end gap-0.5">
           {item.doc_type !== 'dispatch' && (

@@ -42,6 +42,14 @@ test('a draft opens in the editor', async () => {
   expect(getUrl()).toBe('/documents/document-1/edit');
 });
 
+test('a row says that the server will send its document', async () => {
+  await renderList([
+    buildDocumentItem({ status: 'failed', retry_deadline: '2027-01-11T09:00:00Z' }),
+  ]);
+
+  expect(await screen.findByText('Will be sent automatically')).toBeVisible();
+});
+
 test('failed documents are counted above the list', async () => {
   await renderList([], 2);
 
