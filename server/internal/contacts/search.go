@@ -54,13 +54,13 @@ func (s *Service) listRows(ctx context.Context, orgID uuid.UUID, term string, pa
 		term = removeSpaces(turkish.FoldText(term))
 	}
 	queries, search := store.New(s.Pool), namesearch.ParseQuery(term)
-	if search.Prefix == "" {
+	if len(search.Patterns) == 0 {
 		return queries.ListContacts(ctx, store.ListContactsParams{
 			OrgID: orgID, AfterSortKey: page.After.SortKey, AfterID: page.After.ID, RowLimit: page.RowLimit(),
 		})
 	}
 	return queries.SearchContacts(ctx, store.SearchContactsParams{
-		Prefix: search.Prefix, Patterns: search.Patterns,
+		PrefixGroups: search.PrefixGroups, Patterns: search.Patterns,
 		OrgID: orgID, AfterSortKey: page.After.SortKey, AfterID: page.After.ID, RowLimit: page.RowLimit(),
 	})
 }

@@ -5,13 +5,29 @@ ORDER BY sort_key, id
 LIMIT @row_limit::integer;
 
 -- name: SearchContacts :many
+-- The rarest prefix of a group is found by counting up to 200 rows of each. Beyond that, a pair is preferred.
 SELECT c.* FROM contacts c
 WHERE c.id IN (
-    SELECT p.contact_id FROM contact_search_prefixes p
-    WHERE p.org_id = @org_id AND p.prefix = @prefix
-        AND ' ' || p.search_text LIKE ALL(@patterns::text[])
-        AND (p.sort_key, p.contact_id) > (@after_sort_key::text, @after_id::uuid)
-    ORDER BY p.sort_key, p.contact_id
+    SELECT page.contact_id FROM unnest(@prefix_groups::text[]) AS prefix_group, LATERAL (
+        SELECT listed_prefix AS prefix FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix, LATERAL (
+            SELECT count(*) AS row_count FROM (
+                SELECT p.sort_key FROM contact_search_prefixes p
+                WHERE p.org_id = @org_id AND p.prefix = listed_prefix
+                ORDER BY p.sort_key
+                LIMIT 200
+            ) counted
+        ) sample
+        ORDER BY sample.row_count, listed_prefix LIKE '% %' DESC, length(listed_prefix) DESC
+        LIMIT 1
+    ) rarest, LATERAL (
+        SELECT p.contact_id, p.sort_key FROM contact_search_prefixes p
+        WHERE p.org_id = @org_id AND p.prefix = rarest.prefix
+            AND ' ' || p.search_text LIKE ALL(@patterns::text[])
+            AND (p.sort_key, p.contact_id) > (@after_sort_key::text, @after_id::uuid)
+        ORDER BY p.sort_key, p.contact_id
+        LIMIT @row_limit::integer
+    ) page
+    ORDER BY page.sort_key, page.contact_id
     LIMIT @row_limit::integer
 )
 ORDER BY c.sort_key, c.id;

@@ -49,6 +49,17 @@ func TestSearchMatchesNameTaxIDAndPhoneAsTyped(t *testing.T) {
 	}
 }
 
+func TestSearchMergesLongAndShortNamesInNameOrder(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := []string{"Ali Altın", "Alibey Altın Kuyumculuk Sanayi ve Ticaret A.Ş.", "Aliye Altınel"}
+	for _, name := range append([]string{"Ali Demir"}, expected...) {
+		createNamedContact(server, name)
+	}
+
+	assert.Equal(t, expected, listNames(listContacts(server, "search=altin+ali")))
+}
+
 func TestSearchUsesTheNameAfterAnUpdate(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -73,7 +73,7 @@ func (s *Service) listIDs(ctx context.Context, actor access.Actor, filter api.Li
 		docTypes = []string{string(*filter.DocType)}
 	}
 	queries, status, search := store.New(s.Pool), (*string)(filter.Status), namesearch.ParseQuery(lo.FromPtr(filter.Search))
-	if search.Prefix == "" {
+	if len(search.Patterns) == 0 {
 		return queries.ListDocumentIDs(ctx, store.ListDocumentIDsParams{
 			BranchIds: branchIDs, DocTypes: docTypes, Status: status, AfterTime: after.Time, AfterID: after.ID, RowLimit: rowLimit,
 		})
@@ -83,7 +83,7 @@ func (s *Service) listIDs(ctx context.Context, actor access.Actor, filter api.Li
 		statuses = []string{*status}
 	}
 	return queries.SearchDocumentIDs(ctx, store.SearchDocumentIDsParams{
-		Prefix: search.Prefix, Patterns: search.Patterns,
+		PrefixGroups: search.PrefixGroups, Patterns: search.Patterns,
 		BranchIds: branchIDs, DocTypes: docTypes, Statuses: statuses, AfterTime: after.Time, AfterID: after.ID, RowLimit: rowLimit,
 	})
 }

@@ -14,16 +14,29 @@ ORDER BY page.edited_at DESC, page.id DESC
 LIMIT @row_limit::integer;
 
 -- name: SearchDocumentIDs :many
+-- The rarest prefix of a group is the one whose sample has the fewest rows, or else spans the longest time.
 SELECT page.id
-FROM branches b, unnest(@doc_types::text[]) AS listed_type, unnest(@statuses::text[]) AS listed_status, LATERAL (
+FROM branches b, unnest(@doc_types::text[]) AS listed_type, unnest(@statuses::text[]) AS listed_status,
+    unnest(@prefix_groups::text[]) AS prefix_group, LATERAL (
+    SELECT listed_prefix AS prefix, sample.row_count FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix, LATERAL (
+        SELECT count(*) AS row_count, max(newest.edited_at) - min(newest.edited_at) AS time_span FROM (
+            SELECT p.edited_at FROM document_search_prefixes p
+            WHERE p.branch_id = b.id AND p.doc_type = listed_type AND p.status = listed_status AND p.prefix = listed_prefix
+            ORDER BY p.edited_at DESC
+            LIMIT 32
+        ) newest
+    ) sample
+    ORDER BY sample.row_count, sample.time_span DESC
+    LIMIT 1
+) rarest, LATERAL (
     SELECT p.document_id AS id, p.edited_at FROM document_search_prefixes p
-    WHERE p.branch_id = b.id AND p.doc_type = listed_type AND p.status = listed_status AND p.prefix = @prefix
+    WHERE p.branch_id = b.id AND p.doc_type = listed_type AND p.status = listed_status AND p.prefix = rarest.prefix
         AND ' ' || p.search_text LIKE ALL(@patterns::text[])
         AND (p.edited_at, p.document_id) < (@after_time::timestamptz, @after_id::uuid)
     ORDER BY p.edited_at DESC, p.document_id DESC
     LIMIT @row_limit::integer
 ) page
-WHERE b.id = ANY(@branch_ids::uuid[])
+WHERE b.id = ANY(@branch_ids::uuid[]) AND rarest.row_count > 0
 ORDER BY page.edited_at DESC, page.id DESC
 LIMIT @row_limit::integer;
 

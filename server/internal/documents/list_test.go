@@ -74,6 +74,17 @@ func TestSearchFindsADocumentByPartyOrNumber(t *testing.T) {
 	}
 }
 
+func TestSearchFindsALongCompanyNameByAnyTwoWords(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	company := server.CreateContact(func(contact *api.NewContact) {
+		contact.Name, contact.TaxID = "Marmara Altın Kuyumculuk Sanayi ve Ticaret A.Ş.", "4540536920"
+	})
+	draft := server.CreateDraft(api.DocumentTypeInvoice, func(request *api.NewDocument) { request.Fields.ContactID = company.ID })
+
+	assert.Equal(t, []uuid.UUID{draft.ID}, listIDs(server.Staff, "search=ticaret+marm"))
+}
+
 func TestSearchByStatusFollowsAnIssue(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewInvoicingServer(t)

@@ -1,30 +1,55 @@
 package namesearch_test
 
 import (
+	"strings"
 	"testing"
 
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
 	"miyar.app/server/internal/namesearch"
 )
 
-func TestQuerySelectsItsMostSelectiveTerm(t *testing.T) {
-	for term, expected := range map[string]string{
-		"":                 "",
-		"Ali":              "al",
-		"Mehmet Y":         "mehm",
-		"Yılmaz Abdullah":  "abd yil",
-		"05321234567":      "05321234",
-		"A012027000000001": "a012027000000001",
+const longName = "marmara altin kuyumculukmucevherat sanayi ve ticaret limited sirketi"
+
+func TestQueryHasTheLongestTermOfEachWordAndPair(t *testing.T) {
+	for text, expected := range map[string][]string{
+		"%,*":             nil,
+		"Mehmut":          {"mehmut", "*mehmut"},
+		"Meh Mehmet":      {"mehmet", "*mehmet"},
+		"Mehmet Y":        {"meh y,mehmet,y", "*mehmet,*y"},
+		"Yılmaz Abdullah": {"abdu yilm,abdullah,yilmaz", "*abdullah,*yilmaz"},
+		"Ali 05321234567": {"05321234,ali", "*05321234,*ali"},
 	} {
-		assert.Equal(t, expected, namesearch.ParseQuery(term).Prefix, term)
+		assert.Equal(t, expected, namesearch.ParseQuery(text).PrefixGroups, text)
 	}
 }
 
-func TestEveryMatchingQuerySelectsAnIndexedTerm(t *testing.T) {
-	indexedTerms := namesearch.ListPrefixes("mehmet ali yilmaz 10000000146")
+func TestLongQueryTakesTermsFromItsFourLongestWords(t *testing.T) {
+	query := namesearch.ParseQuery("1 22 333 4444 55555")
 
-	for _, term := range []string{"m", "yilmaz mehmet", "ali yil meh", "meh mehmet", "ali 1000000", "yilmaz 10000000146"} {
-		assert.Contains(t, indexedTerms, namesearch.ParseQuery(term).Prefix, term)
+	assert.Contains(t, query.PrefixGroups, "55555,4444,333,22")
+	assert.Contains(t, query.Patterns, "% 1%")
+}
+
+func TestRecordHasEveryTermOfOneGroupOfAMatchingQuery(t *testing.T) {
+	for _, foldedName := range []string{"mehmet me yildiz yilmaz 10000000146 abc2027000000001", "ali can a012027000000001 1", longName} {
+		indexedTerms := namesearch.ListPrefixes(foldedName)
+		isIndexed := func(group string) bool { return lo.Every(indexedTerms, strings.Split(group, ",")) }
+
+		for _, text := range listTwoWordSearches(foldedName) {
+			assert.Equal(t, 1, lo.CountBy(namesearch.ParseQuery(text).PrefixGroups, isIndexed), text)
+		}
 	}
+}
+
+func TestLongNameHasFewerTermsThanCharacters(t *testing.T) {
+	assert.Less(t, len(namesearch.ListPrefixes(longName)), len(longName))
+}
+
+func listTwoWordSearches(foldedName string) []string {
+	typedWords := lo.FlatMap(strings.Fields(foldedName), func(word string, _ int) []string {
+		return lo.Times(len(word), func(index int) string { return word[:index+1] })
+	})
+	return lo.CrossJoinBy2(typedWords, typedWords, func(first, second string) string { return first + " " + second })
 }

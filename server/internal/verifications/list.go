@@ -44,7 +44,7 @@ func (s *Service) ListVerifications(ctx context.Context, actor access.Actor, par
 func (s *Service) listSortKeys(ctx context.Context, branchIDs []uuid.UUID, params api.ListVerificationsParams, page paging.Request[paging.TimeKey]) ([]paging.TimeKey, error) {
 	queries, status := store.New(s.Pool), (*string)(params.Status)
 	search := namesearch.ParseQuery(lo.FromPtr(params.Search))
-	if search.Prefix == "" {
+	if len(search.Patterns) == 0 {
 		rows, err := queries.ListVerificationKeys(ctx, store.ListVerificationKeysParams{
 			BranchIds: branchIDs, Status: status, AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit(),
 		})
@@ -57,7 +57,7 @@ func (s *Service) listSortKeys(ctx context.Context, branchIDs []uuid.UUID, param
 		statuses = []string{*status}
 	}
 	rows, err := queries.SearchVerificationKeys(ctx, store.SearchVerificationKeysParams{
-		Prefix: search.Prefix, Patterns: search.Patterns,
+		PrefixGroups: search.PrefixGroups, Patterns: search.Patterns,
 		BranchIds: branchIDs, Statuses: statuses, AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit(),
 	})
 	return lo.Map(rows, func(row store.SearchVerificationKeysRow, _ int) paging.TimeKey {

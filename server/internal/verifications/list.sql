@@ -15,16 +15,29 @@ ORDER BY page.created_at DESC, page.id DESC
 LIMIT @row_limit::integer;
 
 -- name: SearchVerificationKeys :many
+-- The rarest prefix of a group is the one whose sample has the fewest rows, or else spans the longest time.
 SELECT page.id, page.created_at
-FROM branches b, unnest(@statuses::text[]) AS listed_status, LATERAL (
+FROM branches b, unnest(@statuses::text[]) AS listed_status,
+    unnest(@prefix_groups::text[]) AS prefix_group, LATERAL (
+    SELECT listed_prefix AS prefix, sample.row_count FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix, LATERAL (
+        SELECT count(*) AS row_count, max(newest.created_at) - min(newest.created_at) AS time_span FROM (
+            SELECT p.created_at FROM verification_name_prefixes p
+            WHERE p.branch_id = b.id AND p.prefix = listed_prefix AND p.status = listed_status
+            ORDER BY p.created_at DESC
+            LIMIT 32
+        ) newest
+    ) sample
+    ORDER BY sample.row_count, sample.time_span DESC
+    LIMIT 1
+) rarest, LATERAL (
     SELECT p.verification_id AS id, p.created_at FROM verification_name_prefixes p
-    WHERE p.branch_id = b.id AND p.prefix = @prefix AND p.status = listed_status
+    WHERE p.branch_id = b.id AND p.prefix = rarest.prefix AND p.status = listed_status
         AND ' ' || p.folded_name LIKE ALL(@patterns::text[])
         AND (p.created_at, p.verification_id) < (@after_time::timestamptz, @after_id::uuid)
     ORDER BY p.created_at DESC, p.verification_id DESC
     LIMIT @row_limit::integer
 ) page
-WHERE b.id = ANY(@branch_ids::uuid[])
+WHERE b.id = ANY(@branch_ids::uuid[]) AND rarest.row_count > 0
 ORDER BY page.created_at DESC, page.id DESC
 LIMIT @row_limit::integer;
 

@@ -57,6 +57,27 @@ func TestSearchMatchesFoldedWordPrefixes(t *testing.T) {
 	}
 }
 
+func TestSearchOfSeveralWordsNeedsEachOfThem(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createNamedVerification(server, "MEHMET ALİ", "YILMAZ")
+	createNamedVerification(server, "MEHTAP NUR SU ELA NAZ", "YILDIZ")
+	createNamedVerification(server, "YILMAZ", "YILDIRIM")
+	for term, expected := range map[string][]string{
+		"m y":            {"YILDIZ", "YILMAZ"},
+		"yil mehmet":     {"YILMAZ"},
+		"yilmaz yild":    {"YILDIRIM"},
+		"yil yilmaz":     {"YILDIRIM", "YILMAZ"},
+		"ali yilmaz me":  {"YILMAZ"},
+		"ali yildiz meh": {},
+		"mehmut yilmaz":  {},
+	} {
+		page := listVerifications(server.Staff, "search="+url.QueryEscape(term))
+
+		assert.Equal(t, expected, getLastNames(page), term)
+	}
+}
+
 func TestSearchFollowsACorrectedName(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
