@@ -86,8 +86,10 @@ paths:
   /audit-events/check:
     get:
       operationId: CheckAuditLog
-      summary: Recompute the organisation's whole hash chain and verify its signatures.
+      summary: Recompute one page of the organisation's hash chain and verify its signatures.
       x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
           description: The result.
@@ -2754,10 +2756,28 @@ components:
       properties:
         is_intact:
           type: boolean
+          description: True once the last page is verified. False without `progress` means that the log was
+            altered.
         event_count:
           type: integer
           format: int64
           description: The number of signed events.
+        progress:
+          $ref: "#/components/schemas/AuditCheckProgress"
+    AuditCheckProgress:
+      type: object
+      description: Present while every page so far is intact and more remain.
+      required:
+        - verified_event_count
+        - next_cursor
+      properties:
+        verified_event_count:
+          type: integer
+          format: int64
+        next_cursor:
+          type: string
+          x-oapi-codegen-extra-tags:
+            validate: required
     CodePurpose:
       type: string
       description: The default is `login`.

@@ -3,6 +3,7 @@ ALTER TABLE audit_events ADD COLUMN category text NOT NULL;
 -- An event without a branch is indexed under its organisation's ID.
 CREATE INDEX ON audit_events (coalesce(branch_id, org_id), category, occurred_at, id);
 CREATE INDEX ON audit_events (user_id, coalesce(branch_id, org_id), category, occurred_at, id);
+CREATE INDEX ON audit_events (coalesce(branch_id, org_id), id);
 CREATE INDEX ON audit_events (subject_id);
 
 -- A row commits together with its event, so an event that commits after a higher ID is still chained.

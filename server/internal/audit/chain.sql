@@ -1,6 +1,3 @@
--- name: ListOrganisationIDs :many
-SELECT id FROM organisations ORDER BY created_at, id;
-
 -- name: ListOrganisationsWithUnchainedEvents :many
 SELECT DISTINCT org_id FROM unchained_audit_events;
 
@@ -23,16 +20,3 @@ SELECT * FROM audit_batches WHERE org_id = @org_id ORDER BY batch_number DESC LI
 -- name: InsertBatch :exec
 INSERT INTO audit_batches (org_id, batch_number, format_version, event_ids, event_count, digest, signed_at, key_id, signature)
 VALUES (@org_id, @batch_number, @format_version, @event_ids, @event_count, @digest, @signed_at, @key_id, @signature);
-
--- name: ListBatches :many
-SELECT * FROM audit_batches WHERE org_id = @org_id AND batch_number > @after_number ORDER BY batch_number LIMIT 100;
-
--- name: CountEventsOutsideChain :one
--- One statement, so that the three counts come from one snapshot.
-SELECT ((SELECT count(*) FROM audit_events e WHERE coalesce(e.branch_id, e.org_id)
-        = ANY(ARRAY(SELECT b.id FROM branches b WHERE b.org_id = @org_id::uuid) || @org_id::uuid))
-    - (SELECT count(*) FROM unchained_audit_events u WHERE u.org_id = @org_id::uuid)
-    - (SELECT coalesce(max(a.event_count), 0) FROM audit_batches a WHERE a.org_id = @org_id::uuid))::bigint;
-
--- name: HasBatchWithDigest :one
-SELECT EXISTS (SELECT FROM audit_batches WHERE digest = @digest);

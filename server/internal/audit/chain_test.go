@@ -46,8 +46,17 @@ func disableTriggers(server *apitest.Server) {
 	server.ExecuteSQL("ALTER TABLE audit_events DISABLE TRIGGER USER; ALTER TABLE audit_batches DISABLE TRIGGER USER")
 }
 
+func checkPage(server *apitest.Server, cursor string) api.AuditCheck {
+	return apitest.DecodeBody[api.AuditCheck](server.Manager.Get("/audit-events/check?cursor=" + cursor))
+}
+
+// checkLog returns the result of the last page.
 func checkLog(server *apitest.Server) api.AuditCheck {
-	return apitest.DecodeBody[api.AuditCheck](server.Manager.Get("/audit-events/check"))
+	check := checkPage(server, "")
+	for check.Progress != nil {
+		check = checkPage(server, check.Progress.NextCursor)
+	}
+	return check
 }
 
 func TestUnchangedLogIsIntact(t *testing.T) {
@@ -82,9 +91,15 @@ func TestChangeThatBypassesTheTriggersIsDetected(t *testing.T) {
 		"removed event": "DELETE FROM audit_events WHERE id = 4",
 		"added event": `INSERT INTO audit_events (org_id, action, category, subject_id, occurred_at)
 			SELECT org_id, action, category, subject_id, occurred_at FROM audit_events WHERE id = 4`,
-		"batch time":         "UPDATE audit_batches SET signed_at = signed_at - interval '1 day' WHERE batch_number = 2",
-		"removed batch":      "DELETE FROM audit_events WHERE id = 4; DELETE FROM audit_batches WHERE batch_number = 2",
-		"removed last batch": "DELETE FROM audit_batches WHERE batch_number = 3",
+		"added event with a negative ID": `INSERT INTO audit_events (id, org_id, action, category, subject_id, occurred_at)
+			OVERRIDING SYSTEM VALUE SELECT -1, org_id, action, category, subject_id, occurred_at FROM audit_events WHERE id = 4`,
+		"added event of another organisation in this branch": `INSERT INTO audit_events (org_id, branch_id, action, category, subject_id, occurred_at)
+			SELECT gen_random_uuid(), branch_id, action, category, subject_id, occurred_at FROM audit_events WHERE id = 4`,
+		"last batch's event count": "UPDATE audit_batches SET event_count = 1e9 WHERE batch_number = 3",
+		"last batch's number":      "UPDATE audit_batches SET batch_number = 1e9 WHERE batch_number = 3",
+		"batch time":               "UPDATE audit_batches SET signed_at = signed_at - interval '1 day' WHERE batch_number = 2",
+		"removed batch":            "DELETE FROM audit_events WHERE id = 4; DELETE FROM audit_batches WHERE batch_number = 2",
+		"removed last batch":       "DELETE FROM audit_batches WHERE batch_number = 3",
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()

@@ -17,7 +17,7 @@ func (h Handler) ListAuditEvents(ctx context.Context, request api.ListAuditEvent
 	return api.ListAuditEvents200JSONResponse(page), err
 }
 
-func (h Handler) CheckAuditLog(ctx context.Context, _ api.CheckAuditLogRequestObject) (api.CheckAuditLogResponseObject, error) {
-	check, err := h.Service.CheckLog(ctx, access.GetActor(ctx))
+func (h Handler) CheckAuditLog(ctx context.Context, request api.CheckAuditLogRequestObject) (api.CheckAuditLogResponseObject, error) {
+	check, err := h.Service.CheckLog(ctx, access.GetActor(ctx), request.Params.Cursor)
 	return api.CheckAuditLog200JSONResponse(check), err
 }

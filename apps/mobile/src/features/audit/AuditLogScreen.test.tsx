@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import type { AuditEvent } from '@/api';
+import { ApiError, type AuditCheck, type AuditEvent } from '@/api';
 import { getYearPeriod } from '@/format';
 import { mockApi, renderScreen } from '@/testing';
 
@@ -48,4 +48,32 @@ test('an altered log is reported', async () => {
   await user.press(screen.getByRole('button', { name: 'Verify' }));
 
   expect(await screen.findByText('The log has been altered')).toBeOnTheScreen();
+});
+
+async function startTwoPageCheck(lastPage: AuditCheck | ApiError | Promise<never>) {
+  const progress = { verified_event_count: 30, next_cursor: 'page-2' };
+  mockApi('get', '/audit-events/check', ({ query }) =>
+    query.cursor === 'page-2' ? lastPage : { is_intact: false, event_count: 40, progress }
+  );
+  const { user } = await renderLog();
+  await user.press(screen.getByRole('button', { name: 'Verify' }));
+}
+
+test('a long check shows its progress', async () => {
+  await startTwoPageCheck(new Promise(() => undefined));
+
+  expect(await screen.findByText('75% verified')).toBeOnTheScreen();
+});
+
+test('a log is intact after its last page', async () => {
+  await startTwoPageCheck({ is_intact: true, event_count: 40 });
+
+  expect(await screen.findByText('Entries verified: 40')).toBeOnTheScreen();
+});
+
+test('an interrupted check has no result', async () => {
+  await startTwoPageCheck(new ApiError('network_error'));
+
+  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  expect(screen.getByText('Signed log')).toBeOnTheScreen();
 });

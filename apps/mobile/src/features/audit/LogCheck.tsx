@@ -9,6 +9,7 @@ import { useAuditCheck } from './queries';
 
 const tiles = {
   unchecked: { icon: ShieldCheck, tone: 'accent' },
+  running: { icon: ShieldCheck, tone: 'accent' },
   intact: { icon: ShieldCheck, tone: 'success' },
   altered: { icon: ShieldAlert, tone: 'error', titleColor: 'error' },
 } as const;
@@ -17,9 +18,10 @@ const tiles = {
 export function LogCheck() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const { mutate, isPending, data: check, error } = useAuditCheck();
+  const { mutate, isPending, data: check, error, verifiedFraction } = useAuditCheck();
   const outcome = check?.is_intact ? 'intact' : 'altered';
-  const state = check ? outcome : 'unchecked';
+  const activity = isPending ? 'running' : 'unchecked';
+  const state = check ? outcome : activity;
   return (
     <>
       <RowGroup>
@@ -28,6 +30,7 @@ export function LogCheck() {
           title={t(`audit.check.${state}.title`)}
           subtitle={t(`audit.check.${state}.message`, {
             amount: formatNumber(check?.event_count ?? 0),
+            percent: formatNumber(Math.floor(verifiedFraction * 100)),
           })}
           action={
             !check && (

@@ -1,9 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
 
 import { api, usePagedQuery, type operations } from '@/api';
-
-/** The server reads the organisation's whole log. */
-const CHECK_TIMEOUT_MS = 120_000;
 
 type AuditFilters = operations['ListAuditEvents']['parameters']['query'];
 
@@ -15,9 +13,28 @@ export function useAuditEvents(filters: AuditFilters) {
   });
 }
 
+/** Requests page after page, and returns the result of the last. */
+async function checkLog(signal: AbortSignal, onProgress: (fraction: number) => void) {
+  let cursor: string | undefined;
+  onProgress(0);
+  for (;;) {
+    const check = await api.get('/audit-events/check', { query: { cursor }, signal });
+    if (!check.progress) return check;
+    onProgress(check.progress.verified_event_count / check.event_count);
+    cursor = check.progress.next_cursor;
+  }
+}
+
 /** A mutation, so that the check runs only on request and no earlier result is reused. */
 export function useAuditCheck() {
-  return useMutation({
-    mutationFn: () => api.get('/audit-events/check', { timeoutMs: CHECK_TIMEOUT_MS }),
+  const [verifiedFraction, setVerifiedFraction] = useState(0);
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+  const mutation = useMutation({
+    mutationFn: () => {
+      controllerRef.current = new AbortController();
+      return checkLog(controllerRef.current.signal, setVerifiedFraction);
+    },
   });
+  return { ...mutation, verifiedFraction };
 }

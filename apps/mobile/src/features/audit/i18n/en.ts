@@ -20,6 +20,7 @@ export const en = {
   check: {
     action: 'Verify',
     unchecked: { title: 'Signed log', message: 'Check that no entry was altered' },
+    running: { title: 'Verifying the log', message: '{{percent}}% verified' },
     intact: { title: 'The log is intact', message: 'Entries verified: {{amount}}' },
     altered: {
       title: 'The log has been altered',

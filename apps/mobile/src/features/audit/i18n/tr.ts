@@ -28,6 +28,7 @@ export const tr: typeof en = {
   check: {
     action: 'Doğrula',
     unchecked: { title: 'İmzalı günlük', message: 'Değişmediğini kontrol edin' },
+    running: { title: 'Günlük doğrulanıyor', message: '%{{percent}} tamamlandı' },
     intact: { title: 'Günlük değişmemiş', message: '{{amount}} işlem doğrulandı' },
     altered: {
       title: 'Günlük değiştirilmiş',
