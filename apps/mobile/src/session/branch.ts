@@ -1,5 +1,8 @@
+import { useState } from 'react';
+
 import type { Branch } from '@/api';
 import type { Option } from '@/components';
+import { useTranslation } from '@/i18n';
 import { createPreferenceStore } from '@/storage';
 
 import { useProfile } from './profile';
@@ -23,4 +26,28 @@ export function useActiveBranch(): Branch {
 
 export function useBranchOptions(): Option<string>[] {
   return useProfile().branches.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+/** Returns what a control for `branchId` shows. It is hidden while the only branch is selected. */
+export function useBranchControl(branchId: string) {
+  const { t } = useTranslation();
+  const options = useBranchOptions();
+  const branchName = options.find(({ value }) => value === branchId)?.label;
+  return {
+    options,
+    branchName,
+    isVisible: options.length > 1 || branchName === undefined,
+    accessError: branchName === undefined ? t('team.branch.accessRevoked') : undefined,
+  };
+}
+
+/** Returns the previous active branch if the user lost access to it after the caller mounted. */
+export function useRevokedBranch(): Branch | undefined {
+  const { branches } = useProfile();
+  const activeBranch = useActiveBranch();
+  const [previousBranch, setPreviousBranch] = useState(activeBranch);
+
+  if (!branches.some(({ id }) => id === previousBranch.id)) return previousBranch;
+  if (previousBranch.id !== activeBranch.id) setPreviousBranch(activeBranch);
+  return undefined;
 }

@@ -1,4 +1,10 @@
-export { selectBranch, useActiveBranch, useBranchOptions } from './branch';
+export {
+  selectBranch,
+  useActiveBranch,
+  useBranchControl,
+  useBranchOptions,
+  useRevokedBranch,
+} from './branch';
 export * from './BranchChip';
 export * from './BranchField';
 export * from './BranchSearchInput';

@@ -80,7 +80,7 @@ export async function signOut(): Promise<void> {
 }
 
 /** Fetches the profile again, so that a changed role or branch list takes effect. */
-export async function refreshProfile(signal: AbortSignal): Promise<Profile> {
+export async function refreshProfile(signal?: AbortSignal): Promise<Profile> {
   const profile = await api.get('/me', { signal });
   const { session } = useSessionStore.getState();
   if (session?.profile.id === profile.id) {

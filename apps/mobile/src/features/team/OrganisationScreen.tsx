@@ -8,7 +8,7 @@ import { FormScreen, SelectField, TextField, useSchemaForm } from '@/forms';
 import { useTranslation } from '@/i18n';
 import { useProfile } from '@/session';
 
-import { organisationSchema, SECTORS } from './schema';
+import { organisationSchema, sectors } from './schema';
 
 export function OrganisationScreen() {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function OrganisationScreen() {
         name="sector"
         label={t('team.organisation.sector')}
         hint={sector === 'lodging' ? t('team.organisation.lodgingHint') : undefined}
-        options={SECTORS.map((value) => ({ value, label: t(`team.sectors.${value}`) }))}
+        options={sectors.map((value) => ({ value, label: t(`team.sectors.${value}`) }))}
       />
       <TextField
         control={control}

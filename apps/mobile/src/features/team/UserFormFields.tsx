@@ -5,7 +5,7 @@ import { PhoneField, SegmentedField, TextField, type SchemaForm } from '@/forms'
 import { useTranslation } from '@/i18n';
 import { useProfile } from '@/session';
 
-import { ROLES, type userSchema } from './schema';
+import { roles, type userSchema } from './schema';
 
 type ControlProps = Pick<SchemaForm<typeof userSchema>, 'control'>;
 
@@ -36,7 +36,7 @@ export function UserFormFields({
         name="fields.role"
         label={t('team.user.role')}
         hint={t(`team.user.roleHints.${role}`)}
-        options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
+        options={roles.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
       />
       <BranchesField control={control} />
     </>

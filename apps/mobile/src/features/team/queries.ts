@@ -10,11 +10,15 @@ export function useUsers() {
   });
 }
 
+/** Lists the current device first. */
 export function useDevices() {
   return useQuery({
     queryKey: ['devices'],
     queryFn: ({ signal }) => api.get('/devices', { signal }),
-    select: ({ items }) => items,
+    select: ({ items }) => [
+      ...items.filter((device) => device.is_current),
+      ...items.filter((device) => !device.is_current),
+    ],
   });
 }
 

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import type { Role, Sector } from '@/api';
 import { createMessage, createTextSchema, phoneSchema, taxIdSchema } from '@/forms';
 
-export const ROLES = ['staff', 'manager'] as const satisfies Role[];
+export const roles = ['staff', 'manager'] as const satisfies Role[];
 
-export const SECTORS = [
+export const sectors = [
   'jewellery',
   'real_estate',
   'car_rental',
@@ -18,7 +18,7 @@ export const SECTORS = [
 
 export const organisationSchema = z.object({
   name: createTextSchema(200),
-  sector: z.enum(SECTORS),
+  sector: z.enum(sectors),
   tax_id: taxIdSchema,
   tax_office: createTextSchema(100),
   address: createTextSchema(300),
@@ -32,7 +32,7 @@ export const userSchema = z.object({
   fields: z.object({
     name: createTextSchema(100),
     phone: phoneSchema,
-    role: z.enum(ROLES),
+    role: z.enum(roles),
     branch_ids: z.array(z.string()).min(1, createMessage('team.user.branchRequired')),
   }),
 });

@@ -146,6 +146,6 @@ test('explains why the last manager cannot become staff', async () => {
   await user.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
-    /One manager must work in every branch/
+    /one manager needs access to all branches/
   );
 });

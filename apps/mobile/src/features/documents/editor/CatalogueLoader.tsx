@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { QueryFallback, StackScreen } from '@/components';
 import { useProducts } from '@/features/stock';
@@ -14,7 +14,9 @@ interface CatalogueLoaderProps {
 
 /** Loads the products and today's rates before an editor mounts. */
 export function CatalogueLoader({ title, children }: CatalogueLoaderProps) {
-  const productsQuery = useProducts(useActiveBranch().id);
+  // A new query key has no data at first, which would unmount the editor and reset its form.
+  const [branchId] = useState(useActiveBranch().id);
+  const productsQuery = useProducts(branchId);
   const ratesQuery = useDayRates();
   const products = useCurrentData(productsQuery);
   const rates = useCurrentData(ratesQuery);

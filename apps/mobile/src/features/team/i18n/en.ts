@@ -28,6 +28,7 @@ export const en = {
     editTitle: 'Edit branch',
     name: 'Branch name',
     hint: 'Choose who works in this branch under Users.',
+    accessRevoked: 'You no longer have access to that branch.',
     noStaff: 'Managers only',
     staffCount_one: '{{count}} staff member',
     staffCount_other: '{{count}} staff members',
@@ -92,6 +93,7 @@ export const en = {
     sms: { title: 'Connect your SMS account', message: 'Optional. Codes go out in your name.' },
   },
   errors: {
-    last_manager: 'One manager must work in every branch. Give another user that access first.',
+    last_manager:
+      'At least one manager needs access to all branches. Give another user that access first.',
   },
 };

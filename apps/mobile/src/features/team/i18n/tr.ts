@@ -30,6 +30,7 @@ export const tr: typeof en = {
     editTitle: 'Şubeyi düzenle',
     name: 'Şube adı',
     hint: 'Bu şubede kimlerin çalıştığını Kullanıcılar’dan seçin.',
+    accessRevoked: 'Önceki şubeye artık erişiminiz yok.',
     noStaff: 'Yalnızca yöneticiler',
     staffCount_one: '{{count}} personel',
     staffCount_other: '{{count}} personel',
