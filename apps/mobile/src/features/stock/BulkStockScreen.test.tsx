@@ -1,8 +1,18 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { ApiError, type Product } from '@/api';
 import { playHaptic } from '@/feedback';
-import { buildProduct, mainBranch, mockApi, renderScreen, setOnline } from '@/testing';
+import { refreshProfile } from '@/session/session';
+import {
+  advanceTime,
+  buildProduct,
+  mainBranch,
+  managerProfile,
+  mockApi,
+  renderScreen,
+  secondBranch,
+  setOnline,
+} from '@/testing';
 
 import { BulkStockRow } from './BulkStockRow';
 import { BulkStockEditor, BulkStockScreen } from './BulkStockScreen';
@@ -109,6 +119,16 @@ test('repeats a failed save with the same batch ID and rows', async () => {
   await user.press(screen.getByRole('button', { name: 'Save 1 row' }));
 
   await waitFor(() => expect(requests[1]?.body).toEqual(requests[0]?.body));
+});
+
+test('names the new target branch when access to the active one is revoked', async () => {
+  await renderOutgoingRow('1');
+
+  mockApi('get', '/me', { ...managerProfile, branches: [secondBranch] });
+  await act(() => refreshProfile());
+  await advanceTime(0);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/will be saved to Kadıköy/);
 });
 
 test('needs a connection to save', async () => {

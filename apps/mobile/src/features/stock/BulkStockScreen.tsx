@@ -18,7 +18,7 @@ import {
 } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useDiscardGuard } from '@/navigation';
-import { BranchChip, useActiveBranch } from '@/session';
+import { BranchChip, useActiveBranch, useRevokedBranch } from '@/session';
 
 import { BulkStockRow } from './BulkStockRow';
 import { createBulkStockStore, MAX_ROW_COUNT, type BulkStockStore } from './bulkStockStore';
@@ -39,6 +39,7 @@ export function BulkStockEditor({
 }) {
   const { t } = useTranslation();
   const branch = useActiveBranch();
+  const revokedBranch = useRevokedBranch();
   const query = useProducts(branch.id);
   const picker = useDisclosure();
   const [store] = useState(() => createBulkStockStore(initialProductIds));
@@ -93,6 +94,15 @@ export function BulkStockEditor({
         rowIds.length > 0 && (
           <>
             <ErrorNotice error={error} />
+            {revokedBranch && (
+              <Notice
+                tone="warning"
+                message={t('stock.bulk.branchChanged', {
+                  previous: revokedBranch.name,
+                  current: branch.name,
+                })}
+              />
+            )}
             <NegativeStockNotice store={store} products={query.data} />
             <Button
               label={t('stock.bulk.save', { count: rowIds.length })}

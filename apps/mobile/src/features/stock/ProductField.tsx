@@ -6,7 +6,7 @@ import { useStringField, type FieldBinding } from '@/forms';
 import { useTranslation } from '@/i18n';
 
 import { ProductPickerSheet } from './ProductPickerSheet';
-import { useProducts } from './queries';
+import { useProductName } from './queries';
 
 interface ProductFieldProps<Values extends FieldValues, Output>
   extends FieldBinding<Values, Output>, Partial<Omit<FieldFrameProps, 'error'>> {
@@ -24,7 +24,7 @@ export function ProductField<Values extends FieldValues, Output>({
 }: ProductFieldProps<Values, Output>) {
   const { t } = useTranslation();
   const { value, error, setValue } = useStringField({ control, name });
-  const { data: products } = useProducts(branchId);
+  const productName = useProductName(value, branchId);
   const sheet = useDisclosure();
 
   return (
@@ -32,7 +32,7 @@ export function ProductField<Values extends FieldValues, Output>({
       <SelectBox
         label={t('stock.product')}
         {...frameProps}
-        text={products?.find(({ id }) => id === value)?.name}
+        text={productName}
         placeholder={t('stock.selectProduct')}
         error={error}
         onPress={sheet.open}

@@ -1,9 +1,12 @@
+import { router } from 'expo-router';
 import Gem from 'lucide-react-native/icons/gem';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Product } from '@/api';
 import {
+  Button,
   EmptyState,
   NoResultsState,
   QueryView,
@@ -44,24 +47,42 @@ export function ProductPickerSheet({
           onClose();
           onSelect(product);
         }}
+        onCreate={() => {
+          onClose();
+          router.push('/products/new');
+        }}
       />
     </Sheet>
   );
 }
 
 /** Its minimum height keeps the sheet from jumping as the results change. */
-function ProductSearch({ branchId, selectedId, onSelect }: ProductSearchProps) {
+function ProductSearch({
+  branchId,
+  selectedId,
+  onSelect,
+  onCreate,
+}: ProductSearchProps & { readonly onCreate: () => void }) {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const [search, setSearch] = useState('');
   const query = useProducts(branchId);
   const starterCatalogueAction = useStarterCatalogueAction();
+  const newAction = { label: t('stock.newProduct'), icon: Plus, onPress: onCreate };
 
   function renderResults(products: readonly Product[]) {
     const matches = products.filter(
       (product) => !product.is_archived && matchesSearch(product.name, search)
     );
-    if (matches.length === 0 && search !== '') return <NoResultsState />;
+    if (matches.length === 0 && search !== '') {
+      // The button comes first, because the keyboard is open.
+      return (
+        <>
+          <Button {...newAction} variant="dashed" />
+          <NoResultsState />
+        </>
+      );
+    }
     if (matches.length === 0) {
       return (
         <EmptyState
@@ -69,6 +90,7 @@ function ProductSearch({ branchId, selectedId, onSelect }: ProductSearchProps) {
           title={t('stock.empty.title')}
           message={t('stock.empty.message')}
           action={starterCatalogueAction}
+          secondaryAction={newAction}
         />
       );
     }

@@ -1,7 +1,6 @@
 import Big from 'big.js';
 import { router } from 'expo-router';
 import Gem from 'lucide-react-native/icons/gem';
-import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
@@ -12,6 +11,7 @@ import { useTranslation } from '@/i18n';
 import { BranchSearchInput, useActiveBranch } from '@/session';
 
 import { ProductRow } from './ProductRow';
+import { PureStockCard } from './PureStockCard';
 import { useProducts, useStarterCatalogueAction } from './queries';
 
 const sections = ['negative', 'inStock', 'outOfStock', 'archived'] as const;
@@ -38,16 +38,7 @@ export function ProductsScreen() {
     <StackScreen
       title={t('stock.title')}
       layout="fill"
-      actions={
-        <>
-          <IconButton
-            icon={Layers}
-            label={t('stock.bulk.title')}
-            onPress={() => router.push('/bulk-stock')}
-          />
-          <IconButton {...newAction} variant="primary" />
-        </>
-      }
+      actions={<IconButton {...newAction} variant="primary" />}
       toolbar={<BranchSearchInput placeholder={t('stock.search')} onSearch={setSearch} />}>
       <PagedList
         query={query}
@@ -56,6 +47,9 @@ export function ProductsScreen() {
           sections.flatMap((section) =>
             matches.filter((product) => getSection(product) === section)
           )
+        }
+        header={
+          search === '' && matches && matches.length > 0 && <PureStockCard products={matches} />
         }
         getSectionLabel={(product) => t(`stock.sections.${getSection(product)}`)}
         renderRow={(product) => (

@@ -1,4 +1,4 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
 import { api, getItemById, persistedQueryOptions, queryClient, usePagedQuery } from '@/api';
 import type { ButtonProps } from '@/components';
@@ -23,6 +23,15 @@ export function useProduct(id: string, branchId: string) {
     ...createCatalogueOptions(branchId),
     select: (products) => getItemById(products, id),
   });
+}
+
+/** Keeps the name while the catalogue of another `branchId` loads. */
+export function useProductName(id: string, branchId: string): string | undefined {
+  const query = useQuery({
+    ...createCatalogueOptions(branchId),
+    placeholderData: keepPreviousData,
+  });
+  return query.data?.find((product) => product.id === id)?.name;
 }
 
 export function useStockMoves(id: string, branchId: string) {

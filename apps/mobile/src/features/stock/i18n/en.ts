@@ -3,6 +3,8 @@ export const en = {
   product: 'Product',
   stock: 'Stock',
   branchStock: 'Stock in {{branch}}',
+  pureGold: 'Pure gold in stock',
+  pureSilver: 'Pure silver {{weight}}',
   newProduct: 'New product',
   editProduct: 'Edit product',
   selectProduct: 'Select a product',
@@ -86,6 +88,8 @@ export const en = {
     addRow: 'Add row',
     removeRow: 'Remove {{name}}',
     rowLimit: 'One save holds at most {{limit}} rows.',
+    branchChanged:
+      'You no longer have access to {{previous}}. These rows will be saved to {{current}}.',
     direction: 'In or out',
     quantity: 'Quantity',
     preview: '{{label}}: from {{current}} to {{resulting}}',

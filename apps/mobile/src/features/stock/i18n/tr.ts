@@ -5,6 +5,8 @@ export const tr: typeof en = {
   product: 'Ürün',
   stock: 'Stok',
   branchStock: '{{branch}} stoku',
+  pureGold: 'Stoktaki has altın',
+  pureSilver: 'Has gümüş {{weight}}',
   newProduct: 'Yeni ürün',
   editProduct: 'Ürünü düzenle',
   selectProduct: 'Ürün seçin',
@@ -89,6 +91,8 @@ export const tr: typeof en = {
     addRow: 'Satır ekle',
     removeRow: '{{name}} satırını kaldır',
     rowLimit: 'Tek seferde en fazla {{limit}} satır kaydedilir.',
+    branchChanged:
+      '{{previous}} şubesine artık erişiminiz yok. Bu satırlar {{current}} şubesine kaydedilecek.',
     direction: 'Giriş veya çıkış',
     quantity: 'Miktar',
     preview: '{{label}}: önce {{current}}, sonra {{resulting}}',
