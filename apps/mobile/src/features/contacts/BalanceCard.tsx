@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Button, Card, Tag, Text } from '@/components';
+import { Button, GradientCard, Text } from '@/components';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
 
 import { entryIcons, transactionKinds } from './accountEntries';
 import { describeBalance } from './balance';
 
-const sideTones = { debtor: 'warning', creditor: 'accent', settled: 'neutral' } as const;
+const sideColors = { debtor: 'warning', creditor: 'accent', settled: 'textSecondary' } as const;
 
 interface BalanceCardProps {
   readonly contactId: string;
@@ -22,32 +22,31 @@ export function BalanceCard({ contactId, balance }: BalanceCardProps) {
   const description = balance === undefined ? undefined : describeBalance(balance);
 
   return (
-    <Card>
+    <GradientCard material="touchstone" className="gap-3 border border-border">
       <View>
-        <View className="min-h-6 flex-row items-center justify-between gap-2">
+        <View className="flex-row items-center justify-between gap-2">
           <Text variant="caption" color="textSecondary">
             {t('contacts.balance')}
           </Text>
           {description && (
-            <Tag
-              label={t(`contacts.balanceSides.${description.side}`)}
-              tone={sideTones[description.side]}
-            />
+            <Text variant="caption" weight="medium" color={sideColors[description.side]}>
+              {t(`contacts.balanceSides.${description.side}`)}
+            </Text>
           )}
         </View>
         <Text variant="title" color={description ? 'textPrimary' : 'textTertiary'}>
           {description ? formatMoney(description.amount) : '—'}
         </Text>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {transactionKinds.map((kind) => (
           <Button
             key={kind}
             label={t(`contacts.transaction.actions.${kind}`)}
             icon={entryIcons[kind]}
-            variant="secondary"
+            variant="raised"
             size="small"
-            className="flex-1"
+            className="min-w-[45%] grow"
             onPress={() =>
               router.push({
                 pathname: '/contacts/[id]/transaction',
@@ -57,6 +56,6 @@ export function BalanceCard({ contactId, balance }: BalanceCardProps) {
           />
         ))}
       </View>
-    </Card>
+    </GradientCard>
   );
 }

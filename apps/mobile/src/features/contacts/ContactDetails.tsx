@@ -2,10 +2,19 @@ import Copy from 'lucide-react-native/icons/copy';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import Trash from 'lucide-react-native/icons/trash';
+import type { ComponentProps } from 'react';
 import { Linking } from 'react-native';
 
 import { api, invalidateResources, type Contact } from '@/api';
-import { Button, Icon, RowGroup, Section, ValueRow } from '@/components';
+import {
+  Button,
+  Icon,
+  LabeledValue,
+  Pressable,
+  RowGroup,
+  Section,
+  type Action,
+} from '@/components';
 import { IdentificationSections } from '@/features/compliance';
 import { copyText, requestConfirmation, showToast } from '@/feedback';
 import { formatPhone } from '@/format';
@@ -18,8 +27,8 @@ import { RegistrationCheck } from './RegistrationCheck';
 export function ContactDetails({ contact }: { readonly contact: Contact }) {
   const { t } = useTranslation();
   const isManager = useIsManager();
-  const { phone, email } = contact;
-  const iconProps = { size: 16, color: 'accent' } as const;
+  const { phone, email, tax_office: taxOffice } = contact;
+  const address = [contact.address, contact.district, contact.city].filter(Boolean).join(', ');
   const leaveScreen = useLeaveScreen();
 
   async function deleteContact() {
@@ -42,35 +51,44 @@ export function ContactDetails({ contact }: { readonly contact: Contact }) {
   return (
     <>
       <RowGroup>
-        <ValueRow
+        <ActionableValue
           label={t('contacts.fields.taxId')}
           value={contact.tax_id}
           isMonospaced
-          trailing={<Icon icon={Copy} {...iconProps} />}
+          icon={Copy}
           onPress={() => copyText(contact.tax_id)}
         />
-        <ValueRow label={t('contacts.fields.taxOffice')} value={contact.tax_office} />
+        {taxOffice !== undefined && (
+          <LabeledValue
+            label={t('contacts.fields.taxOffice')}
+            value={taxOffice}
+            className="px-4 py-2.5"
+          />
+        )}
         {phone !== undefined && (
-          <ValueRow
+          <ActionableValue
             label={t('contacts.fields.phone')}
             value={formatPhone(phone)}
             isMonospaced
-            trailing={<Icon icon={Phone} {...iconProps} />}
+            icon={Phone}
             onPress={() => Linking.openURL(`tel:${phone}`)}
           />
         )}
         {email !== undefined && (
-          <ValueRow
+          <ActionableValue
             label={t('contacts.fields.email')}
             value={email}
-            trailing={<Icon icon={Mail} {...iconProps} />}
+            icon={Mail}
             onPress={() => Linking.openURL(`mailto:${email}`)}
           />
         )}
-        <ValueRow
-          label={t('contacts.fields.address')}
-          value={[contact.address, contact.district, contact.city].filter(Boolean).join(', ')}
-        />
+        {address !== '' && (
+          <LabeledValue
+            label={t('contacts.fields.address')}
+            value={address}
+            className="px-4 py-2.5"
+          />
+        )}
       </RowGroup>
       <IdentificationSections contactId={contact.id} />
       <Section label={t('contacts.registration.title')}>
@@ -87,5 +105,21 @@ export function ContactDetails({ contact }: { readonly contact: Contact }) {
         />
       )}
     </>
+  );
+}
+
+function ActionableValue({
+  icon,
+  onPress,
+  ...valueProps
+}: Required<Action> & ComponentProps<typeof LabeledValue>) {
+  return (
+    <Pressable
+      aria-label={`${valueProps.label}: ${valueProps.value}`}
+      onPress={onPress}
+      className="flex-row items-center gap-3 px-4 py-2.5">
+      <LabeledValue {...valueProps} className="flex-1" />
+      <Icon icon={icon} size={18} color="accent" />
+    </Pressable>
   );
 }

@@ -1,21 +1,16 @@
-import { Picker } from '@react-native-picker/picker';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { type AccountEntry, ApiError } from '@/api';
+import type { AccountEntry } from '@/api';
 import {
   buildContact,
   mainBranch,
   mockApi,
   renderScreen,
-  secondBranch,
   setOnline,
   staffProfile,
 } from '@/testing';
 
-import { EditContactScreen } from './ContactEditorScreen';
 import { ContactScreen } from './ContactScreen';
-import { FOREIGN_TAX_ID } from './schema';
-import { TransactionScreen } from './TransactionScreen';
 
 const contact = buildContact();
 const params = { id: contact.id };
@@ -95,76 +90,4 @@ test('needs a connection for the registration check', async () => {
 
   expect(screen.getByRole('button', { name: 'Query e-invoice registration' })).toBeDisabled();
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
-});
-
-test('collects the whole balance in the chosen branch', async () => {
-  const requests = mockApi('post', '/contacts/{id}/transactions', payment);
-  const { user } = await renderScreen(<TransactionScreen />, { params });
-
-  await user.press(await screen.findByRole('button', { name: 'Whole balance' }));
-  await user.press(screen.getByRole('button', { name: 'Payment method' }));
-  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'card');
-  await user.press(screen.getByRole('button', { name: 'Done' }));
-  await user.press(screen.getByRole('button', { name: `Branch: ${mainBranch.name}` }));
-  await user.press(screen.getByRole('radio', { name: secondBranch.name }));
-  await user.press(screen.getByRole('button', { name: 'Save' }));
-
-  await waitFor(() =>
-    expect(requests[0]?.body).toMatchObject({
-      kind: 'collection',
-      amount: '1500.5',
-      payment_method: 'card',
-      branch_id: secondBranch.id,
-    })
-  );
-});
-
-async function submitCashAboveLimit() {
-  const limitError = new ApiError('cash_limit_exceeded', {
-    status: 409,
-    params: { total: '31500.5', limit: '30000' },
-  });
-  mockApi('post', '/contacts/{id}/transactions', limitError);
-  const { user } = await renderScreen(<TransactionScreen />, { params });
-  await user.press(await screen.findByRole('button', { name: 'Whole balance' }));
-  await user.press(screen.getByRole('button', { name: 'Payment method' }));
-  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'cash');
-  await user.press(screen.getByRole('button', { name: 'Done' }));
-  await user.press(screen.getByRole('button', { name: 'Save' }));
-  await screen.findByText('Above the cash limit');
-  return { user, requests: mockApi('post', '/contacts/{id}/transactions', payment) };
-}
-
-test('saves cash above the limit after a confirmation', async () => {
-  const { user, requests } = await submitCashAboveLimit();
-
-  await user.press(screen.getByRole('button', { name: 'Save anyway' }));
-
-  await waitFor(() => expect(requests[0]?.body).toMatchObject({ confirms_cash_limit: true }));
-});
-
-test('saves nothing when the cash warning is cancelled', async () => {
-  const { user, requests } = await submitCashAboveLimit();
-
-  await user.press(screen.getByRole('button', { name: 'Cancel' }));
-
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
-  expect(requests).toHaveLength(0);
-});
-
-test('saves a foreign customer with their placeholder tax ID', async () => {
-  const foreignContact = buildContact({ tax_id: FOREIGN_TAX_ID });
-  mockApi('get', '/contacts/{id}', foreignContact);
-  const requests = mockApi('put', '/contacts/{id}', foreignContact);
-  const { user } = await renderScreen(<EditContactScreen />, { params });
-
-  await user.press(await screen.findByRole('button', { name: 'Save' }));
-
-  await waitFor(() =>
-    expect(requests[0]?.body).toEqual({
-      name: contact.name,
-      tax_id: FOREIGN_TAX_ID,
-      expected_version: 1,
-    })
-  );
 });

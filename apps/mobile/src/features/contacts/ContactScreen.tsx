@@ -1,15 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { hasErrorCode, type AccountEntry, type Contact } from '@/api';
+import { hasErrorCode, type Contact } from '@/api';
 import {
   Avatar,
   IconButton,
-  PagedList,
   QueryFallback,
   SegmentedControl,
   StackScreen,
@@ -17,14 +15,11 @@ import {
   Text,
 } from '@/components';
 import { IdentificationTag } from '@/features/compliance';
-import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
 
-import { AccountEntryRow } from './AccountEntryRow';
-import { AccountEntrySheet } from './AccountEntrySheet';
-import { BalanceCard } from './BalanceCard';
 import { ContactDetails } from './ContactDetails';
-import { useAccountEntries, useBalance, useContact } from './queries';
+import { CurrentAccount } from './CurrentAccount';
+import { useContact } from './queries';
 import { TaxIdText } from './TaxIdText';
 
 const tabs = ['account', 'details'] as const;
@@ -42,6 +37,18 @@ export function ContactScreen() {
       </StackScreen>
     );
   }
+
+  const header = (
+    <View className="gap-4">
+      <ContactHeading contact={contact} />
+      <SegmentedControl
+        accessibilityLabel={t('contacts.contact')}
+        options={tabs.map((value) => ({ value, label: t(`contacts.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </View>
+  );
 
   return (
     <StackScreen
@@ -67,22 +74,14 @@ export function ContactScreen() {
         </>
       }
       layout={tab === 'account' ? 'fill' : 'scroll'}
-      onRefresh={query.refetch}
-      toolbar={
-        <>
-          <ContactHeading contact={contact} />
-          <SegmentedControl
-            accessibilityLabel={t('contacts.contact')}
-            options={tabs.map((value) => ({ value, label: t(`contacts.tabs.${value}`) }))}
-            value={tab}
-            onChange={setTab}
-          />
-        </>
-      }>
+      onRefresh={query.refetch}>
       {tab === 'account' ? (
-        <CurrentAccount contactId={contact.id} />
+        <CurrentAccount contactId={contact.id} header={header} />
       ) : (
-        <ContactDetails contact={contact} />
+        <>
+          <View className="mt-0.5">{header}</View>
+          <ContactDetails contact={contact} />
+        </>
       )}
     </StackScreen>
   );
@@ -92,14 +91,14 @@ function ContactHeading({ contact }: { readonly contact: Contact }) {
   const { t } = useTranslation();
 
   return (
-    <View className="mb-2 flex-row items-center gap-3">
+    <View className="flex-row items-center gap-3">
       <Avatar name={contact.name} size="large" />
       <View className="flex-1 gap-0.5">
         <Text role="heading" variant="subheading">
           {contact.name}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-2">
-          <TaxIdText taxId={contact.tax_id} />
+        <TaxIdText taxId={contact.tax_id} />
+        <View className="mt-1 flex-row flex-wrap gap-2">
           <IdentificationTag contactId={contact.id} />
           {contact.einvoice_registered && (
             <Tag label={t('contacts.registration.tag')} tone="success" />
@@ -107,36 +106,5 @@ function ContactHeading({ contact }: { readonly contact: Contact }) {
         </View>
       </View>
     </View>
-  );
-}
-
-function CurrentAccount({ contactId }: { readonly contactId: string }) {
-  const { t } = useTranslation();
-  const { formatDay } = useFormatter();
-  const entries = useAccountEntries(contactId);
-  const balance = useBalance(contactId);
-  const [openEntry, setOpenEntry] = useState<AccountEntry>();
-
-  return (
-    <>
-      <PagedList
-        query={{
-          ...entries,
-          error: entries.error ?? balance.error,
-          refetch: () => Promise.all([entries.refetch(), balance.refetch()]),
-        }}
-        items={entries.data}
-        header={<BalanceCard contactId={contactId} balance={balance.data} />}
-        getSectionLabel={(entry) => formatDay(entry.created_at)}
-        renderRow={(entry) => <AccountEntryRow entry={entry} onPress={() => setOpenEntry(entry)} />}
-        emptyState={{
-          icon: ReceiptText,
-          tone: 'neutral',
-          title: t('contacts.account.emptyTitle'),
-          message: t('contacts.account.emptyMessage'),
-        }}
-      />
-      <AccountEntrySheet entry={openEntry} onClose={() => setOpenEntry(undefined)} />
-    </>
   );
 }

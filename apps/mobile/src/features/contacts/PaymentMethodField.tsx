@@ -11,7 +11,7 @@ export const paymentMethodSchema = requiredSchema.pipe(z.enum(paymentMethods));
 
 /** Pairs with `paymentMethodSchema`. */
 export function PaymentMethodField<Values extends FieldValues, Output>(
-  binding: FieldBinding<Values, Output>
+  props: FieldBinding<Values, Output> & { readonly className?: string }
 ) {
   const { t } = useTranslation();
   const options = paymentMethods.map((value) => ({
@@ -19,5 +19,5 @@ export function PaymentMethodField<Values extends FieldValues, Output>(
     label: t(`contacts.paymentMethods.${value}`),
   }));
 
-  return <PickerField {...binding} label={t('contacts.paymentMethod')} options={options} />;
+  return <PickerField {...props} label={t('contacts.paymentMethod')} options={options} />;
 }

@@ -90,7 +90,7 @@ export const en = {
   },
   verification: {
     create: 'Create contact',
-    createHint: 'Uses the name, ID, phone and address on this record',
+    createHint: 'From the details on this record',
     open: 'Open contact',
     openHint: 'Balance, documents and payments',
   },

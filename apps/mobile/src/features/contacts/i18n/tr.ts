@@ -92,7 +92,7 @@ export const tr: typeof en = {
   },
   verification: {
     create: 'Cari oluştur',
-    createHint: 'Bu kayıttaki ad, TCKN, telefon ve adresle',
+    createHint: 'Bu kayıttaki bilgilerle',
     open: 'Cariyi aç',
     openHint: 'Bakiye, belgeler ve ödemeler',
   },
