@@ -88,7 +88,7 @@ export function cacheSavedDocument(saved: Document): void {
   invalidateDocuments();
 }
 
-/** Withholds cached data during the first refetch, for a form that reads its initial values once. */
+/** Returns undefined until the first refetch ends, for a form that reads its initial values once. */
 export function useCurrentData<Data>({ data, isFetching }: UseQueryResult<Data>): Data | undefined {
   const [isCurrent, setIsCurrent] = useState(false);
   if (!isCurrent && !isFetching) setIsCurrent(true);

@@ -10,6 +10,7 @@ import { useActiveBranch } from '@/session';
 
 import type { Catalogue } from '../editor/initialValues';
 import { formatInput } from '../editor/lineValues';
+import { useColumnClassName } from '../editor/useColumnClassName';
 import { findPureRate } from '../rates';
 import type { BulkForm } from './bulkSchema';
 
@@ -21,6 +22,7 @@ interface BatchFieldsProps {
 /** The product, rate and payment method that all rows share. */
 export function BatchFields({ form, catalogue: { products, rates } }: BatchFieldsProps) {
   const { t } = useTranslation();
+  const columnClassName = useColumnClassName();
   const { control } = form;
   const branchId = useActiveBranch().id;
   const productId = useWatch({ control, name: 'product_id' });
@@ -42,17 +44,15 @@ export function BatchFields({ form, catalogue: { products, rates } }: BatchField
         hint={t('documents.bulk.productHint')}
         onSelect={applyDayRate}
       />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-4">
         <DecimalField
           control={control}
           name="pure_rate"
           label={t('documents.line.pureRate')}
           prefix="₺"
-          className="flex-1"
+          className={columnClassName}
         />
-        <View className="flex-1">
-          <PaymentMethodField control={control} name="payment_method" />
-        </View>
+        <PaymentMethodField control={control} name="payment_method" className={columnClassName} />
       </View>
     </>
   );

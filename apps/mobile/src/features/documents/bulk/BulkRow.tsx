@@ -1,12 +1,14 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Store from 'lucide-react-native/icons/store';
 import X from 'lucide-react-native/icons/x';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Card, IconButton, SelectBox } from '@/components';
+import { Card, Chip, IconButton, Notice, SelectBox, Tag, Text } from '@/components';
 import { useContact } from '@/features/contacts';
 import { DecimalField, useStringField } from '@/forms';
 import { useTranslation } from '@/i18n';
-import { useBranchOptions } from '@/session';
+import { useBranchControl } from '@/session';
 
 import type { BulkForm } from './bulkSchema';
 
@@ -29,53 +31,68 @@ export function BulkRow({
   onRemove,
 }: BulkRowProps) {
   const { t } = useTranslation();
-  const branchOptions = useBranchOptions();
   const buyer = useStringField({ control, name: `rows.${index}.contact_id` });
   const branchId = useWatch({ control, name: `rows.${index}.branch_id` });
+  const branch = useBranchControl(branchId);
+  const branchName = branch.branchName ?? t('common.select');
   const { data: contact, isLoading } = useContact(buyer.value);
   const number = index + 1;
 
   return (
     <Card>
-      <SelectBox
-        label={t('documents.bulk.buyer', { number })}
-        text={contact?.name}
-        placeholder={t(isLoading ? 'common.loading' : 'contacts.select')}
-        hint={
-          buyer.value === '' && senderName !== ''
-            ? t('documents.bulk.sender', { name: senderName })
-            : undefined
-        }
-        error={buyer.error}
-        onPress={onPressBuyer}
-      />
-      <View className="flex-row gap-2">
+      <View className="-my-2.5 min-h-11 flex-row items-center gap-1">
+        <Text weight="medium" className="grow">
+          {t('documents.bulk.row', { number })}
+        </Text>
+        {branch.isVisible && (
+          <View className="shrink">
+            {isFromMovement ? (
+              <Tag label={branchName} icon={Store} />
+            ) : (
+              <Chip
+                label={branchName}
+                accessibilityLabel={t('common.branchChip', { name: branchName })}
+                icon={Store}
+                trailingIcon={ChevronDown}
+                onPress={() => onPressBranch(branchId)}
+              />
+            )}
+          </View>
+        )}
+        {onRemove && (
+          <IconButton
+            icon={X}
+            variant="subtle"
+            label={t('documents.bulk.removeRow', { number })}
+            onPress={onRemove}
+            className="-mr-3"
+          />
+        )}
+      </View>
+      {branch.accessError !== undefined && <Notice tone="error" message={branch.accessError} />}
+      <View className="gap-2">
+        {buyer.value === '' && senderName !== '' && (
+          <Text variant="caption" color="textSecondary">
+            {t('documents.bulk.sender', { name: senderName })}
+          </Text>
+        )}
+        <SelectBox
+          label={t('documents.bulk.buyer', { number })}
+          isLabelHidden
+          text={contact?.name}
+          placeholder={t(isLoading ? 'common.loading' : 'documents.bulk.selectBuyer')}
+          error={buyer.error}
+          onPress={onPressBuyer}
+        />
         <DecimalField
           control={control}
           name={`rows.${index}.amount`}
           label={t('documents.line.amount')}
+          isLabelHidden
+          placeholder={t('documents.line.amount')}
           prefix="₺"
-          className="flex-1"
         />
-        {branchOptions.length > 1 && (
-          <SelectBox
-            label={t('common.branch')}
-            text={branchOptions.find(({ value }) => value === branchId)?.label}
-            isDisabled={isFromMovement}
-            className="flex-1"
-            onPress={() => onPressBranch(branchId)}
-          />
-        )}
       </View>
-      {onRemove && (
-        <IconButton
-          icon={X}
-          variant="subtle"
-          label={t('documents.bulk.removeRow', { number })}
-          onPress={onRemove}
-          className="absolute right-1 top-0"
-        />
-      )}
     </Card>
   );
 }

@@ -1,17 +1,16 @@
 import { useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { Notice, Text } from '@/components';
-import { parseDecimal, useFormatter } from '@/format';
+import { Notice } from '@/components';
+import { parseDecimal } from '@/format';
 import { useTranslation } from '@/i18n';
 
+import { TotalLine } from '../cards/TotalLine';
 import { sumDecimals } from '../gold';
 import type { BulkForm } from './bulkSchema';
 
 /** The row count and total. It also names the first invalid row, which may be out of view. */
 export function BulkSummary({ control }: Pick<BulkForm, 'control'>) {
   const { t, language } = useTranslation();
-  const { formatMoney } = useFormatter();
   const amounts = useWatch({
     control,
     name: 'rows',
@@ -28,12 +27,10 @@ export function BulkSummary({ control }: Pick<BulkForm, 'control'>) {
           message={t('documents.bulk.invalidRow', { number: invalidIndex + 1 })}
         />
       )}
-      <View accessible className="flex-row items-center justify-between gap-3">
-        <Text color="textSecondary">{t('documents.bulk.rowCount', { count: amounts.length })}</Text>
-        <Text variant="subheading">
-          {formatMoney(sumDecimals(amounts.map((amount) => parseDecimal(amount, language) ?? 0)))}
-        </Text>
-      </View>
+      <TotalLine
+        label={t('documents.bulk.rowCount', { count: amounts.length })}
+        amount={sumDecimals(amounts.map((amount) => parseDecimal(amount, language) ?? 0))}
+      />
     </>
   );
 }

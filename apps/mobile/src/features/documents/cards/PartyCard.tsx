@@ -1,15 +1,16 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { PaymentMethod } from '@/api';
-import { Avatar, LabeledValue, Pressable, RowGroup, Text } from '@/components';
+import { Avatar, Icon, LabeledValue, Pressable, RowGroup, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useBranchOptions } from '@/session';
 
 interface PartyCardProps {
   readonly name: string;
   readonly subtitle: string;
-  readonly tag: ReactNode;
+  readonly tag?: ReactNode;
   readonly branchId: string;
   readonly seriesPrefix: string | undefined;
   readonly paymentMethod: PaymentMethod | undefined;
@@ -40,20 +41,26 @@ export function PartyCard({
         </View>
         {tag}
       </View>
+      {onPress && <Icon icon={ChevronRight} size={18} color="textTertiary" />}
     </View>
   );
   return (
     <RowGroup>
       {onPress ? <Pressable onPress={onPress}>{party}</Pressable> : party}
-      <View className="flex-row justify-between gap-4 px-4 py-3">
-        <LabeledValue label={t('common.branch')} value={branch?.label ?? ''} className="shrink" />
+      <View className="flex-row gap-4 px-4 py-3">
+        <LabeledValue
+          label={t('common.branch')}
+          value={branch?.label ?? '—'}
+          className="shrink grow"
+        />
         {seriesPrefix !== undefined && (
-          <LabeledValue label={t('series.label')} value={seriesPrefix} />
+          <LabeledValue label={t('series.label')} value={seriesPrefix} className="grow" />
         )}
         {paymentMethod && (
           <LabeledValue
             label={t('documents.payment')}
             value={t(`contacts.paymentMethods.${paymentMethod}`)}
+            className="grow"
           />
         )}
       </View>

@@ -2,6 +2,8 @@ import type { Shipment } from '@/api';
 import { Card, LabeledValue } from '@/components';
 import { useTranslation } from '@/i18n';
 
+import { formatPlate } from '../plate';
+
 export function ShipmentCard({ shipment }: { readonly shipment: Shipment }) {
   const { t } = useTranslation();
   const { address, postal_code, district, city, driver, carrier } = shipment;
@@ -14,7 +16,7 @@ export function ShipmentCard({ shipment }: { readonly shipment: Shipment }) {
       {driver && (
         <LabeledValue
           label={t('documents.shipment.driver')}
-          value={`${driver.first_name} ${driver.last_name} · ${driver.plate}`}
+          value={`${driver.first_name} ${driver.last_name} · ${formatPlate(driver.plate)}`}
         />
       )}
       {carrier && (

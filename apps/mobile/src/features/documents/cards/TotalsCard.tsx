@@ -4,11 +4,15 @@ import { View } from 'react-native';
 import type { DocumentLine, DocumentTotals, DocumentType } from '@/api';
 import { Card, Divider, Text } from '@/components';
 import { useFormatter } from '@/format';
-import { useTranslation } from '@/i18n';
+import { useTranslation, type TranslationKey } from '@/i18n';
 
 interface TotalsProps {
   readonly lines: readonly DocumentLine[];
   readonly totals: DocumentTotals;
+}
+
+export function getTotalLabelKey({ withholding_amount }: DocumentTotals): TranslationKey {
+  return Big(withholding_amount).gt(0) ? 'documents.totals.payable' : 'documents.totals.total';
 }
 
 export function TotalsCard({
@@ -44,9 +48,7 @@ export function TotalsCard({
         <>
           <Divider />
           <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text variant="subheading">
-              {t(withholdingRate.gt(0) ? 'documents.totals.payable' : 'documents.totals.total')}
-            </Text>
+            <Text variant="subheading">{t(getTotalLabelKey(totals))}</Text>
             <Text variant="title">{formatMoney(totals.payable_amount)}</Text>
           </View>
         </>

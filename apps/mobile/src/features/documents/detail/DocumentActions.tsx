@@ -30,12 +30,12 @@ export function DocumentActions({ record }: ActionProps) {
   return (
     <>
       <ErrorNotice error={retry.error} />
-      <View className="flex-row items-end gap-2">
+      <View className="flex-row flex-wrap items-end gap-2">
         {record.is_editable && (
           <Button
             label={t('common.edit')}
             variant="secondary"
-            className="flex-1"
+            className="min-w-[45%] grow"
             onPress={() => openDraft(record.id)}
             isDisabled={retry.isPending}
           />
@@ -43,7 +43,7 @@ export function DocumentActions({ record }: ActionProps) {
         <Button
           label={t('common.retry')}
           icon={RotateCw}
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={() => retry.mutate(record)}
           isLoading={retry.isPending}
           requiresConnection
@@ -73,19 +73,19 @@ function ShareActions({ record }: ActionProps) {
     <>
       <ErrorNotice error={error} />
       {!isOnline && <NeedsConnectionHint />}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label={t('documents.email.action')}
           icon={Mail}
           variant="secondary"
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={emailSheet.open}
           isDisabled={!isOnline}
         />
         <Button
           label={t('documents.sharePdf')}
           icon={Share}
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={() => mutate()}
           isLoading={isPending}
           isDisabled={!isOnline}

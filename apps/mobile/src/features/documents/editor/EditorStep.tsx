@@ -9,9 +9,12 @@ import { NotConnectedNotice } from '@/features/integrator';
 import { useSubmit } from '@/forms';
 import { useTranslation } from '@/i18n';
 
+import { TotalLine } from '../cards/TotalLine';
 import { getRequiredInvoiceKind } from '../documentTypes';
+import { sumDecimals } from '../gold';
 import type { DocumentForm, ValidDocument } from './documentSchema';
 import { LineList } from './LineList';
+import { computeTypedAmount } from './lineValues';
 import { PartyFields } from './PartyFields';
 import type { DocumentSetup } from './setup';
 import { ShipmentFields } from './ShipmentFields';
@@ -71,18 +74,19 @@ export function EditorStep({
     <>
       <ErrorNotice error={saving.error ?? preview.error} />
       <InvalidFieldsNotice control={form.control} />
-      <View className="flex-row items-end gap-2">
+      {setup.docType !== 'dispatch' && <LinesTotal control={form.control} />}
+      <View className="flex-row flex-wrap items-end gap-2">
         <Button
           label={t('documents.saveDraft')}
           variant="secondary"
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={saving.submit}
           isLoading={saving.isSubmitting}
           requiresConnection
         />
         <Button
           label={t('documents.preview')}
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={preview.submit}
           isDisabled={saving.isSubmitting}
         />
@@ -112,5 +116,18 @@ function InvalidFieldsNotice({ control }: Pick<DocumentForm, 'control'>) {
     <Text variant="caption" color="error" className="text-center">
       {t('documents.invalidFields')}
     </Text>
+  );
+}
+
+/** Hidden for one line, whose own card shows the same amount. */
+function LinesTotal({ control }: Pick<DocumentForm, 'control'>) {
+  const { t } = useTranslation();
+  const lines = useWatch({ control, name: 'lines' });
+  if (lines.length < 2) return null;
+  return (
+    <TotalLine
+      label={t('documents.line.count', { count: lines.length })}
+      amount={sumDecimals(lines.map(computeTypedAmount))}
+    />
   );
 }

@@ -1,25 +1,27 @@
 import X from 'lucide-react-native/icons/x';
 import { useWatch } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Product } from '@/api';
 import { Card, IconButton, Text } from '@/components';
-import { ProductField, quantitySchemas } from '@/features/stock';
+import { ProductField } from '@/features/stock';
 import { useFormatter } from '@/format';
 import { DecimalField } from '@/forms';
 import { useTranslation } from '@/i18n';
 
 import { getTradeSide } from '../documentTypes';
-import { computeAmount } from '../gold';
 import { findPureRate } from '../rates';
 import type { DocumentForm } from './documentSchema';
-import { unitPriceSchema } from './lineSchema';
-import { applyProduct, applyQuantity, applyRate, applyUnitPrice } from './lineValues';
+import {
+  applyProduct,
+  applyQuantity,
+  applyRate,
+  applyUnitPrice,
+  computeTypedAmount,
+} from './lineValues';
 import type { DocumentSetup } from './setup';
 import { updateLine } from './updateLine';
-
-/** Above this text scale, a price does not fit in half the card's width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
+import { useColumnClassName } from './useColumnClassName';
 
 interface LineFieldsProps {
   readonly setup: DocumentSetup;
@@ -28,19 +30,23 @@ interface LineFieldsProps {
   readonly onRemove: (() => void) | undefined;
 }
 
-export function LineFields({ setup: { docType, rates }, form, index, onRemove }: LineFieldsProps) {
+export function LineFields({
+  setup: { docType, rates, movement },
+  form,
+  index,
+  onRemove,
+}: LineFieldsProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const columnClassName = useColumnClassName();
+  // A unit price that is derived from a movement's amount has up to 8 decimals.
+  const priceClassName = movement ? 'w-full' : columnClassName;
   const { control } = form;
-  const priceClassName = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'flex-1';
   const path = `lines.${index}` as const;
-  const [branchId, unit, quantityText, unitPriceText] = useWatch({
+  const [branchId, unit, quantity, unitPrice] = useWatch({
     control,
     name: ['branch_id', `${path}.unit`, `${path}.quantity`, `${path}.unit_price`],
   });
-  const quantity = quantitySchemas.gram.safeParse(quantityText).data;
-  const unitPrice = unitPriceSchema.safeParse(unitPriceText).data;
 
   function selectProduct(product: Product) {
     const dayRate = findPureRate(rates, getTradeSide(docType), product.metal);
@@ -112,7 +118,7 @@ export function LineFields({ setup: { docType, rates }, form, index, onRemove }:
               {t(docType === 'invoice' ? 'documents.line.amountWithVat' : 'documents.line.amount')}
             </Text>
             <Text weight="semibold">
-              {formatMoney(computeAmount(quantity ?? 0, unitPrice ?? 0))}
+              {formatMoney(computeTypedAmount({ quantity, unit_price: unitPrice }))}
             </Text>
           </View>
         </>

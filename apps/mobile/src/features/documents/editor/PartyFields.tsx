@@ -10,6 +10,7 @@ import { BranchField } from '@/session';
 
 import type { DocumentForm } from './documentSchema';
 import type { DocumentSetup } from './setup';
+import { useColumnClassName } from './useColumnClassName';
 
 const addressKeys = ['address', 'district', 'city'] as const;
 
@@ -22,6 +23,7 @@ interface PartyFieldsProps {
 export function PartyFields({ setup: { docType, movement }, form, contact }: PartyFieldsProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const columnClassName = useColumnClassName();
 
   /** Replaces only what is empty or came from the previous contact. */
   function copyDeliveryAddress(selected: Contact) {
@@ -31,6 +33,12 @@ export function PartyFields({ setup: { docType, movement }, form, contact }: Par
         form.setValue(name, selected[key] ?? '', { shouldValidate: selected[key] !== undefined });
       }
     }
+  }
+
+  function applyContact(selected: Contact) {
+    // That error described the previous contact's registration.
+    form.clearErrors('invoice_type');
+    if (docType === 'dispatch') copyDeliveryAddress(selected);
   }
 
   return (
@@ -45,20 +53,31 @@ export function PartyFields({ setup: { docType, movement }, form, contact }: Par
             .join(' · ')}
         />
       )}
-      <BranchField control={form.control} name="branch_id" isDisabled={movement !== undefined} />
       <View className="gap-2">
         <ContactField
           control={form.control}
           name="contact_id"
           label={t(`documents.types.${docType}.party`)}
           suggestion={movement?.counterparty}
-          onSelect={docType === 'dispatch' ? copyDeliveryAddress : undefined}
+          onSelect={applyContact}
         />
         {docType === 'invoice' && contact && <RegistrationCheck contact={contact} />}
       </View>
-      {docType !== 'dispatch' && (
-        <PaymentMethodField control={form.control} name="payment_method" />
-      )}
+      <View className="flex-row flex-wrap gap-x-2 gap-y-4">
+        <BranchField
+          control={form.control}
+          name="branch_id"
+          isDisabled={movement !== undefined}
+          className={columnClassName}
+        />
+        {docType !== 'dispatch' && (
+          <PaymentMethodField
+            control={form.control}
+            name="payment_method"
+            className={columnClassName}
+          />
+        )}
+      </View>
     </>
   );
 }

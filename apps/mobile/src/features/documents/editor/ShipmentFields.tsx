@@ -5,6 +5,7 @@ import { Card, Section } from '@/components';
 import { SegmentedField, TextField } from '@/forms';
 import { useTranslation } from '@/i18n';
 
+import { formatPlate } from '../plate';
 import type { DocumentForm } from './documentSchema';
 
 const transports = ['driver', 'carrier'] as const;
@@ -72,6 +73,7 @@ export function ShipmentFields({ control }: Pick<DocumentForm, 'control'>) {
               name="shipment.driver.plate"
               label={t('documents.shipment.plate')}
               autoCapitalize="characters"
+              formatText={formatPlate}
               isMonospaced
             />
           </>

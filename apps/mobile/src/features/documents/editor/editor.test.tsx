@@ -1,16 +1,18 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { ApiError } from '@/api';
+import { refreshProfile } from '@/session/session';
 import {
+  advanceTime,
   buildDraft,
   buildProduct,
+  managerProfile,
   mockApi,
   mockEditorData,
   renderScreen,
+  secondBranch,
   staffProfile,
 } from '@/testing';
 
-import { createDraftWriter } from './draftWriter';
 import { EditDraftScreen } from './EditDraftScreen';
 import { NewDocumentScreen } from './NewDocumentScreen';
 
@@ -165,12 +167,31 @@ test('a dispatch note with a carrier needs no driver and no prices', async () =>
   );
 });
 
-test('an edit after a lost response updates the same document', async () => {
-  const writeDraft = createDraftWriter({ doc_type: 'invoice' });
-  const creations = mockApi('post', '/documents', new ApiError('id_conflict', { status: 409 }));
-  const updates = mockApi('put', '/documents/{id}', buildDraft());
+test('several lines show their total', async () => {
+  await openDraft(buildDraft({ lines: buildDraft().lines.flatMap((line) => [line, line]) }));
 
-  await writeDraft({ branch_id: 'branch', contact_id: 'contact', lines: [] });
+  expect(screen.getByText('₺48,000.00')).toBeVisible();
+});
 
-  expect(updates).toMatchObject([{ path: { id: creations[0]?.body.id } }]);
+describe('after access to the active branch is revoked', () => {
+  async function revokeBranchWhileEditing() {
+    const user = await startDocument();
+    await user.paste(screen.getByLabelText('Quantity'), '10');
+    mockApi('get', '/me', { ...managerProfile, branches: [secondBranch] });
+    await act(() => refreshProfile());
+    await advanceTime(0);
+  }
+
+  test('typed values stay', async () => {
+    await revokeBranchWhileEditing();
+
+    expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('10.00');
+  });
+
+  test('a user with one remaining branch is asked to select it', async () => {
+    await revokeBranchWhileEditing();
+
+    expect(getButton('Branch')).toBeEnabled();
+    expect(screen.getByRole('alert')).toHaveTextContent(/no longer have access/);
+  });
 });

@@ -5,9 +5,9 @@ import { puritySchema, quantitySchemas } from '@/features/stock';
 import { formatDecimal } from '@/format';
 import { getTranslator } from '@/i18n';
 
-import { deriveGrams, deriveUnitPrice, RATE_SCALE } from '../gold';
+import { computeAmount, deriveGrams, deriveUnitPrice, RATE_SCALE } from '../gold';
 import { rateSchema } from '../rates';
-import type { LineValues } from './lineSchema';
+import { unitPriceSchema, type LineValues } from './lineSchema';
 
 export const emptyLine: LineValues = {
   product_id: '',
@@ -35,7 +35,18 @@ export function formatPurityInput(purity: string): string {
   return formatInput(Big(purity).times(1000), 0);
 }
 
-/** Returns the fine grams in one gram or piece, or undefined if that is zero or not known yet. */
+/** Returns zero while the quantity or the unit price is invalid. */
+export function computeTypedAmount({
+  quantity,
+  unit_price,
+}: Pick<LineValues, 'quantity' | 'unit_price'>): Big {
+  return computeAmount(
+    quantitySchemas.gram.safeParse(quantity).data ?? 0,
+    unitPriceSchema.safeParse(unit_price).data ?? 0
+  );
+}
+
+/** Returns the pure grams in one gram or piece, or undefined if that is zero or not known yet. */
 function findPureUnitWeight({ product, purity }: LineValues): Big | undefined {
   const weight = Big(puritySchema.safeParse(purity).data ?? 0).times(product?.unit_grams ?? 1);
   return weight.gt(0) ? weight : undefined;

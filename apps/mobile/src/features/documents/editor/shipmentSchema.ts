@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import type { Shipment } from '@/api';
-import { foldText } from '@/format';
 import {
   createMessage,
   createParsedSchema,
@@ -11,12 +10,8 @@ import {
   taxIdSchema,
 } from '@/forms';
 
+import { parsePlate } from '../plate';
 import { requireIf } from './lineSchema';
-
-function parsePlate(text: string): string | undefined {
-  const plate = foldText(text).replaceAll(' ', '').toUpperCase();
-  return /^(0[1-9]|[1-7]\d|8[01])[A-Z]{1,3}\d{2,5}$/.test(plate) ? plate : undefined;
-}
 
 const driverSchema = z.object({
   first_name: createTextSchema(100),

@@ -14,6 +14,7 @@ export const en = {
       issue: 'Issue invoice',
       issued: 'Invoice issued',
       empty: 'No invoices yet',
+      emptyMessage: 'Invoice a sale here, or start from a payment under Bank.',
       description: 'For a sale, as e-Invoice or e-Archive.',
     },
     expense_voucher: {
@@ -26,6 +27,7 @@ export const en = {
       issue: 'Issue voucher',
       issued: 'Expense voucher issued',
       empty: 'No expense vouchers yet',
+      emptyMessage: 'Issue one when you buy from a customer, who signs it on paper.',
       description: 'For a purchase, signed on paper.',
     },
     e_expense: {
@@ -38,6 +40,7 @@ export const en = {
       issue: 'Confirm by SMS and issue',
       issued: 'e-Expense voucher issued',
       empty: 'No e-expense vouchers yet',
+      emptyMessage: 'Issue one when you buy from a customer, who confirms it with an SMS code.',
       description: 'For a purchase, confirmed by SMS.',
     },
     dispatch: {
@@ -50,6 +53,7 @@ export const en = {
       issue: 'Issue dispatch note',
       issued: 'Dispatch note issued',
       empty: 'No dispatch notes yet',
+      emptyMessage: 'Issue one before goods leave the shop with a driver or a carrier.',
       description: 'For goods that leave the shop.',
     },
   },
@@ -97,6 +101,8 @@ export const en = {
   sharePdf: 'Share PDF',
   line: {
     section: 'Lines',
+    count_one: '{{count}} line',
+    count_other: '{{count}} lines',
     quantity: 'Quantity',
     purity: 'Purity',
     pureRate: 'Pure rate',
@@ -150,7 +156,7 @@ export const en = {
     message:
       'The bullion moves to a draft of its own, which you can issue from Documents. This invoice continues with the rest.',
     confirm: 'Split',
-    done: 'The bullion was saved as a separate draft',
+    done: 'Bullion saved as a separate draft',
   },
   referenceRate: {
     titles: {
@@ -225,11 +231,13 @@ export const en = {
   },
   bulk: {
     title: 'Bulk invoice',
-    description: 'Many invoices from buyers and amounts.',
-    productHint: 'Each invoice’s grams follow from its amount.',
+    description: 'For many buyers at once.',
+    productHint: 'Grams are calculated from each amount.',
     productError: 'Choose a metal product that is sold by the gram.',
     rows: 'Invoices',
+    row: 'Row {{number}}',
     buyer: 'Buyer {{number}}',
+    selectBuyer: 'Select a buyer',
     sender: 'Sender: {{name}}',
     addRow: 'Add row',
     retryAll: 'Retry all',

@@ -16,6 +16,7 @@ export const tr: typeof en = {
       issue: 'Faturayı kes',
       issued: 'Fatura kesildi',
       empty: 'Henüz fatura yok',
+      emptyMessage: 'Satışın faturasını buradan ya da Banka’daki tahsilatından kesin.',
       description: 'Satış için e-Fatura veya e-Arşiv.',
     },
     expense_voucher: {
@@ -28,6 +29,7 @@ export const tr: typeof en = {
       issue: 'Pusulayı kes',
       issued: 'Gider pusulası kesildi',
       empty: 'Henüz gider pusulası yok',
+      emptyMessage: 'Müşteriden altın aldığınızda kesin; müşteri çıktısını imzalar.',
       description: 'Müşteriden alış için, ıslak imzalı.',
     },
     e_expense: {
@@ -40,6 +42,7 @@ export const tr: typeof en = {
       issue: 'SMS onayı al ve kes',
       issued: 'e-Gider pusulası kesildi',
       empty: 'Henüz e-Gider pusulası yok',
+      emptyMessage: 'Müşteriden altın aldığınızda kesin; müşteri SMS koduyla onaylar.',
       description: 'Müşteriden alış için, SMS onaylı.',
     },
     dispatch: {
@@ -52,6 +55,7 @@ export const tr: typeof en = {
       issue: 'İrsaliyeyi kes',
       issued: 'İrsaliye kesildi',
       empty: 'Henüz irsaliye yok',
+      emptyMessage: 'Mal, şoförle ya da kargoyla yola çıkmadan önce kesin.',
       description: 'Dükkândan sevk edilen mallar için.',
     },
   },
@@ -99,6 +103,8 @@ export const tr: typeof en = {
   sharePdf: 'PDF paylaş',
   line: {
     section: 'Kalemler',
+    count_one: '{{count}} kalem',
+    count_other: '{{count}} kalem',
     quantity: 'Miktar',
     purity: 'Milyem',
     pureRate: 'Has kuru',
@@ -225,11 +231,13 @@ export const tr: typeof en = {
   },
   bulk: {
     title: 'Toplu fatura',
-    description: 'Alıcı ve tutarla tek seferde çok fatura.',
+    description: 'Birçok alıcıya tek seferde fatura.',
     productHint: 'Her faturanın gramı tutarından hesaplanır.',
     productError: 'Gramla satılan ve milyemi olan bir ürün seçin.',
     rows: 'Faturalar',
+    row: '{{number}}. satır',
     buyer: '{{number}}. alıcı',
+    selectBuyer: 'Alıcı seçin',
     sender: 'Gönderen: {{name}}',
     addRow: 'Satır ekle',
     retryAll: 'Tümünü yeniden dene',

@@ -37,7 +37,7 @@ export async function issueDocument({
       timeoutMs: ISSUE_TIMEOUT_MS,
     })
   ).catch((error: unknown) => {
-    // The attempt may have changed the buyer's registration, or issued the document unseen.
+    // Before the error, the server may have updated the registration or issued the document.
     invalidateDocuments();
     throw error;
   });

@@ -80,7 +80,7 @@ export function DocumentsScreen() {
         emptyState={{
           icon: typeIcons[docType],
           title: t(`documents.types.${docType}.empty`),
-          message: t(`documents.types.${docType}.description`),
+          message: t(`documents.types.${docType}.emptyMessage`),
           action: {
             label: t(`documents.types.${docType}.new`),
             icon: Plus,

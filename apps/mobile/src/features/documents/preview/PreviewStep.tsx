@@ -13,15 +13,16 @@ import {
   Text,
   useIsWindowShort,
 } from '@/components';
-import { useSubmit } from '@/forms';
 import { useFormatter } from '@/format';
+import { useSubmit } from '@/forms';
 import { useTranslation } from '@/i18n';
 import { useAndroidBack } from '@/navigation';
 
 import { LineCard } from '../cards/LineCard';
 import { NoteCard } from '../cards/NoteCard';
 import { ShipmentCard } from '../cards/ShipmentCard';
-import { TotalsCard } from '../cards/TotalsCard';
+import { TotalLine } from '../cards/TotalLine';
+import { getTotalLabelKey, TotalsCard } from '../cards/TotalsCard';
 import { resolveSeriesKind } from '../documentTypes';
 import type { DocumentForm, ValidDocument } from '../editor/documentSchema';
 import { createLineSchema } from '../editor/lineSchema';
@@ -70,10 +71,7 @@ export function PreviewStep({ setup, form, original, onBack, onIssue }: PreviewS
     <>
       <ErrorNotice error={error} />
       {isWindowShort && hasPrices ? (
-        <View accessible className="flex-row items-center justify-between gap-3">
-          <Text color="textSecondary">{t('documents.totals.payable')}</Text>
-          <Text variant="subheading">{formatMoney(totals.payable_amount)}</Text>
-        </View>
+        <TotalLine label={t(getTotalLabelKey(totals))} amount={totals.payable_amount} />
       ) : (
         <Text variant="caption" color="textSecondary" className="text-center">
           {t('documents.numberHint')}
