@@ -7,6 +7,7 @@ import { BrandStreaks, Button, GradientCard, Pressable, Text } from '@/component
 import { getBusinessDate, useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
 
+import { BalanceText } from './BalanceText';
 import { maskIban } from './iban';
 import { openAccountPage } from './navigation';
 import { RefreshFailure } from './RefreshFailure';
@@ -19,7 +20,6 @@ interface AccountCardProps {
 
 export function AccountCard({ account, onOpenMovements, className = '' }: AccountCardProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
   return (
     <GradientCard
       material="touchstone"
@@ -30,7 +30,7 @@ export function AccountCard({ account, onOpenMovements, className = '' }: Accoun
             <Text weight="medium" numberOfLines={1} className="flex-1">
               {account.bank} · {account.name}
             </Text>
-            <View className="-my-1.5">
+            <View className="-mb-1 -mt-2">
               <BrandStreaks size={36} />
             </View>
           </View>
@@ -41,14 +41,12 @@ export function AccountCard({ account, onOpenMovements, className = '' }: Accoun
             <BalanceStatus account={account} />
           </View>
         </View>
-        <Text
+        <BalanceText
+          balance={account.balance}
           variant="title"
-          color={account.balance === undefined ? 'textTertiary' : 'textPrimary'}
-          aria-label={account.balance === undefined ? t('bank.accounts.noBalance') : undefined}
           numberOfLines={1}
-          adjustsFontSizeToFit>
-          {account.balance === undefined ? '₺ —' : formatMoney(account.balance)}
-        </Text>
+          adjustsFontSizeToFit
+        />
       </Pressable>
       <View className="flex-row flex-wrap gap-2">
         <Button

@@ -1,10 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { api, type BankAccount } from '@/api';
+import { FieldFrame, Icon, Row, RowGroup } from '@/components';
 import { showToast } from '@/feedback';
 import {
   allowEmpty,
@@ -20,7 +22,7 @@ import type { LeaveScreen } from '@/navigation';
 import { BranchField, useActiveBranch, useProfile } from '@/session';
 
 import { formatIban, getBankCode, hasIbanChecksum, hasIbanFormat, normalizeIban } from './iban';
-import { storeAccount, useBanks } from './queries';
+import { cacheSavedAccount, useBanks } from './queries';
 import { RouteAccount, type AccountProps } from './RouteAccount';
 
 const accountSchema = z.object({
@@ -74,10 +76,10 @@ export function AccountEditorScreen({ account: currentAccount }: Partial<Account
   async function saveAccount(fields: z.output<typeof accountSchema>, leaveScreen: LeaveScreen) {
     if (account) {
       const body = { ...fields, expected_version: account.version };
-      storeAccount(await api.put('/bank-accounts/{id}', { path: { id: account.id }, body }));
+      cacheSavedAccount(await api.put('/bank-accounts/{id}', { path: { id: account.id }, body }));
       leaveScreen();
     } else {
-      storeAccount(await api.post('/bank-accounts', { body: { ...fields, id: newId } }));
+      cacheSavedAccount(await api.post('/bank-accounts', { body: { ...fields, id: newId } }));
       leaveScreen(() => router.replace({ pathname: '/bank-accounts/[id]', params: { id: newId } }));
     }
     showToast(t('common.saved'));
@@ -88,20 +90,28 @@ export function AccountEditorScreen({ account: currentAccount }: Partial<Account
       title={t(account ? 'bank.accounts.edit' : 'bank.accounts.new')}
       form={form}
       onSubmit={saveAccount}>
-      <TextField
-        control={form.control}
-        name="iban"
-        label={t('bank.accounts.iban')}
-        hint={
-          isIbanLocked ? t('bank.accounts.ibanLocked') : (bankName ?? t('bank.accounts.ibanHint'))
-        }
-        placeholder="TR00 0000 0000 0000 0000 0000 00"
-        formatText={formatIban}
-        readOnly={isIbanLocked}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      {isIbanLocked ? (
+        <FieldFrame label={t('bank.accounts.iban')} hint={t('bank.accounts.ibanLocked')}>
+          <RowGroup>
+            <Row
+              title={account.bank}
+              subtitle={formatIban(account.iban)}
+              trailing={<Icon icon={Lock} size={16} color="textTertiary" />}
+            />
+          </RowGroup>
+        </FieldFrame>
+      ) : (
+        <TextField
+          control={form.control}
+          name="iban"
+          label={t('bank.accounts.iban')}
+          hint={bankName ?? t('bank.accounts.ibanHint')}
+          placeholder="TR00 0000 0000 0000 0000 0000 00"
+          formatText={formatIban}
+          autoCapitalize="characters"
+          autoComplete="off"
+        />
+      )}
       {isBankUnknown && (
         <TextField
           control={form.control}

@@ -1,10 +1,11 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { IconButton, NavigationRow, PagedList, StackScreen } from '@/components';
+import { IconButton, PagedList, Row, StackScreen } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useIsManager, useProfile } from '@/session';
 
+import { BalanceText } from './BalanceText';
 import { maskIban } from './iban';
 import { openAccount, openNewAccount } from './navigation';
 import { useAccounts } from './queries';
@@ -42,11 +43,12 @@ export function AccountListScreen() {
         items={accountsByBranch}
         getSectionLabel={branches.length > 1 ? (account) => account.branchName : undefined}
         renderRow={(account) => (
-          <NavigationRow
+          <Row
             icon={Landmark}
             tone="accent"
             title={account.name}
-            subtitle={`${account.bank} · ${maskIban(account.iban)}`}
+            subtitle={`${account.bank}\n${maskIban(account.iban)}`}
+            trailing={<BalanceText balance={account.balance} weight="medium" />}
             onPress={() => openAccount(account)}
           />
         )}

@@ -3,10 +3,10 @@ import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { api, type BankAccount, type BankQrCode } from '@/api';
-import { Card, IconButton, Notice, Tag, Text } from '@/components';
+import { Card, IconButton, Notice, Text } from '@/components';
 import { requestConfirmation } from '@/feedback';
 import { useFormatter } from '@/format';
-import { useTranslation } from '@/i18n';
+import { useTranslation, type TranslationKey } from '@/i18n';
 import { useIsManager } from '@/session';
 import { ThemeScope } from '@/theme';
 
@@ -22,12 +22,15 @@ interface QrCodeCardProps {
   readonly code: BankQrCode | undefined;
 }
 
+export function getCodeLabelKey(code: BankQrCode | undefined): TranslationKey {
+  return code ? 'bank.qr.bankCode' : 'bank.qr.ibanCode';
+}
+
 export function QrCodeCard({ account, code }: QrCodeCardProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { height: screenHeight } = useWindowDimensions();
   const isManager = useIsManager();
-  const kindLabel = t(code ? 'bank.qr.bankCode' : 'bank.qr.ibanCode');
 
   async function removeCode({ id }: BankQrCode) {
     const isConfirmed = await requestConfirmation({
@@ -45,20 +48,8 @@ export function QrCodeCard({ account, code }: QrCodeCardProps) {
 
   return (
     <Card className="grow">
-      <View className="-my-2 min-h-11 flex-row items-center justify-between">
-        <Tag label={kindLabel} tone={code ? 'accent' : 'neutral'} />
-        {code && isManager && (
-          <IconButton
-            icon={Trash}
-            variant="subtle"
-            label={t('bank.qr.removal.action')}
-            onPress={() => removeCode(code)}
-            className="-mr-2.5"
-          />
-        )}
-      </View>
       <View>
-        <Text role="heading" variant="heading" className="text-center">
+        <Text role="heading" variant="heading" className="px-7 text-center">
           {account.name}
         </Text>
         <Text color="textSecondary" className="text-center">
@@ -66,7 +57,7 @@ export function QrCodeCard({ account, code }: QrCodeCardProps) {
         </Text>
       </View>
       {/* Scanners need dark modules and a light margin in both colour schemes. */}
-      <View accessible role="img" aria-label={kindLabel} className="self-center">
+      <View accessible role="img" aria-label={t(getCodeLabelKey(code))} className="self-center">
         <ThemeScope scheme="light" className="rounded-group border border-border bg-surface p-6">
           <QRCode
             value={code?.payload ?? account.iban}
@@ -84,6 +75,15 @@ export function QrCodeCard({ account, code }: QrCodeCardProps) {
           message={t(`bank.qr.warnings.${warning}`, { amount: formatMoney(code.amount ?? 0) })}
         />
       ))}
+      {code && isManager && (
+        <IconButton
+          icon={Trash}
+          variant="subtle"
+          label={t('bank.qr.removal.action')}
+          onPress={() => removeCode(code)}
+          className="absolute right-1 top-2"
+        />
+      )}
     </Card>
   );
 }

@@ -14,7 +14,7 @@ import { useIsManager } from '@/session';
 
 import { formatIban } from './iban';
 import { openAccountPage } from './navigation';
-import { QrCodeCard } from './QrCodeCard';
+import { getCodeLabelKey, QrCodeCard } from './QrCodeCard';
 import { RouteAccount, type AccountProps } from './RouteAccount';
 
 export function QrCodesScreen() {
@@ -40,7 +40,7 @@ function QrCodes({ account }: AccountProps) {
         )
       }
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label={t('bank.qr.copyIban')}
             icon={Copy}
@@ -68,6 +68,7 @@ function QrPager({ account }: AccountProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const pages = [undefined, ...account.qr_codes].reverse();
+  const hasSeveralPages = pages.length > 1;
 
   function showPage(index: number) {
     const wrappedIndex = (index + pages.length) % pages.length;
@@ -75,7 +76,33 @@ function QrPager({ account }: AccountProps) {
   }
 
   return (
-    <View className="-mx-4 gap-1">
+    <View className="-mx-4 -mt-1.5 gap-1">
+      <View className="min-h-11 flex-row items-center justify-center px-4">
+        {hasSeveralPages && (
+          <IconButton
+            icon={ChevronLeft}
+            variant="subtle"
+            label={t('bank.qr.previous')}
+            onPress={() => showPage(pageIndex - 1)}
+          />
+        )}
+        <Text
+          weight="medium"
+          color="textSecondary"
+          aria-live="polite"
+          className="min-w-44 shrink text-center">
+          {t(getCodeLabelKey(pages[pageIndex]))}
+          {hasSeveralPages && ` · ${pageIndex + 1}/${pages.length}`}
+        </Text>
+        {hasSeveralPages && (
+          <IconButton
+            icon={ChevronRight}
+            variant="subtle"
+            label={t('bank.qr.next')}
+            onPress={() => showPage(pageIndex + 1)}
+          />
+        )}
+      </View>
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -95,23 +122,6 @@ function QrPager({ account }: AccountProps) {
           </View>
         ))}
       </ScrollView>
-      {pages.length > 1 && (
-        <View className="flex-row items-center justify-center gap-3">
-          <IconButton
-            icon={ChevronLeft}
-            label={t('bank.qr.previous')}
-            onPress={() => showPage(pageIndex - 1)}
-          />
-          <Text color="textSecondary" isMonospaced aria-live="polite">
-            {pageIndex + 1} / {pages.length}
-          </Text>
-          <IconButton
-            icon={ChevronRight}
-            label={t('bank.qr.next')}
-            onPress={() => showPage(pageIndex + 1)}
-          />
-        </View>
-      )}
     </View>
   );
 }

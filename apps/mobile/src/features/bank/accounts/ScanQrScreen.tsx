@@ -8,7 +8,7 @@ import { QrViewfinder, useGalleryScan } from '@/features/qr';
 import { playHaptic, showToast } from '@/feedback';
 import { useTranslation } from '@/i18n';
 
-import { storeAccount } from './queries';
+import { cacheSavedAccount } from './queries';
 import { RouteAccount, type AccountProps } from './RouteAccount';
 
 export function ScanQrScreen() {
@@ -22,7 +22,7 @@ function AccountQrScanner({ account: { id, name } }: AccountProps) {
     mutationFn: (payload: string) =>
       api.post('/bank-accounts/{id}/qr-codes', { path: { id }, body: { payload } }),
     onSuccess: (account) => {
-      storeAccount(account);
+      cacheSavedAccount(account);
       showToast(t('bank.qr.saved'));
     },
     onError: () => playHaptic('error'),

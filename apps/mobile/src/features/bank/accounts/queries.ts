@@ -44,7 +44,7 @@ export function useBanks() {
 }
 
 /** Shows a saved account at once, so that the next screen does not wait for the list. */
-export function storeAccount(saved: BankAccount): void {
+export function cacheSavedAccount(saved: BankAccount): void {
   queryClient.setQueryData<BankAccount[]>(accountsKey, (accounts = []) =>
     accounts.some(({ id }) => id === saved.id)
       ? accounts.map((account) => (account.id === saved.id ? saved : account))

@@ -17,7 +17,7 @@ export const en = {
     name: 'Account name',
     namePlaceholder: 'Main account',
     holder: 'Account holder',
-    holderHint: 'As the bank writes it. Customers see it with your QR code.',
+    holderHint: 'As the bank writes it. Shown with your QR code.',
     noBalance: 'Balance unknown',
     asOf: 'As of {{date}}',
     lastMovement: 'Last movement',
@@ -74,6 +74,7 @@ export const en = {
     daysLeft_other: '{{state}} · {{count}} days',
     lastDay: '{{state}} · last day',
     overdue: '{{state}} · overdue',
+    dueDate: 'Issue by',
     balanceAfter: 'Balance after',
     reference: 'Reference',
     exempt: 'Needs no document',
@@ -131,7 +132,7 @@ export const en = {
   },
   statement: {
     title: 'Import statement',
-    hint: 'An Excel or CSV file from internet banking',
+    hint: 'Excel or CSV from your bank',
     idle: {
       title: 'Choose your bank’s statement',
       message:

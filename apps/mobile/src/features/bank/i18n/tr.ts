@@ -78,6 +78,7 @@ export const tr: typeof en = {
     daysLeft_other: '{{state}} · {{count}} gün',
     lastDay: '{{state}} · son gün',
     overdue: '{{state}} · gecikti',
+    dueDate: 'Belge için son gün',
     balanceAfter: 'Kalan bakiye',
     reference: 'Referans',
     exempt: 'Belge gerekmiyor',
@@ -135,7 +136,7 @@ export const tr: typeof en = {
   },
   statement: {
     title: 'Ekstre yükle',
-    hint: 'İnternet şubesinden Excel ya da CSV',
+    hint: 'Bankanızdan Excel ya da CSV',
     idle: {
       title: 'Banka ekstresini seçin',
       message:

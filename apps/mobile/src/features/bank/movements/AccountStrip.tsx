@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import Settings2 from 'lucide-react-native/icons/settings-2';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import type { BankAccount } from '@/api';
 import { Icon, Pressable, Text } from '@/components';
-import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
 
 import { AccountsSection } from '../accounts/AccountsSection';
+import { BalanceText } from '../accounts/BalanceText';
 import { RefreshFailure } from '../accounts/RefreshFailure';
 import { updateFilters, type MovementFilters } from './useMovementFilters';
 
@@ -18,7 +18,6 @@ interface AccountStripProps {
 /** Small account cards above the list. Tapping one filters the list to it. */
 export function AccountStrip({ accounts, filters }: AccountStripProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
   return (
     <AccountsSection accounts={accounts}>
       {accounts.map(({ id, name, bank, balance, refresh_error: refreshError }) => {
@@ -35,7 +34,7 @@ export function AccountStrip({ accounts, filters }: AccountStripProps) {
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {name}
             </Text>
-            <Text weight="semibold">{balance === undefined ? '₺ —' : formatMoney(balance)}</Text>
+            <BalanceText balance={balance} weight="semibold" />
             {refreshError === 'unavailable' && <RefreshFailure />}
           </Pressable>
         );
@@ -43,8 +42,8 @@ export function AccountStrip({ accounts, filters }: AccountStripProps) {
       <Pressable
         aria-label={t('bank.accounts.title')}
         onPress={() => router.push('/bank-accounts')}
-        className="w-12 items-center justify-center rounded-group border border-dashed border-accent">
-        <Icon icon={Settings2} color="accent" />
+        className="w-11 items-center justify-center rounded-group border border-border bg-surface">
+        <Icon icon={ChevronRight} color="textSecondary" />
       </Pressable>
     </AccountsSection>
   );

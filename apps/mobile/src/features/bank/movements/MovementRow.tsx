@@ -76,16 +76,20 @@ export function MovementRow({ movement, isSelected, ...pressHandlers }: Movement
             {formatMoney(movement.amount, { isSigned: true })}
           </Text>
         </View>
-        <View className="flex-row items-center gap-2">
-          <Text variant="caption" color="textSecondary" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            className="min-w-[42%] flex-1 pt-0.5">
             {formatSubtitle(movement, t)}
           </Text>
           <DocumentTag movement={movement} />
         </View>
         {movement.warnings.map(({ rule_id: ruleId, warning }) => (
-          <View key={ruleId} className="flex-row items-center gap-1">
-            <Icon icon={TriangleAlert} size={14} color="warning" />
-            <Text variant="caption" color="warning" numberOfLines={1} className="flex-1">
+          <View key={ruleId} className="mt-0.5 flex-row gap-1.5">
+            <Icon icon={TriangleAlert} size={16} color="warning" />
+            <Text variant="caption" color="warning" numberOfLines={2} className="flex-1">
               {warning}
             </Text>
           </View>

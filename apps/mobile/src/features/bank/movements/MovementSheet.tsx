@@ -51,9 +51,10 @@ interface MovementDetailsProps {
 
 function MovementDetails({ movement, account }: MovementDetailsProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
-  const { balance_after: balance, counterparty_iban: iban } = movement;
+  const { formatLongDate, formatMoney } = useFormatter();
+  const { balance_after: balance, counterparty_iban: iban, document_due_date: dueDate } = movement;
   const rows = [
+    { label: t('bank.movements.dueDate'), value: dueDate && formatLongDate(dueDate) },
     { label: t('bank.filters.account'), value: account && `${account.bank} · ${account.name}` },
     { label: t('bank.movements.balanceAfter'), value: balance && formatMoney(balance) },
     { label: t('bank.accounts.iban'), value: iban && formatIban(iban), isMonospaced: true },
