@@ -42,7 +42,7 @@ export function ConnectedSmsCard({ account, serverAddresses }: ConnectedSmsCardP
       ? undefined
       : t('integrations.sms.credits', {
           count: creditCount,
-          number: formatNumber(String(creditCount)),
+          number: formatNumber(creditCount),
         });
 
   return (
@@ -70,6 +70,7 @@ export function ConnectedSmsCard({ account, serverAddresses }: ConnectedSmsCardP
           label={t('integrations.sms.test')}
           icon={Send}
           variant="secondary"
+          size="small"
           isLoading={testMessage.isPending}
           onPress={() => testMessage.mutate()}
           requiresConnection

@@ -50,19 +50,19 @@ export function AccountActions({ keyPrefix, href, onDisconnect }: AccountActions
   }
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label={t('integrations.replace')}
         variant="secondary"
         size="small"
-        className="flex-1"
+        className="min-w-[45%] grow"
         onPress={() => router.push(href)}
       />
       <Button
         label={t('integrations.disconnect')}
         variant="destructive"
         size="small"
-        className="flex-1"
+        className="min-w-[45%] grow"
         onPress={disconnectAccount}
       />
     </View>

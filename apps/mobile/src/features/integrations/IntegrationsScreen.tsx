@@ -1,9 +1,10 @@
 import { queryClient } from '@/api';
 import { QueryFallback, StackScreen } from '@/components';
+import { MysoftCard } from '@/features/integrator';
 import { useTranslation } from '@/i18n';
 
-import { integrationCards } from './cards.registry';
 import { useSmsIntegration } from './queries';
+import { SmsCard } from './SmsCard';
 
 function refreshCards() {
   return Promise.all([
@@ -14,12 +15,15 @@ function refreshCards() {
 
 export function IntegrationsScreen() {
   const { t } = useTranslation();
-  // The first card's query stands for all, so that the screen has one offline or error state.
+  // Both cards wait for this query, so that the screen has one offline or error state.
   const query = useSmsIntegration();
   return (
     <StackScreen title={t('integrations.title')} onRefresh={refreshCards}>
       {query.data ? (
-        integrationCards.map((IntegrationCard, index) => <IntegrationCard key={index} />)
+        <>
+          <SmsCard />
+          <MysoftCard />
+        </>
       ) : (
         <QueryFallback query={query} />
       )}

@@ -11,7 +11,7 @@ export function ServerAddressRow({ address }: { readonly address: string }) {
       label={t('integrations.sms.serverAddress')}
       value={address}
       isMonospaced
-      trailing={<Icon icon={Copy} size={18} color="accent" />}
+      trailing={<Icon icon={Copy} size={16} color="accent" />}
       onPress={() => copyText(address)}
     />
   );

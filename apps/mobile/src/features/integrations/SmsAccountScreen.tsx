@@ -16,12 +16,12 @@ import {
 import { useTranslation } from '@/i18n';
 import type { LeaveScreen } from '@/navigation';
 
-import { SMS_PROVIDERS, smsProviderNames } from './providers';
+import { smsProviders, smsProviderNames } from './providers';
 import { smsIntegrationKey, useSmsIntegration } from './queries';
 import { ServerAddressRow } from './ServerAddressRow';
 
 const credentialsSchema = z.object({
-  sms_provider: z.enum(SMS_PROVIDERS),
+  sms_provider: z.enum(smsProviders),
   username: createTextSchema(200),
   password: createTextSchema(200),
   sender_name: createTextSchema(11),
@@ -80,7 +80,7 @@ function SmsAccountForm({ integration }: { readonly integration: SmsIntegration 
         control={control}
         name="sms_provider"
         label={t('integrations.sms.provider')}
-        options={SMS_PROVIDERS.map((value) => ({ value, label: smsProviderNames[value] }))}
+        options={smsProviders.map((value) => ({ value, label: smsProviderNames[value] }))}
       />
       {provider === 'verimor' && (
         <RowGroup>

@@ -1,6 +1,6 @@
 import type { SmsProvider } from '@/api';
 
-export const SMS_PROVIDERS = ['verimor', 'goldmesaj'] as const satisfies SmsProvider[];
+export const smsProviders = ['verimor', 'goldmesaj'] as const satisfies SmsProvider[];
 
 export const smsProviderNames: Record<SmsProvider, string> = {
   verimor: 'Verimor',

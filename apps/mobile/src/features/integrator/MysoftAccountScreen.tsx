@@ -1,7 +1,8 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { z } from 'zod';
 
 import { api, invalidateResources } from '@/api';
-import { Text } from '@/components';
+import { Row, RowGroup } from '@/components';
 import { showToast } from '@/feedback';
 import { createTextSchema, FormScreen, PasswordField, TextField, useSchemaForm } from '@/forms';
 import { useTranslation } from '@/i18n';
@@ -27,7 +28,14 @@ export function MysoftAccountScreen() {
         showToast(t('integrator.connectionDone'));
         leaveScreen();
       }}>
-      <Text color="textSecondary">{t('integrator.instructions')}</Text>
+      <RowGroup>
+        <Row
+          icon={KeyRound}
+          tone="accent"
+          title={t('integrator.accessKey')}
+          subtitle={t('integrator.instructions')}
+        />
+      </RowGroup>
       <TextField
         control={form.control}
         name="client_id"

@@ -1,11 +1,12 @@
+import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 
 import type { KmtsQuery } from '@/api';
 import { PagedList, Row, Sheet, StackScreen } from '@/components';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
-import { goBack } from '@/navigation';
 
 import { ActivationTag, LabelResult } from './LabelResult';
 import { useKmtsHistory } from './queries';
@@ -33,7 +34,11 @@ export function KmtsHistoryScreen() {
           icon: History,
           title: t('kmts.history.emptyTitle'),
           message: t('kmts.history.emptyMessage'),
-          action: { label: t('kmts.history.emptyAction'), onPress: goBack },
+          action: {
+            label: t('kmts.history.emptyAction'),
+            icon: ScanLine,
+            onPress: () => router.dismissTo('/kmts'),
+          },
         }}
       />
       <Sheet

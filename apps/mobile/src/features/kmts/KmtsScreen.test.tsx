@@ -21,14 +21,11 @@ const label: KmtsQuery = {
 
 async function renderLookup(adapters: Partial<Adapters> = {}) {
   mockApi('get', '/kmts/consent', consent);
-  const { user } = await renderScreen(<KmtsScreen />, {
+  const { user, pressButton } = await renderScreen(<KmtsScreen />, {
     adapters: { qrScanner: createQrScanner('A1'), ...adapters },
   });
   await screen.findByText('Check a bullion label');
-  return {
-    user,
-    pressButton: async (name: string) => user.press(await screen.findByRole('button', { name })),
-  };
+  return { user, pressButton };
 }
 
 test('offers no lookup before the disclosure is accepted', async () => {

@@ -6,7 +6,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Linking, View } from 'react-native';
 
-import { hasErrorCode } from '@/api';
+import { hasErrorCode, useIsOnline } from '@/api';
 import {
   EmptyState,
   Icon,
@@ -63,6 +63,7 @@ interface LookupFailureProps {
 
 function LookupFailure({ error, code, onRetry }: LookupFailureProps) {
   const { t, translateError } = useTranslation();
+  const isOnline = useIsOnline();
   const isNotFound = hasErrorCode(error, 'kmts_label_not_found');
   return (
     <>
@@ -92,7 +93,12 @@ function LookupFailure({ error, code, onRetry }: LookupFailureProps) {
       </RowGroup>
       {!isNotFound && (
         <RowGroup>
-          <NavigationRow icon={RefreshCw} title={t('common.retry')} onPress={onRetry} />
+          <NavigationRow
+            icon={RefreshCw}
+            title={t('common.retry')}
+            isDisabled={!isOnline}
+            onPress={onRetry}
+          />
           <NavigationRow
             icon={ExternalLink}
             title={t('kmts.officialSite.title')}

@@ -35,7 +35,7 @@ export function LookupScreen() {
   const secondaryButtonProps = {
     variant: 'secondary',
     isDisabled: !isOnline || lookup.isPending,
-    className: 'flex-1',
+    className: 'min-w-[45%] grow',
   } as const;
   return (
     <StackScreen
@@ -64,7 +64,7 @@ export function LookupScreen() {
               requiresConnection
             />
           )}
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             <Button
               {...secondaryButtonProps}
               label={t('qr.gallery')}

@@ -1,6 +1,6 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { PermissionDeniedState, Spinner, Text } from '@/components';
 import { useAdapters } from '@/device/adapters';
@@ -47,11 +47,13 @@ export function QrViewfinder({ instruction, onScan, isBusy = false }: QrViewfind
 
   if (permission === 'denied') {
     return (
-      <PermissionDeniedState
-        icon={CameraOff}
-        title={t('qr.denied.title')}
-        message={t('qr.denied.message')}
-      />
+      <ScrollView contentContainerClassName="grow px-4">
+        <PermissionDeniedState
+          icon={CameraOff}
+          title={t('qr.denied.title')}
+          message={t('qr.denied.message')}
+        />
+      </ScrollView>
     );
   }
   return (

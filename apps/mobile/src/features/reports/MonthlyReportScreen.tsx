@@ -62,14 +62,14 @@ export function MonthlyReportScreen() {
         <>
           <ErrorNotice error={share.error} />
           {!isOnline && <NeedsConnectionHint />}
-          <View className="flex-row gap-3">
+          <View className="flex-row flex-wrap gap-2">
             <Button
               label={t('reports.email.action')}
               icon={Mail}
               variant="secondary"
               onPress={emailSheet.open}
               isDisabled={!isOnline}
-              className="flex-1"
+              className="min-w-[45%] grow"
             />
             <Button
               label={t('reports.share')}
@@ -77,7 +77,7 @@ export function MonthlyReportScreen() {
               onPress={() => share.mutate()}
               isLoading={share.isPending}
               isDisabled={!isOnline}
-              className="flex-1"
+              className="min-w-[45%] grow"
             />
           </View>
         </>

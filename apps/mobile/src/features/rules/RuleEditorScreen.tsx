@@ -47,6 +47,13 @@ const ruleSchema = z
     ...createMessage('rules.conditionRequired'),
   });
 
+type RuleForm = SchemaForm<typeof ruleSchema>;
+
+/** A missing condition is reported on `party_name`, which an edit of another field does not validate. */
+function revalidateCondition(form: RuleForm): void {
+  if (form.getFieldState('party_name').invalid) void form.trigger('party_name');
+}
+
 export function NewRuleScreen() {
   return <RuleEditor />;
 }
@@ -143,20 +150,21 @@ function RuleEditor({ rule }: { readonly rule?: Rule }) {
           hint={t('rules.fields.matchTextHint')}
           autoCapitalize="none"
           returnKeyType="done"
+          onChangeText={() => revalidateCondition(form)}
         />
       </Section>
     </StackScreen>
   );
 }
 
-function PartyFields({ form }: { readonly form: SchemaForm<typeof ruleSchema> }) {
+function PartyFields({ form }: { readonly form: RuleForm }) {
   const { t } = useTranslation();
   const picker = useDisclosure();
 
   function copyContact({ name, tax_id }: Contact) {
     const options = { shouldDirty: true, shouldValidate: true };
     form.setValue('party_name', name, options);
-    // A foreign customer's placeholder ID identifies nobody.
+    // All foreign customers share one placeholder tax ID, which `taxIdSchema` rejects.
     form.setValue('party_tax_id', taxIdSchema.safeParse(tax_id).data ?? '', options);
   }
 
@@ -179,6 +187,7 @@ function PartyFields({ form }: { readonly form: SchemaForm<typeof ruleSchema> })
           hint={t('rules.fields.partyTaxIdHint')}
           inputMode="numeric"
           isMonospaced
+          onChangeText={() => revalidateCondition(form)}
         />
       </View>
       <ContactPickerSheet

@@ -46,14 +46,16 @@ export function RulesScreen() {
 }
 
 function RuleRow({ rule }: { readonly rule: Rule }) {
+  const { t } = useTranslation();
   const party = rule.party_name ?? rule.party_tax_id;
-  const quotedText = rule.match_text !== undefined && `“${rule.match_text}”`;
+  const matchText =
+    rule.match_text !== undefined && t('rules.descriptionContains', { text: rule.match_text });
 
   return (
     <NavigationRow
       icon={party === undefined ? TextSearch : UserRound}
       tone="warning"
-      title={[party, quotedText].filter(Boolean).join(' · ')}
+      title={[party, matchText].filter(Boolean).join(' · ')}
       subtitle={rule.warning}
       onPress={() => router.push(`/rules/${rule.id}`)}
     />

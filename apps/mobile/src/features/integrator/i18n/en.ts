@@ -10,6 +10,7 @@ export const en = {
   },
   company: 'Company',
   connectedAt: 'Connected on',
+  accessKey: 'Access key',
   instructions:
     'Create an access key under “Erişim Anahtarı” in the Mysoft portal, and paste its two values here.',
   clientId: 'Client ID',

@@ -12,6 +12,7 @@ export const tr: typeof en = {
   },
   company: 'Firma',
   connectedAt: 'Bağlantı tarihi',
+  accessKey: 'Erişim anahtarı',
   instructions:
     'Mysoft portalında “Erişim Anahtarı” bölümünden bir anahtar oluşturup iki değerini buraya yapıştırın.',
   clientId: 'İstemci kimliği (Client ID)',

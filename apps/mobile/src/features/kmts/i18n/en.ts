@@ -19,7 +19,7 @@ export const en = {
     },
     status: {
       title: 'Miyar is not an official app',
-      text: 'Miyar is a commercial product. Where they differ, the official record prevails.',
+      text: 'Miyar is a commercial product. If a result differs from the official record, that record prevails.',
     },
     accept: 'I have read and accept',
   },
@@ -57,6 +57,7 @@ export const en = {
   errors: {
     kmts_consent_required: 'Accept the KMTS disclosure first.',
     kmts_label_not_found: 'Label not found',
-    kmts_unavailable: 'KMTS is unavailable right now. This says nothing about the label.',
+    kmts_unavailable:
+      'KMTS is unavailable right now. This does not mean that the label is invalid.',
   },
 };

@@ -59,6 +59,6 @@ export const tr: typeof en = {
   errors: {
     kmts_consent_required: 'Önce KMTS aydınlatma metnini onaylayın.',
     kmts_label_not_found: 'Etiket bulunamadı',
-    kmts_unavailable: 'KMTS’ye şu anda ulaşılamıyor. Bu, etiketle ilgili bir sonuç değildir.',
+    kmts_unavailable: 'KMTS’ye şu anda ulaşılamıyor. Bu, etiketin geçersiz olduğu anlamına gelmez.',
   },
 };

@@ -4,6 +4,7 @@ export const en = {
   edit: 'Edit rule',
   search: 'Search rules',
   selectContact: 'Select a contact',
+  descriptionContains: 'Description has “{{text}}”',
   conditionRequired: 'Enter a name, a tax ID or a match text.',
   confirmationTitle_one: 'Warning',
   confirmationTitle_other: '{{count}} warnings',
@@ -13,7 +14,7 @@ export const en = {
   },
   fields: {
     warning: 'Warning message',
-    warningHint: 'A matching document is created only after this is confirmed.',
+    warningHint: 'Must be confirmed before a document is created.',
     partyName: 'Name',
     partyTaxId: 'Tax ID',
     partyTaxIdHint: 'Tells apart two parties with the same name.',

@@ -6,6 +6,7 @@ export const tr: typeof en = {
   edit: 'Kuralı düzenle',
   search: 'Kural ara',
   selectContact: 'Carilerden seç',
+  descriptionContains: 'Açıklamada “{{text}}”',
   conditionRequired: 'Ad, TCKN/VKN veya aranacak metin girin.',
   confirmationTitle_one: 'Uyarı',
   confirmationTitle_other: '{{count}} uyarı',

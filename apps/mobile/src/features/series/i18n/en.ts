@@ -21,7 +21,7 @@ export const en = {
     dispatch: 'Dispatch note',
   },
   prefix: 'Series code',
-  prefixHint: 'One to three letters or digits. A shorter code is filled with 0.',
+  prefixHint: '1–3 letters or digits, padded with zeros.',
   prefixError: 'Use only A–Z and 0–9, without Turkish letters.',
   firstSequence: 'Start at',
   firstSequenceHint: 'If you used this series elsewhere this year, enter its next number.',
