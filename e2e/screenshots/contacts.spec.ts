@@ -1,31 +1,51 @@
 import { randomUUID } from 'node:crypto';
 
+import { pressButton, pressButtonContaining } from '../support/buttons';
 import { test } from '../support/screenshotFixtures';
 
-test('Contacts', async ({ app, page, t, saveScreenshot }) => {
+test('Current account', async ({ app, page, t, saveScreenshot }) => {
   await app.open('/contacts');
   await page.getByRole('button', { name: 'Altınbaşak' }).waitFor();
   await saveScreenshot('contacts-list');
 
-  await page.getByRole('button', { name: 'Altınbaşak' }).click();
+  await pressButtonContaining(page, 'Altınbaşak');
   await page.getByText('Sipariş avansı').waitFor();
   await saveScreenshot('contacts-account');
 
   await page.getByText('Sipariş avansı').click();
   await saveScreenshot('contacts-account-entry');
-  await page.getByRole('button', { name: t('common.close') }).click();
+  await pressButton(page, t('common.close'));
 
-  await page
-    .getByRole('button', { name: t('contacts.transaction.actions.payment'), exact: true })
-    .click();
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await pressButton(page, t('contacts.transaction.actions.payment'));
+  await pressButton(page, t('common.save'));
+  await saveScreenshot('contacts-transaction-errors');
+  await page.getByRole('radio', { name: t('contacts.entryKinds.collection') }).click();
+  await page.getByLabel(t('contacts.transaction.amount')).fill('45000');
+  await page.getByLabel(t('contacts.transaction.amount')).blur();
+  await page.getByLabel(t('contacts.paymentMethod')).selectOption('cash');
   await saveScreenshot('contacts-transaction');
-  await page.getByRole('button', { name: t('common.back') }).click();
+  await pressButton(page, t('common.save'));
+  await page.getByRole('alertdialog').waitFor();
+  await saveScreenshot('contacts-transaction-cash-limit');
+  await pressButton(page, t('compliance.cashLimit.saveAction'));
+
+  await pressButtonContaining(page, t('contacts.paymentMethods.cash'));
+  await pressButton(page, t('contacts.account.reverse'));
+  await pressButton(page, t('contacts.account.reverseConfirm'));
+  await page
+    .getByText(t('contacts.account.reversalOf', { kind: t('contacts.entryKinds.collection') }))
+    .waitFor();
+  await saveScreenshot('contacts-account-reversal');
+});
+
+test('Contact details', async ({ app, page, t, saveScreenshot }) => {
+  await app.open('/contacts');
+  await pressButtonContaining(page, 'Altınbaşak');
 
   await page.getByRole('radio', { name: t('contacts.tabs.details') }).click();
   await saveScreenshot('contacts-details');
 
-  await page.getByRole('button', { name: t('common.edit'), exact: true }).click();
+  await pressButton(page, t('common.edit'));
   await saveScreenshot('contacts-editor');
 });
 
@@ -51,8 +71,9 @@ test.describe('A new shop', () => {
     await saveScreenshot('contacts-account-empty');
 
     await page.getByRole('radio', { name: t('contacts.tabs.details') }).click();
-    await page.getByRole('button', { name: t('contacts.registration.check') }).click();
+    await pressButton(page, t('contacts.registration.check'));
     await page.getByRole('alert').waitFor();
+    await getButton(page, t('contacts.deletion.action')).scrollIntoViewIfNeeded();
     await saveScreenshot('contacts-registration-failed');
   });
 
@@ -71,7 +92,7 @@ test.describe('A new shop', () => {
     await saveScreenshot('contacts-error');
 
     await app.goOffline();
-    await page.getByRole('button', { name: t('contacts.new') }).click();
+    await pressButton(page, t('contacts.new'));
     await saveScreenshot('contacts-new-offline');
   });
 });

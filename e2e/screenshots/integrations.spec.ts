@@ -1,12 +1,15 @@
+import { getButton, pressButton } from '../support/buttons';
 import { test } from '../support/screenshotFixtures';
 
-test('connecting an SMS account', async ({ app, page, t, saveScreenshot }) => {
-  const submitButton = page.getByRole('button', { name: t('integrations.checkAndConnect') });
+test.use({ organisationOptions: {} });
+
+test('Connecting an SMS account', async ({ app, page, t, saveScreenshot }) => {
+  const submitButton = getButton(page, t('integrations.checkAndConnect'));
   await app.open('/integrations');
   await page.getByText(t('integrations.sms.explanation')).waitFor();
   await saveScreenshot('integrations');
 
-  await page.getByRole('button', { name: t('integrations.sms.connect') }).click();
+  await pressButton(page, t('integrations.sms.connect'));
   await saveScreenshot('integrations-sms-form');
 
   await page.getByLabel(t('integrations.sms.username')).fill('908501234567');
@@ -21,14 +24,11 @@ test('connecting an SMS account', async ({ app, page, t, saveScreenshot }) => {
   await page.getByText(/1.250/).waitFor();
   await saveScreenshot('integrations-sms-connected');
 
-  await page
-    .getByRole('button', { name: t('integrations.disconnect') })
-    .first()
-    .click();
+  await pressButton(page, t('integrations.disconnect'));
   await saveScreenshot('integrations-sms-disconnection');
 });
 
-test('an SMS account with no credit', async ({ app, api, page, t, saveScreenshot }) => {
+test('An SMS account with no credit', async ({ app, api, page, t, saveScreenshot }) => {
   await api.put('/integrations/sms', {
     body: {
       sms_provider: 'goldmesaj',
@@ -41,7 +41,7 @@ test('an SMS account with no credit', async ({ app, api, page, t, saveScreenshot
   await page.getByText(t('integrations.sms.lowCredit')).waitFor();
   await saveScreenshot('integrations-sms-no-credit');
 
-  await page.getByRole('button', { name: t('integrations.sms.test') }).click();
+  await pressButton(page, t('integrations.sms.test'));
   await page.getByText(t('integrations.errors.sms_credit_insufficient')).waitFor();
   await saveScreenshot('integrations-sms-test-failed');
 
@@ -49,4 +49,15 @@ test('an SMS account with no credit', async ({ app, api, page, t, saveScreenshot
   await page.reload();
   await page.getByText(t('common.offline.message')).first().waitFor();
   await saveScreenshot('integrations-offline');
+});
+
+test('Mysoft', async ({ app, page, t, saveScreenshot }) => {
+  await app.open('/integrations');
+  await pressButton(page, t('integrator.connect'));
+  await page.getByLabel(t('integrator.clientId')).fill('ornek-kuyumculuk');
+  await page.getByLabel(t('integrator.clientSecret')).fill('deneme');
+  await saveScreenshot('integrations-mysoft-key');
+  await pressButton(page, t('integrations.checkAndConnect'));
+  await page.getByText(t('integrator.connectedAt')).scrollIntoViewIfNeeded();
+  await saveScreenshot('integrations-mysoft-connected');
 });

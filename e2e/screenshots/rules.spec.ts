@@ -1,3 +1,4 @@
+import { pressButton, pressButtonContaining } from '../support/buttons';
 import { test } from '../support/screenshotFixtures';
 
 test('Rules', async ({ app, page, t, saveScreenshot }) => {
@@ -5,13 +6,14 @@ test('Rules', async ({ app, page, t, saveScreenshot }) => {
   await page.getByRole('button', { name: 'Mert Şahinoğlu' }).waitFor();
   await saveScreenshot('rules-list');
 
-  await page.getByRole('button', { name: 'Mert Şahinoğlu' }).click();
+  await pressButtonContaining(page, 'Mert Şahinoğlu');
   await saveScreenshot('rules-editor');
 
-  await page.getByRole('button', { name: t('rules.selectContact') }).click();
+  await pressButton(page, t('rules.selectContact'));
+  await page.getByRole('radio').first().waitFor();
   await saveScreenshot('rules-contact-picker');
 
-  await page.getByRole('button', { name: t('contacts.new') }).click();
+  await pressButton(page, t('contacts.new'));
   await saveScreenshot('rules-contact-picker-new');
 });
 
@@ -22,5 +24,9 @@ test.describe('A new shop', () => {
     await app.open('/rules');
     await page.getByText(t('rules.empty.title')).waitFor();
     await saveScreenshot('rules-empty');
+
+    await pressButton(page, t('rules.new'));
+    await pressButton(page, t('common.save'));
+    await saveScreenshot('rules-editor-errors');
   });
 });

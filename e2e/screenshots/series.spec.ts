@@ -1,3 +1,4 @@
+import { pressButton, pressButtonContaining } from '../support/buttons';
 import { test } from '../support/screenshotFixtures';
 
 test('Series', async ({ app, page, t, saveScreenshot }) => {
@@ -5,7 +6,7 @@ test('Series', async ({ app, page, t, saveScreenshot }) => {
   await page.getByRole('button', { name: 'KPC' }).waitFor();
   await saveScreenshot('series-list');
 
-  await page.getByRole('button', { name: 'KPC' }).click();
+  await pressButtonContaining(page, 'KPC');
   await saveScreenshot('series-editor');
 
   await app.open('/series/new');
@@ -17,11 +18,11 @@ test('Series', async ({ app, page, t, saveScreenshot }) => {
 test('Series in an invoice', async ({ app, page, t, saveScreenshot }) => {
   await app.open('/documents/new?doc_type=invoice');
   await page.getByRole('radio', { name: t('series.modes.other') }).click();
-  await page.getByRole('button', { name: t('series.add') }).click();
+  await pressButton(page, t('series.add'));
   await page.getByLabel(t('series.prefix')).fill('B');
   await saveScreenshot('series-field-new');
 
-  await page.getByRole('button', { name: t('series.saveAndSelect') }).click();
+  await pressButton(page, t('series.saveAndSelect'));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await saveScreenshot('series-field');
 });

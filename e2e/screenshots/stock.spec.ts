@@ -1,3 +1,4 @@
+import { getButton, pressButton, pressButtonContaining } from '../support/buttons';
 import { test } from '../support/screenshotFixtures';
 
 const bulkRows = [
@@ -11,16 +12,17 @@ test('Products', async ({ app, page, t, saveScreenshot }) => {
   await page.getByRole('button', { name: 'Çeyrek altın' }).waitFor();
   await saveScreenshot('stock-products');
 
-  await page.getByRole('button', { name: 'Çeyrek altın' }).click();
+  await pressButtonContaining(page, 'Çeyrek altın');
+  await page.getByText(t('stock.moves.titles.document.out'), { exact: true }).waitFor();
   await saveScreenshot('stock-product');
 
-  await page.getByRole('button', { name: t('common.edit') }).click();
+  await pressButton(page, t('common.edit'));
   await saveScreenshot('stock-product-editor');
 });
 
 test('Bulk stock', async ({ app, page, t, saveScreenshot }) => {
   await app.open('/bulk-stock');
-  const addButton = page.getByRole('button', { name: t('stock.bulk.addRow') });
+  const addButton = getButton(page, t('stock.bulk.addRow'));
   await addButton.waitFor();
   await saveScreenshot('stock-bulk-empty');
 
@@ -34,14 +36,20 @@ test('Bulk stock', async ({ app, page, t, saveScreenshot }) => {
   }
   await saveScreenshot('stock-bulk');
 
-  await page
-    .getByRole('button', { name: t('stock.bulk.save', { count: bulkRows.length }) })
-    .click();
+  await pressButton(page, t('stock.bulk.save', { count: bulkRows.length }));
   await saveScreenshot('stock-bulk-confirmation');
 
-  await page.getByRole('button', { name: t('common.cancel') }).click();
+  await pressButton(page, t('common.cancel'));
   await addButton.click();
   await saveScreenshot('stock-product-picker');
+  await page.getByRole('searchbox').fill('pırlanta');
+  await page.getByText(t('common.noResults.title')).waitFor();
+  await saveScreenshot('stock-product-picker-no-results');
+
+  await pressButton(page, t('stock.newProduct'));
+  await page.getByLabel(t('stock.fields.purity')).fill('22');
+  await pressButton(page, t('common.save'));
+  await saveScreenshot('stock-product-editor-errors');
 });
 
 test.describe('A new shop', () => {
