@@ -1,3 +1,4 @@
 export { cancelConfirmations, requestConfirmation, type Confirmation } from './confirmation';
 export * from './haptics';
 export { copyText, showErrorToast, showToast } from './toast';
+export * from './useIosAnnouncement';

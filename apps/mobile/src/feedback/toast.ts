@@ -11,7 +11,15 @@ interface Toast {
   readonly tone: 'success' | 'warning' | 'error';
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useToastStore = create<{ toast: Toast | null; bottomOffset: number }>(() => ({
+  toast: null,
+  bottomOffset: 0,
+}));
+
+/** Keeps toasts above a footer whose height is `bottomOffset`. */
+export function setToastOffset(bottomOffset: number): void {
+  useToastStore.setState({ bottomOffset });
+}
 
 /** Shows `message` in place of the current toast, with the haptic of its `tone`. */
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {

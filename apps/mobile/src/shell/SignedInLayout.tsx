@@ -1,10 +1,14 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 
-import { AppLock } from '@/features/appLock';
+import { AppLock, AppSwitcherProtection } from '@/features/appLock';
+import { ChallengePrefetch } from '@/features/chip';
+import { IssuePromptHost } from '@/features/documents';
+import { KycFormPrefetch } from '@/features/kycForm';
+import { LiveUpdates } from '@/features/live';
+import { QueueSync } from '@/features/sync';
 import { useSessionStore } from '@/session';
-
-import * as sessionServices from './services.registry';
+import { ProfileRefresh } from '@/session/ProfileRefresh';
 
 // From iOS 26 the back swipe starts anywhere by default, so a signature stroke would trigger it.
 const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
@@ -20,9 +24,13 @@ export function SignedInLayout() {
         <Stack screenOptions={screenOptions}>
           <Stack.Screen name="(tabs)" />
         </Stack>
-        {Object.entries(sessionServices).map(([name, Service]) => (
-          <Service key={name} />
-        ))}
+        <AppSwitcherProtection />
+        <ChallengePrefetch />
+        <IssuePromptHost />
+        <KycFormPrefetch />
+        <LiveUpdates />
+        <ProfileRefresh />
+        <QueueSync />
       </BottomSheetModalProvider>
     </AppLock>
   );

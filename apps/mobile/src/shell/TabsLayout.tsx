@@ -21,6 +21,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
   // A route whose tab is hidden is opened from the Menu.
   const activeRouteName = activeTab?.routeName ?? 'menu';
+
+  function selectTab(routeName: string) {
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    playHaptic('selection');
+    // A screen that is already focused scrolls to its top on this event.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
   return (
     <View
       role="tablist"
@@ -34,11 +42,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={routeName}
             role="tab"
             aria-selected={isActive}
-            className="min-w-14 grow items-center gap-0.5 pb-1.5 pt-2"
-            onPress={() => {
-              playHaptic('selection');
-              navigation.navigate(routeName);
-            }}>
+            className="min-w-[18%] grow items-center gap-0.5 pb-1.5 pt-2"
+            onPress={() => selectTab(routeName)}>
             <Icon icon={icon} size={24} color={color} />
             <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {t(labelKey)}

@@ -9,7 +9,7 @@ interface LabeledValueProps {
   readonly className?: string;
 }
 
-/** A caption above its value, for grids of facts inside a card. */
+/** A caption above its value, for grids of fields inside a card. */
 export function LabeledValue({ label, value, isMonospaced, className = '' }: LabeledValueProps) {
   return (
     <View accessible className={className}>

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
+import { useIosAnnouncement } from '@/feedback';
 import { useTranslation } from '@/i18n';
 import { tones, useColors, type Tone } from '@/theme';
 
@@ -32,6 +33,7 @@ export function Notice({ message, title, tone = 'neutral', icon, action }: Notic
   const colors = useColors();
   const { foreground, background } = tones[tone];
   const isAlert = tone === 'error' || tone === 'warning';
+  useIosAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View
       className="flex-row items-center gap-2 rounded-tile px-3"

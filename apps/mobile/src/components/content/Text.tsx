@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
   fontFamilies,
@@ -36,7 +36,12 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[metrics, { fontFamily, color: colors[color], fontVariant: ['tabular-nums'] }, style]}
+      // NativeWind appends to a style array in place, so a memoised one would keep old classes.
+      style={StyleSheet.flatten([
+        metrics,
+        { fontFamily, color: colors[color], fontVariant: ['tabular-nums'] },
+        style,
+      ])}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon } from '../content/Icon';
@@ -47,10 +47,11 @@ export function Chip({
 }
 
 /** A row of chips that scrolls to the edges of a screen with the standard margin. */
-export function ChipRow({ children }: PropsWithChildren) {
+export function ChipRow({ ref, children }: PropsWithChildren<{ readonly ref?: Ref<ScrollView> }>) {
   return (
     <View className="-mx-4">
       <ScrollView
+        ref={ref}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -18,6 +18,12 @@ export function SegmentedControl<Value extends string>({
   accessibilityLabel,
   className = '',
 }: SegmentedControlProps<Value>) {
+  // Without outlines, a control that has no selection would look like an empty input.
+  const hasSelection = options.some((option) => option.value === value);
+  const unselectedClassName = hasSelection
+    ? 'border-transparent bg-transparent'
+    : 'border-border bg-background';
+
   return (
     <View
       role="radiogroup"
@@ -36,7 +42,7 @@ export function SegmentedControl<Value extends string>({
               onChange(option.value);
             }}>
             <View
-              className={`grow justify-center rounded-control border p-1 ${isSelected ? 'border-border bg-surfaceRaised' : 'border-transparent bg-transparent'}`}>
+              className={`grow justify-center rounded-control border p-1 ${isSelected ? 'border-border bg-surfaceRaised' : unselectedClassName}`}>
               <Text
                 variant="segment"
                 color={isSelected ? 'textPrimary' : 'textSecondary'}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { useIosAnnouncement } from '@/feedback';
 import { useTranslation } from '@/i18n';
 
 import { Text } from '../content/Text';
@@ -27,6 +28,7 @@ export function FieldFrame({
   children,
 }: PropsWithChildren<FieldFrameProps>) {
   const { t } = useTranslation();
+  useIosAnnouncement(error);
   return (
     <View className={`gap-2 ${className}`}>
       {!isLabelHidden && (

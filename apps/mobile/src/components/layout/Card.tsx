@@ -20,10 +20,16 @@ export function Divider() {
   return <View className="h-px bg-border" />;
 }
 
+interface RowGroupProps extends PropsWithChildren {
+  /** Omits the border, for a group inside another. */
+  readonly isNested?: boolean;
+}
+
 /** A bordered surface without padding that draws a divider between its children. */
-export function RowGroup({ children }: PropsWithChildren) {
+export function RowGroup({ isNested = false, children }: RowGroupProps) {
   return (
-    <View className="overflow-hidden rounded-group border border-border bg-surface">
+    <View
+      className={isNested ? '' : 'overflow-hidden rounded-group border border-border bg-surface'}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (

@@ -1,151 +1,46 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { ErrorNotice } from '../content/Notice';
-import { Spinner } from '../content/Spinner';
-import { SectionLabel } from '../layout/Section';
 import { SCREEN_MARGIN, useBottomPadding } from '../screens/useBottomPadding';
 import { EmptyState, NoResultsState, type EmptyStateProps } from '../states/EmptyState';
-import { NeedsConnectionHint } from '../states/offline';
-import { QueryFallback, RefreshFailedNotice, type QueryStatus } from '../states/QueryView';
+import { QueryFallback } from '../states/QueryView';
 import { useRefreshControl } from '../states/useRefreshControl';
-import { buildListEntries, type ListEntry } from './listEntries';
+import { PagedRows, type PagedRowsProps } from './PagedRows';
 
-/** The result of `usePagedQuery`, or of `useQuery` for a list that has one page. */
-interface ListQuery extends QueryStatus {
-  readonly isPlaceholderData: boolean;
-  readonly hasNextPage?: boolean;
-  readonly isFetchNextPageError?: boolean;
-  readonly fetchNextPage?: () => Promise<unknown>;
-}
-
-interface PagedListProps<Item> {
-  readonly query: ListQuery;
+interface PagedListProps<Item> extends Omit<PagedRowsProps<Item>, 'items'> {
   /** Usually `query.data`. Undefined shows the query's loading, offline or error state. */
   readonly items: readonly Item[] | undefined;
-  /** Returns a `Row`. Rows are recycled, so they must hold no state of their own. */
-  readonly renderRow: (item: Item) => ReactNode;
-  /** Groups consecutive items under a label, such as `formatDay(item.created_at)`. */
-  readonly getSectionLabel?: (item: Item) => string;
   readonly emptyState: EmptyStateProps;
   /** Shows "No results" in place of `emptyState`. */
   readonly isFiltered?: boolean;
-  /** Content that scrolls with the list, above its rows and its states. */
-  readonly header?: ReactNode;
 }
 
 /** A list of grouped rows with all of its states. Its screen needs `layout="fill"`. */
 export function PagedList<Item extends { readonly id: string | number }>({
-  query,
   items,
-  renderRow,
-  getSectionLabel,
   emptyState,
   isFiltered = false,
-  header,
+  ...rowsProps
 }: PagedListProps<Item>) {
+  const { query, header } = rowsProps;
   const refreshControl = useRefreshControl(query.refetch);
-  const requestNextPage = useNextPageRequest(query, items?.length ?? 0);
-  const padding = { paddingHorizontal: SCREEN_MARGIN, paddingBottom: useBottomPadding() };
-  // The previous filter's rows stay while the next ones load, but never stand in for a result.
+  const paddingBottom = useBottomPadding();
+
+  // The previous filter's rows stay while the next ones load, but are never shown as their result.
   const isObsolete =
     query.isPlaceholderData && (query.fetchStatus === 'paused' || items?.length === 0);
   const visibleItems = isObsolete ? undefined : items;
+  if (visibleItems?.length) return <PagedRows {...rowsProps} items={visibleItems} />;
 
-  if (!visibleItems?.length) {
-    const emptyContent = isFiltered ? <NoResultsState /> : <EmptyState {...emptyState} />;
-    return (
-      <ScrollView
-        contentContainerStyle={{ flexGrow: 1, ...padding }}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}>
-        <View className="grow gap-4 pt-2">
-          {header}
-          {visibleItems ? emptyContent : <QueryFallback query={query} />}
-        </View>
-      </ScrollView>
-    );
-  }
-
-  function renderEntry({ item: entry, index }: { item: ListEntry<Item>; index: number }) {
-    if (entry.type === 'label') {
-      return (
-        <SectionLabel label={entry.label} className={`pb-3 ${index === 0 ? 'pt-0.5' : 'pt-5'}`} />
-      );
-    }
-    const topClassName = entry.isFirst ? 'rounded-t-group border-t' : '';
-    const bottomClassName = entry.isLast ? 'rounded-b-group' : '';
-    return (
-      <View
-        className={`overflow-hidden border-x border-b border-border bg-surface ${topClassName} ${bottomClassName}`}>
-        {renderRow(entry.item)}
-      </View>
-    );
-  }
-
+  const emptyContent = isFiltered ? <NoResultsState /> : <EmptyState {...emptyState} />;
   return (
-    <FlashList
-      data={buildListEntries(visibleItems, getSectionLabel)}
-      renderItem={renderEntry}
-      keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.type}
-      ListHeaderComponent={<ListHeader query={query}>{header}</ListHeader>}
-      ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
-      onEndReached={requestNextPage}
-      contentContainerStyle={padding}
-      keyboardDismissMode="on-drag"
+    <ScrollView
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
       keyboardShouldPersistTaps="handled"
-      // The default would keep a newly saved first row scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-    />
-  );
-}
-
-/** Defers the next page until a running refetch ends, because fetching it would cancel that. */
-function useNextPageRequest(query: ListQuery, itemCount: number): () => void {
-  const [requestedAtItemCount, setRequestedAtItemCount] = useState<number>();
-  const { fetchNextPage, hasNextPage, fetchStatus, isFetchNextPageError } = query;
-  const shouldFetch =
-    requestedAtItemCount === itemCount &&
-    hasNextPage &&
-    fetchStatus === 'idle' &&
-    !isFetchNextPageError;
-
-  useEffect(() => {
-    if (shouldFetch) void fetchNextPage?.();
-  }, [shouldFetch, fetchNextPage]);
-
-  return () => setRequestedAtItemCount(itemCount);
-}
-
-function ListHeader({
-  query,
-  children,
-}: {
-  readonly query: ListQuery;
-  readonly children: ReactNode;
-}) {
-  const hasRefreshFailed = query.error !== null && !query.isFetchNextPageError;
-  return (
-    <View className={`gap-4 pt-2 ${hasRefreshFailed || children ? 'pb-4' : 'pb-0'}`}>
-      {children}
-      {hasRefreshFailed && <RefreshFailedNotice query={query} />}
-    </View>
-  );
-}
-
-function NextPageStatus({ query }: { readonly query: ListQuery }) {
-  const hasFailed = query.isFetchNextPageError && query.fetchStatus === 'idle';
-  const progress = query.fetchStatus === 'paused' ? <NeedsConnectionHint /> : <Spinner />;
-  return (
-    <View className="pt-4">
-      {hasFailed ? (
-        <ErrorNotice error={query.error} onRetry={() => void query.fetchNextPage?.()} />
-      ) : (
-        progress
-      )}
-    </View>
+      refreshControl={refreshControl}>
+      <View className="grow gap-4 pt-2">
+        {header}
+        {visibleItems ? emptyContent : <QueryFallback query={query} />}
+      </View>
+    </ScrollView>
   );
 }

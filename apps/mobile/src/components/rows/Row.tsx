@@ -43,6 +43,7 @@ export function Row({
   trailing,
   action,
   onPress,
+  isDisabled,
   ...pressableProps
 }: RowProps) {
   const className = 'min-h-[52px] flex-1 flex-row items-center gap-3 px-4 py-3';
@@ -65,11 +66,17 @@ export function Row({
   return (
     <View className="flex-row items-center">
       {onPress ? (
-        <Pressable {...pressableProps} onPress={onPress} className={className}>
+        <Pressable
+          {...pressableProps}
+          onPress={onPress}
+          isDisabled={isDisabled}
+          className={className}>
           {content}
         </Pressable>
       ) : (
-        <View className={className}>{content}</View>
+        <View className={`${className} ${isDisabled ? 'opacity-40' : 'opacity-100'}`}>
+          {content}
+        </View>
       )}
       {action ? <View className="-ml-1 pr-3.5">{action}</View> : null}
     </View>
@@ -123,7 +130,7 @@ interface SwitchRowProps extends RowContentProps {
   readonly onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const colors = useColors();
   return (
     <Row
@@ -133,7 +140,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
           aria-label={rowProps.title}
           value={isOn}
           onValueChange={onChange}
-          disabled={isDisabled}
+          disabled={rowProps.isDisabled}
           thumbColor={palettes.light.surface}
           trackColor={{ false: colors.textTertiary, true: colors.accent }}
         />

@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Linking, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { hasErrorCode } from '@/api';
 import { useTranslation } from '@/i18n';
@@ -37,15 +38,8 @@ export function EmptyState({
   return (
     <View className={`grow items-center justify-center px-4 ${spacingClassName}`}>
       <Illustration icon={icon} tone={tone} />
-      <View className="max-w-xs gap-1.5">
-        <Text role="heading" variant="heading" className="text-center">
-          {title}
-        </Text>
-        <Text color="textSecondary" className="text-center">
-          {message}
-        </Text>
-      </View>
-      <View className="min-w-52 gap-2">
+      <StateText title={title} message={message} />
+      <View className="min-w-52 gap-2 pt-1">
         {action && <Button {...action} />}
         {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
       </View>
@@ -53,16 +47,33 @@ export function EmptyState({
   );
 }
 
+function StateText({ title, message }: Pick<EmptyStateProps, 'title' | 'message'>) {
+  return (
+    <View className="max-w-xs gap-1.5">
+      <Text role="heading" variant="heading" className="text-center">
+        {title}
+      </Text>
+      <Text color="textSecondary" className="text-center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
 export function NoResultsState() {
   const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon={SearchX}
-      tone="neutral"
-      title={t('common.noResults.title')}
-      message={t('common.noResults.message')}
-    />
-  );
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const texts = { title: t('common.noResults.title'), message: t('common.noResults.message') };
+
+  // While the user types a search, the keyboard would cover text below an illustration.
+  if (isKeyboardVisible) {
+    return (
+      <View className="items-center py-6">
+        <StateText {...texts} />
+      </View>
+    );
+  }
+  return <EmptyState icon={SearchX} tone="neutral" {...texts} />;
 }
 
 export function OfflineState() {

@@ -5,21 +5,28 @@ import { NeedsConnectionHint } from './offline';
 import type { QueryStatus } from './QueryView';
 import { SkeletonRows } from './Skeleton';
 
-interface InlineQueryViewProps<Data> {
-  readonly query: QueryStatus & { readonly data: Data | undefined };
+interface InlineQueryFallbackProps {
+  readonly query: QueryStatus;
   /** The number of skeleton rows. */
   readonly rowCount?: number;
+}
+
+/** `QueryFallback` for one section of a screen, with states that are one line high. */
+export function InlineQueryFallback({ query, rowCount = 1 }: InlineQueryFallbackProps) {
+  if (query.fetchStatus === 'paused') return <NeedsConnectionHint />;
+  if (query.error && query.fetchStatus === 'idle') {
+    return <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />;
+  }
+  return <SkeletonRows rowCount={rowCount} />;
+}
+
+interface InlineQueryViewProps<Data> extends InlineQueryFallbackProps {
+  readonly query: QueryStatus & { readonly data: Data | undefined };
   readonly children: (data: Data) => ReactNode;
 }
 
-/** `QueryView` for one section of a screen, with states that are one line high. */
-export function InlineQueryView<Data>({
-  query,
-  rowCount = 1,
-  children,
-}: InlineQueryViewProps<Data>) {
+/** `QueryView` for one section of a screen. */
+export function InlineQueryView<Data>({ query, rowCount, children }: InlineQueryViewProps<Data>) {
   if (query.data !== undefined) return children(query.data);
-  if (query.fetchStatus === 'paused') return <NeedsConnectionHint />;
-  if (query.error) return <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />;
-  return <SkeletonRows rowCount={rowCount} />;
+  return <InlineQueryFallback query={query} rowCount={rowCount} />;
 }
