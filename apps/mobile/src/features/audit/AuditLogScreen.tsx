@@ -9,7 +9,7 @@ import { useFormatter, type Period } from '@/format';
 import { useTranslation } from '@/i18n';
 import { useBranchOptions } from '@/session';
 
-import { categories } from './categories';
+import { categories, categoryTiles } from './categories';
 import { EventRow } from './EventRow';
 import { LogCheck } from './LogCheck';
 import { PeriodChip } from './PeriodChip';
@@ -46,7 +46,11 @@ export function AuditLogScreen() {
         <ChipRow>
           <SelectChip
             label={t('audit.filters.category')}
-            options={categories.map((value) => ({ value, label: t(`audit.categories.${value}`) }))}
+            options={categories.map((value) => ({
+              value,
+              label: t(`audit.categories.${value}`),
+              icon: categoryTiles[value].icon,
+            }))}
             value={category}
             onChange={setCategory}
           />
@@ -74,6 +78,7 @@ export function AuditLogScreen() {
         renderRow={(event) => <EventRow event={event} canOpenSubject={isWholeLog} />}
         getSectionLabel={(event) => formatDay(event.occurred_at)}
         isFiltered={isFiltered}
+        filterKey={JSON.stringify(filters)}
         emptyState={{
           icon: ScrollText,
           title: t('audit.empty.title'),

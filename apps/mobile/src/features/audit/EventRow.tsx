@@ -36,7 +36,7 @@ export function EventRow({ event, canOpenSubject }: EventRowProps) {
       .join(' · '),
   };
   return href ? (
-    <NavigationRow {...rowProps} onPress={() => router.push(href)} />
+    <NavigationRow {...rowProps} onPress={() => router.navigate(href)} />
   ) : (
     <Row {...rowProps} />
   );

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { BrandMark, Notice, ScreenFrame, Text } from '@/components';
+import { BrandMark, Notice, ScreenFrame, Text, useIsWindowShort } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useSessionStore } from '@/session';
 
@@ -14,6 +14,7 @@ interface SignInFrameProps extends PropsWithChildren {
 export function SignInFrame({ submitButton, children }: SignInFrameProps) {
   const { t } = useTranslation();
   const isSessionExpired = useSessionStore(({ expiredPhone }) => expiredPhone !== null);
+  const isWindowShort = useIsWindowShort();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <ScreenFrame
@@ -28,8 +29,9 @@ export function SignInFrame({ submitButton, children }: SignInFrameProps) {
           )}
         </>
       }>
-      <View className="max-h-5 grow" />
-      <BrandMark />
+      <View className={isWindowShort ? 'pt-2' : 'pt-9'}>
+        <BrandMark size={isWindowShort ? 56 : 64} />
+      </View>
       <View className="mb-1 mt-1 gap-2">
         <Text role="heading" variant="title">
           {t('auth.title')}

@@ -17,6 +17,8 @@ import {
 import { useTranslation } from '@/i18n';
 
 import { getUnit, settingNames } from './legalSettings';
+import { LegalSettingValues } from './LegalSettingValues';
+import { useLegalSettings } from './queries';
 
 const effectiveFromSchema = dateSchema.refine(
   (date) => date >= getBusinessDate(),
@@ -32,6 +34,7 @@ export function LegalSettingEditorScreen() {
 function SettingForm({ name }: { readonly name: LegalSettingName }) {
   const { t } = useTranslation();
   const unit = getUnit(name);
+  const settings = useLegalSettings().data?.items;
   const form = useSchemaForm(
     z.object({ value: unit.schema, effective_from: effectiveFromSchema }),
     {
@@ -54,11 +57,12 @@ function SettingForm({ name }: { readonly name: LegalSettingName }) {
         leaveScreen();
       }}>
       <Text color="textSecondary">{t(`compliance.settings.descriptions.${name}`)}</Text>
+      {settings && <LegalSettingValues name={name} settings={settings} />}
       <DecimalField
         control={form.control}
         name="value"
         label={t('compliance.settings.newValue')}
-        suffix={unit.symbol}
+        {...unit.affixes}
         minDecimals={unit.name === 'money' ? 2 : 0}
         autoFocus
       />

@@ -1,31 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 
-import { api, invalidateResources, type LegalSetting } from '@/api';
-import {
-  IconButton,
-  Notice,
-  QueryView,
-  Row,
-  RowGroup,
-  Section,
-  StackScreen,
-  Tag,
-  TextButton,
-} from '@/components';
-import { requestConfirmation } from '@/feedback';
-import { getBusinessDate, useFormatter } from '@/format';
+import { Notice, QueryView, Section, StackScreen, TextButton } from '@/components';
 import { useTranslation } from '@/i18n';
 
-import { getDisplayValue, getUnit, settingNames } from './legalSettings';
+import { settingNames } from './legalSettings';
+import { LegalSettingValues } from './LegalSettingValues';
+import { useLegalSettings } from './queries';
 
 export function LegalSettingsScreen() {
   const { t } = useTranslation();
-  const query = useQuery({
-    queryKey: ['legal-settings'],
-    queryFn: ({ signal }) => api.get('/legal-settings', { signal }),
-  });
+  const query = useLegalSettings();
 
   return (
     <StackScreen title={t('compliance.settings.title')} onRefresh={query.refetch}>
@@ -41,65 +25,16 @@ export function LegalSettingsScreen() {
                   <TextButton
                     label={t('common.change')}
                     onPress={() =>
-                      router.push({ pathname: '/legal-settings/[name]', params: { name } })
+                      router.navigate({ pathname: '/legal-settings/[name]', params: { name } })
                     }
                   />
                 }>
-                <RowGroup>
-                  {items
-                    .filter((setting) => setting.name === name)
-                    .map((setting) => (
-                      <SettingRow key={setting.effective_from} setting={setting} />
-                    ))}
-                </RowGroup>
+                <LegalSettingValues name={name} settings={items} />
               </Section>
             ))}
           </>
         )}
       </QueryView>
     </StackScreen>
-  );
-}
-
-function SettingRow({ setting }: { readonly setting: LegalSetting }) {
-  const { t } = useTranslation();
-  const { formatNumber, formatLongDate } = useFormatter();
-  const { name, effective_from, is_statutory } = setting;
-
-  async function removeValue() {
-    const isConfirmed = await requestConfirmation({
-      title: t('compliance.settings.removeTitle'),
-      message: t('compliance.settings.removeMessage'),
-      confirmLabel: t('common.remove'),
-      kind: 'destructive',
-    });
-    if (!isConfirmed) return;
-    await api.delete('/legal-settings/{name}/{effective_from}', { path: { name, effective_from } });
-    invalidateResources('legal-settings', 'rates');
-  }
-
-  return (
-    <Row
-      title={t(`compliance.units.${getUnit(name).name}`, {
-        value: formatNumber(getDisplayValue(setting)),
-      })}
-      subtitle={t('compliance.settings.effectiveFrom', { date: formatLongDate(effective_from) })}
-      trailing={
-        effective_from > getBusinessDate() && (
-          <Tag tone="accent" label={t('compliance.settings.scheduled')} />
-        )
-      }
-      action={
-        !is_statutory && (
-          <IconButton
-            icon={X}
-            variant="subtle"
-            label={t('common.remove')}
-            onPress={removeValue}
-            className="-mx-2"
-          />
-        )
-      }
-    />
   );
 }

@@ -15,12 +15,7 @@ async function renderCompany(overrides: Partial<ContactIdentification> = {}) {
     beneficial_owners: [],
     ...overrides,
   });
-  const view = await renderScreen(<IdentificationSections contactId="contact-1" />);
-  return {
-    ...view,
-    pressButton: async (name: string) =>
-      view.user.press(await screen.findByRole('button', { name })),
-  };
+  return renderScreen(<IdentificationSections contactId="contact-1" />);
 }
 
 test('verifying a company asks the wizard to link the new record', async () => {

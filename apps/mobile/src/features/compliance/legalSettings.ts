@@ -5,17 +5,17 @@ import { createDecimalSchema } from '@/forms';
 
 const units = {
   money: {
-    symbol: '₺',
+    affixes: { prefix: '₺' },
     scale: 1,
     schema: createDecimalSchema({ max: '10000000000', maxDecimals: 2, isZeroAllowed: true }),
   },
   hours: {
-    symbol: undefined,
+    affixes: {},
     scale: 1,
     schema: createDecimalSchema({ max: '744', maxDecimals: 0 }),
   },
   percent: {
-    symbol: '%',
+    affixes: { suffix: '%' },
     scale: 100,
     schema: createDecimalSchema({ max: '100', maxDecimals: 2, isZeroAllowed: true }),
   },

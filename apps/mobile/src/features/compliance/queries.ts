@@ -20,3 +20,10 @@ export async function linkVerification(contactId: string, verificationId: string
   });
   invalidateResources('contacts');
 }
+
+export function useLegalSettings() {
+  return useQuery({
+    queryKey: ['legal-settings'],
+    queryFn: ({ signal }) => api.get('/legal-settings', { signal }),
+  });
+}

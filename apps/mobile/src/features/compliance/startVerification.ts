@@ -10,12 +10,15 @@ export function startVerification(
 ): void {
   const item = verification?.missing[0];
   if (verification && item) {
-    router.push({ pathname: '/verifications/[id]/edit', params: { id: verification.id, item } });
+    router.navigate({
+      pathname: '/verifications/[id]/edit',
+      params: { id: verification.id, item },
+    });
     return;
   }
   // A person needs no link: their national ID matches the record.
   const linkedContactId = kind === 'person' ? undefined : contactId;
-  router.push({
+  router.navigate({
     pathname: '/verifications/new',
     params: { afterSave: 'back', branchId, linkedContactId },
   });

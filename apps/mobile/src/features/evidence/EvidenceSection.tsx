@@ -34,7 +34,7 @@ export function EvidenceSection({ verification }: { readonly verification: Verif
             icon={FileArchive}
             title={t('evidence.inspection.title')}
             subtitle={t('evidence.inspection.personHint')}
-            onPress={() => router.push({ pathname: '/inspection', params })}
+            onPress={() => router.navigate({ pathname: '/inspection', params })}
           />
         )}
         {isManager && (
@@ -43,7 +43,7 @@ export function EvidenceSection({ verification }: { readonly verification: Verif
             title={t('audit.recordHistory')}
             subtitle={t('audit.recordHistoryHint')}
             onPress={() =>
-              router.push({ pathname: '/audit-log', params: { subjectId: verification.id } })
+              router.navigate({ pathname: '/audit-log', params: { subjectId: verification.id } })
             }
           />
         )}

@@ -17,13 +17,9 @@ export function QuickActions({ entries }: { readonly entries: readonly Navigatio
         <Pressable
           key={labelKey}
           onPress={() => router.navigate(href)}
-          className="flex-1 items-center gap-2 rounded-group border border-border bg-surface px-1 pb-3 pt-3.5">
+          className="flex-1 items-center gap-2 rounded-group border border-border bg-surface px-0.5 pb-3 pt-3.5">
           <Icon icon={icon} size={22} color="accent" />
-          <Text
-            variant="caption"
-            weight="medium"
-            maxFontSizeMultiplier={1.15}
-            className="text-center">
+          <Text variant="label" maxFontSizeMultiplier={1.25} className="text-center">
             {t(labelKey)}
           </Text>
         </Pressable>

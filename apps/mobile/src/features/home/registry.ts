@@ -8,7 +8,7 @@ import { useBankAttention } from '@/features/bank';
 import { useFailedDocumentItems } from '@/features/documents';
 import { useErasureAttention } from '@/features/privacy';
 import { useScreeningAttention } from '@/features/sanctions';
-import { useVerificationAttention } from '@/features/verifications';
+import { useRejectionAttention, useVerificationAttention } from '@/features/verifications';
 import type { AttentionItem, NavigationEntry } from '@/navigation';
 import { isJeweller } from '@/session';
 
@@ -33,7 +33,8 @@ export const quickActions: readonly NavigationEntry[] = [
 
 export function useAttentionGroups(): (readonly AttentionItem[] | undefined)[] {
   return [
-    // One hook call per feature. A hook returns undefined until its data has loaded.
+    // In order of urgency. A hook returns undefined until its data has loaded.
+    useRejectionAttention(),
     useScreeningAttention(),
     useVerificationAttention(),
     useBankAttention(),

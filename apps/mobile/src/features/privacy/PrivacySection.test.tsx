@@ -11,14 +11,11 @@ async function renderSection(isErasable: boolean, profile = managerProfile) {
     is_erasable: isErasable,
   });
   const erasures = mockApi('post', '/verifications/{id}/erasure', undefined);
-  const { user } = await renderScreen(<PrivacySection verification={sampleVerification} />, {
+  const { pressButton } = await renderScreen(<PrivacySection verification={sampleVerification} />, {
     profile,
   });
   await screen.findByText(/08\.01\.2035/);
-  return {
-    erasures,
-    pressButton: (name: string) => user.press(screen.getByRole('button', { name })),
-  };
+  return { erasures, pressButton };
 }
 
 test('a record within its retention period offers no erasure', async () => {

@@ -18,7 +18,7 @@ import {
 import { PrivacyNoticeSheet } from '@/features/kycForm';
 import { useTranslation } from '@/i18n';
 
-const privacyFacts = [
+const privacyRows = [
   { name: 'encryption', icon: Lock },
   { name: 'account', icon: UserRound },
 ] as const;
@@ -47,7 +47,7 @@ export function AboutScreen() {
             subtitle={t('profile.about.noticeDescription')}
             onPress={notice.open}
           />
-          {privacyFacts.map(({ name, icon }) => (
+          {privacyRows.map(({ name, icon }) => (
             <Row
               key={name}
               icon={icon}

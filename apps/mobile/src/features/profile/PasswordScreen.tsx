@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { api, invalidateResources, type PasswordStatus } from '@/api';
-import { Notice, QueryFallback, SkeletonRows, StackScreen } from '@/components';
+import { QueryFallback, SkeletonRows, StackScreen, Text } from '@/components';
 import { showToast } from '@/feedback';
 import { createMessage, FormScreen, PasswordField, useSchemaForm } from '@/forms';
 import { useTranslation } from '@/i18n';
@@ -53,13 +53,13 @@ function PasswordForm({ status }: { readonly status: PasswordStatus }) {
         leaveScreen();
       }}
       errorFields={{ password_wrong: 'current_password' }}>
-      <Notice
-        message={t(
+      <Text color="textSecondary">
+        {t(
           status.has_password
             ? 'profile.password.changeExplanation'
             : 'profile.password.setExplanation'
         )}
-      />
+      </Text>
       {status.needs_current_password && (
         <PasswordField
           control={form.control}

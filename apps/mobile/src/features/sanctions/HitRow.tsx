@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import type { SanctionsHit } from '@/api';
 import { NavigationRow, Text } from '@/components';
 import { useTranslation } from '@/i18n';
+import { tones, useColors } from '@/theme';
 
 import { formatScore } from './labels';
-
-const MIN_STRONG_SCORE = 0.95;
+import { getScoreTone } from './screeningStatus';
 
 interface HitRowProps {
   readonly hit: SanctionsHit;
@@ -19,15 +19,17 @@ interface HitRowProps {
 
 export function HitRow({ hit, statusLabel, isMuted = false, onPress }: HitRowProps) {
   const { t } = useTranslation();
+  const colors = useColors();
   const summary = `${t(`sanctions.lists.${hit.list}`)} · ${statusLabel ?? t(`sanctions.hit.reasons.${hit.reason}`)}`;
   const matchedAs = t('sanctions.hit.matchedAs', { text: hit.matched_text });
-  const { color, className } = getScoreStyle(hit.score, isMuted);
+  const { foreground, background } = tones[isMuted ? 'neutral' : getScoreTone(hit.score)];
   return (
     <NavigationRow
       leading={
         <View
-          className={`min-h-10 min-w-12 items-center justify-center rounded-tile px-1 ${className}`}>
-          <Text variant="caption" weight="semibold" color={color}>
+          className="min-h-10 min-w-12 items-center justify-center rounded-tile px-1"
+          style={{ backgroundColor: colors[background] }}>
+          <Text variant="caption" weight="semibold" color={foreground}>
             {formatScore(hit.score, t)}
           </Text>
         </View>
@@ -37,10 +39,4 @@ export function HitRow({ hit, statusLabel, isMuted = false, onPress }: HitRowPro
       onPress={onPress}
     />
   );
-}
-
-function getScoreStyle(score: number, isMuted: boolean) {
-  if (isMuted) return { color: 'textSecondary', className: 'bg-surfaceMuted' } as const;
-  if (score >= MIN_STRONG_SCORE) return { color: 'error', className: 'bg-errorSurface' } as const;
-  return { color: 'warning', className: 'bg-warningSurface' } as const;
 }

@@ -41,7 +41,7 @@ export function HitSheet({ hit, onClose }: HitSheetProps) {
 
 function EntityDetails({ entity }: { readonly entity: SanctionsEntity }) {
   const { t, language } = useTranslation();
-  const shortFacts = [
+  const shortFields = [
     { name: 'id', values: [entity.id] },
     {
       name: 'type',
@@ -55,7 +55,7 @@ function EntityDetails({ entity }: { readonly entity: SanctionsEntity }) {
     { name: 'identifiers', values: entity.identifiers.map(({ value }) => value) },
     { name: 'programs', values: entity.programs },
   ] as const;
-  const longFacts = [
+  const longFields = [
     { name: 'aliases', values: [...entity.aliases, ...entity.weak_aliases] },
     {
       name: 'addresses',
@@ -67,7 +67,7 @@ function EntityDetails({ entity }: { readonly entity: SanctionsEntity }) {
   return (
     <Section label={t('sanctions.entity.title')}>
       <RowGroup>
-        {shortFacts.filter(hasValue).map(({ name, values }) => (
+        {shortFields.filter(hasValue).map(({ name, values }) => (
           <ValueRow
             key={name}
             label={t(`sanctions.entity.${name}`)}
@@ -75,7 +75,7 @@ function EntityDetails({ entity }: { readonly entity: SanctionsEntity }) {
             isMonospaced={name === 'id' || name === 'identifiers'}
           />
         ))}
-        {longFacts.filter(hasValue).map(({ name, values }) => (
+        {longFields.filter(hasValue).map(({ name, values }) => (
           <LabeledValue
             key={name}
             label={t(`sanctions.entity.${name}`)}

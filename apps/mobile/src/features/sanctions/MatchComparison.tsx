@@ -15,6 +15,7 @@ import { useTranslation } from '@/i18n';
 
 import { HitSheet } from './HitSheet';
 import { formatListedBirthDate, formatScore } from './labels';
+import { getScoreTone } from './screeningStatus';
 
 interface MatchComparisonProps {
   readonly identity: Identity;
@@ -30,7 +31,7 @@ export function MatchComparison({ identity, match: { hit, birth_date } }: MatchC
     <>
       <View className="flex-row flex-wrap gap-2">
         <Tag
-          tone="warning"
+          tone={getScoreTone(hit.score)}
           label={`${formatScore(hit.score, t)} · ${t(`sanctions.hit.reasons.${hit.reason}`)}`}
         />
         <Tag

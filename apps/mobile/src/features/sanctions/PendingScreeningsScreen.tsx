@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import type { VerificationListItem } from '@/api';
-import { Avatar, NavigationRow, PagedList, StackScreen } from '@/components';
+import { Avatar, NavigationRow, Notice, PagedList, StackScreen } from '@/components';
 import { formatFullName } from '@/features/identity';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
@@ -19,6 +19,11 @@ export function PendingScreeningsScreen() {
       <PagedList
         query={query}
         items={query.data}
+        header={
+          query.data?.length ? (
+            <Notice tone="warning" message={t('sanctions.pending.notice')} />
+          ) : null
+        }
         renderRow={(record) => <PendingRow record={record} />}
         emptyState={{
           icon: ShieldCheck,

@@ -1,12 +1,5 @@
 import type { Screening, ScreeningMatch, Verification } from '@/api';
-import {
-  ErrorNotice,
-  NeedsConnectionHint,
-  Row,
-  RowGroup,
-  Section,
-  SkeletonRows,
-} from '@/components';
+import { InlineQueryView, Row, RowGroup, Section } from '@/components';
 import { useFormatter } from '@/format';
 import { useTranslation, type TranslationKey } from '@/i18n';
 
@@ -19,16 +12,15 @@ import { screeningTiles } from './screeningStatus';
 
 export function ScreeningSection({ verification }: { readonly verification: Verification }) {
   const { t } = useTranslation();
-  const { data, error, fetchStatus, refetch } = useScreening(verification.id);
+  const query = useScreening(verification.id);
 
-  function renderContent() {
-    if (data) return <ScreeningRows verificationId={verification.id} screening={data} />;
-    if (fetchStatus === 'paused') return <NeedsConnectionHint />;
-    if (error) return <ErrorNotice error={error} onRetry={() => void refetch()} />;
-    return <SkeletonRows rowCount={1} />;
-  }
-
-  return <Section label={t('sanctions.screening.title')}>{renderContent()}</Section>;
+  return (
+    <Section label={t('sanctions.screening.title')}>
+      <InlineQueryView query={query}>
+        {(screening) => <ScreeningRows verificationId={verification.id} screening={screening} />}
+      </InlineQueryView>
+    </Section>
+  );
 }
 
 interface ScreeningRowsProps {

@@ -3,7 +3,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '@/api';
 import { mockApi, renderScreen, sampleSanctionsQuery } from '@/testing';
 
-import { HistoryScreen } from './HistoryScreen';
 import { SearchScreen } from './SearchScreen';
 
 async function searchName(name: string) {
@@ -78,13 +77,4 @@ test('searching needs a connection', async () => {
 
   expect(screen.getByRole('button', { name: 'Search' })).toBeDisabled();
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
-});
-
-test('a row of the history opens the logged result', async () => {
-  mockApi('get', '/sanctions/queries', { items: [sampleSanctionsQuery], next_cursor: null });
-  const { user, getUrl } = await renderScreen(<HistoryScreen />);
-
-  await user.press(await screen.findByRole('button', { name: /Hüseyin Misali/ }));
-
-  expect(getUrl()).toContain('/sanctions/queries/query-1');
 });

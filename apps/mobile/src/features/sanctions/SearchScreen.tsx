@@ -8,15 +8,16 @@ import {
   Button,
   ErrorNotice,
   IconButton,
-  Notice,
   RowGroup,
   Section,
   SegmentedControl,
   StackScreen,
+  Text,
 } from '@/components';
 import { playHaptic } from '@/feedback';
 import { useSchemaForm, useSubmit } from '@/forms';
 import { useTranslation } from '@/i18n';
+import { useLeaveScreen } from '@/navigation';
 
 import { HistoryRow } from './HistoryRow';
 import { searchSanctions, useSearchHistory } from './queries';
@@ -30,11 +31,14 @@ export function SearchScreen() {
   const { t } = useTranslation();
   const form = useSchemaForm(searchSchema, { kind: 'person', terms: emptyTerms });
   const kind = useWatch({ control: form.control, name: 'kind' });
+  const leaveScreen = useLeaveScreen();
   const { submit, isSubmitting, error } = useSubmit(form, async (search) => {
     const result = await searchSanctions(search);
-    Keyboard.dismiss();
-    playHaptic(result.hit_count > 0 ? 'warning' : 'success');
-    openSearchResult(result.id);
+    leaveScreen(() => {
+      Keyboard.dismiss();
+      playHaptic(result.hit_count > 0 ? 'warning' : 'success');
+      openSearchResult(result.id);
+    });
   });
 
   return (
@@ -44,7 +48,7 @@ export function SearchScreen() {
         <IconButton
           icon={History}
           label={t('sanctions.history.title')}
-          onPress={() => router.push('/sanctions/queries')}
+          onPress={() => router.navigate('/sanctions/queries')}
           className="-mr-2.5"
         />
       }
@@ -70,7 +74,9 @@ export function SearchScreen() {
         }}
       />
       <SearchFields key={kind} kind={kind} form={form} onSubmit={submit} />
-      <Notice message={t(`sanctions.search.hints.${kind}`)} />
+      <Text variant="caption" color="textSecondary">
+        {t(`sanctions.search.hints.${kind}`)}
+      </Text>
       <RecentSearches />
     </StackScreen>
   );

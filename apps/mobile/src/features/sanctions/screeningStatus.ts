@@ -7,6 +7,8 @@ import ShieldX from 'lucide-react-native/icons/shield-x';
 import type { ScreeningStatus } from '@/api';
 import type { Tone } from '@/theme';
 
+const MIN_STRONG_SCORE = 0.95;
+
 export const screeningTiles: Record<ScreeningStatus, { icon: LucideIcon; tone: Tone }> = {
   not_screened: { icon: ShieldOff, tone: 'neutral' },
   clear: { icon: ShieldCheck, tone: 'success' },
@@ -14,3 +16,7 @@ export const screeningTiles: Record<ScreeningStatus, { icon: LucideIcon; tone: T
   confirmed_match: { icon: ShieldX, tone: 'error' },
   dismissed: { icon: ShieldCheck, tone: 'success' },
 };
+
+export function getScoreTone(score: number): Tone {
+  return score >= MIN_STRONG_SCORE ? 'error' : 'warning';
+}

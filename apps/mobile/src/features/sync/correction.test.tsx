@@ -12,17 +12,27 @@ import {
 
 import { VerificationQueue } from './VerificationQueue';
 
-async function openRejectedRecord() {
+async function renderWithRejectedRecord(url: string) {
   const privateFiles = createMemoryFiles();
   await new VerificationQueue(managerProfile.id, privateFiles).saveItem(sampleRequest, []);
   mockApi('get', '/verifications', { items: [], next_cursor: null });
   mockApi('post', '/verifications', new ApiError('phone_proof_invalid'));
-  const { user } = await renderApp({ url: '/verifications', adapters: { privateFiles } });
+  return renderApp({ url, adapters: { privateFiles } });
+}
+
+async function openRejectedRecord() {
+  const { user } = await renderWithRejectedRecord('/verifications');
   await user.press(
     await screen.findByRole('button', { name: 'Seal of Gülşah Çetinkaya: Not accepted' })
   );
   return user;
 }
+
+test('Home reports a rejected record', async () => {
+  await renderWithRejectedRecord('/');
+
+  expect(await screen.findByText('1 record was not accepted')).toBeOnTheScreen();
+});
 
 test('the list shows why a record was rejected', async () => {
   await openRejectedRecord();

@@ -8,12 +8,13 @@ import { View } from 'react-native';
 
 import type { Verification } from '@/api';
 import { Icon, Pressable, Tag, Text } from '@/components';
+import { ChipTag } from '@/features/chip';
 import { formatFullName } from '@/features/identity';
+import { ScreeningTag } from '@/features/sanctions';
 import { maskNationalId } from '@/format';
 import { useTranslation } from '@/i18n';
 
 import { RecordImage } from './RecordImage';
-import { detailTags } from './registry';
 
 export function DetailHeader({ verification }: { readonly verification: Verification }) {
   const { t } = useTranslation();
@@ -40,9 +41,8 @@ export function DetailHeader({ verification }: { readonly verification: Verifica
           {verification.method === 'ocr' && (
             <Tag icon={ScanLine} label={t(`identity.documentTypes.${identity.document_type}`)} />
           )}
-          {detailTags.map((DetailTag, index) => (
-            <DetailTag key={index} verification={verification} />
-          ))}
+          <ChipTag verification={verification} />
+          <ScreeningTag verification={verification} />
           {verification.is_card_expired && (
             <Tag icon={TriangleAlert} tone="error" label={t('verifications.cardExpired')} />
           )}

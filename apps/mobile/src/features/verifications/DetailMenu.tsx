@@ -13,12 +13,12 @@ import { useIsManager } from '@/session';
 import { invalidateVerificationLists } from './queries';
 import { openVerificationEditor } from './routes';
 
+/** The actions of an unsealed record. */
 export function DetailMenu({ verification }: { readonly verification: Verification }) {
   const { t } = useTranslation();
   const isManager = useIsManager();
   const sheet = useDisclosure();
-  const { id, version, status, fields } = verification;
-  const isEditable = status !== 'sealed';
+  const { id, version, fields } = verification;
   const leaveScreen = useLeaveScreen();
 
   async function deleteRecord() {
@@ -35,25 +35,19 @@ export function DetailMenu({ verification }: { readonly verification: Verificati
     leaveScreen();
   }
 
-  // An action that does not apply to this record or user is false.
-  const candidates: (SheetAction | false)[] = [
-    isEditable && {
-      label: t('common.edit'),
-      icon: Pencil,
-      requiresConnection: true,
-      onPress: () => openVerificationEditor(id),
-    },
-    isEditable &&
-      isManager && {
-        label: t('verifications.deletion.action'),
-        icon: Trash,
-        isDestructive: true,
-        requiresConnection: true,
-        onPress: deleteRecord,
-      },
-  ];
-  const actions = candidates.filter((action) => action !== false);
-  if (actions.length === 0) return null;
+  const editAction: SheetAction = {
+    label: t('common.edit'),
+    icon: Pencil,
+    requiresConnection: true,
+    onPress: () => openVerificationEditor(id),
+  };
+  const deleteAction: SheetAction = {
+    label: t('verifications.deletion.action'),
+    icon: Trash,
+    isDestructive: true,
+    requiresConnection: true,
+    onPress: deleteRecord,
+  };
 
   return (
     <>
@@ -67,7 +61,7 @@ export function DetailMenu({ verification }: { readonly verification: Verificati
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={formatFullName(fields.identity)}
-        actions={actions}
+        actions={isManager ? [editAction, deleteAction] : [editAction]}
       />
     </>
   );

@@ -28,7 +28,7 @@ export function QueuedRecordSheet({ row, onClose }: QueuedRecordSheetProps) {
 
   function openCorrection() {
     onClose();
-    router.push({ pathname: '/verifications/[id]/correct', params: { id } });
+    router.navigate({ pathname: '/verifications/[id]/correct', params: { id } });
   }
 
   async function deleteRecord() {

@@ -24,7 +24,10 @@ export function RecentVerifications() {
     <Section
       label={t('verifications.home.recent')}
       action={
-        <TextButton label={t('common.all')} onPress={() => router.navigate('/verifications')} />
+        <TextButton
+          label={t('common.all')}
+          onPress={() => router.navigate('/verifications?status=all')}
+        />
       }>
       <RowGroup>
         {rows.slice(0, MAX_ROW_COUNT).map((row) => (

@@ -95,7 +95,7 @@ function DownloadError({
   return <ErrorNotice error={error} onRetry={() => void refetch()} />;
 }
 
-/** Stays light in dark mode, because a signature is dark ink on a transparent ground. */
+/** Stays light in dark mode, because a signature is dark ink on a transparent background. */
 function Thumbnail({
   label,
   onPress,

@@ -13,7 +13,7 @@ import { durationsMs } from '@/theme';
 
 import { ItemChecklist } from './ItemChecklist';
 import { openVerificationEditor } from './routes';
-import { SealCheckView } from './SealCheckView';
+import { SealCheckRows } from './SealCheckView';
 import { statusTiles } from './status';
 
 export function SealSection({
@@ -26,7 +26,7 @@ export function SealSection({
   const [initialStatus] = useState(status);
 
   const unsealedContent = (
-    <>
+    <View className="gap-3 px-4 py-3">
       <ItemChecklist missing={missing} />
       {missing.map((item) => (
         <Button
@@ -38,7 +38,7 @@ export function SealSection({
           onPress={() => openVerificationEditor(id, item)}
         />
       ))}
-    </>
+    </View>
   );
 
   return (
@@ -60,11 +60,7 @@ export function SealSection({
         </View>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />
       </Pressable>
-      {isExpanded && (
-        <View className="gap-3 px-4 py-3">
-          {status === 'sealed' ? <SealCheckView id={id} /> : unsealedContent}
-        </View>
-      )}
+      {isExpanded && (status === 'sealed' ? <SealCheckRows id={id} /> : unsealedContent)}
     </RowGroup>
   );
 }

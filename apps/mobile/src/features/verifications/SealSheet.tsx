@@ -2,12 +2,12 @@ import { View } from 'react-native';
 
 import { Button, IconTile, Notice, RowGroup, Sheet } from '@/components';
 import { ChipCheckRow } from '@/features/chip';
+import { ShareEvidenceButton } from '@/features/evidence';
 import { formatFullName, formatMissingItems } from '@/features/identity';
 import { useTranslation } from '@/i18n';
 
 import { ItemChecklist } from './ItemChecklist';
 import type { ListRow } from './listRows';
-import { sealSheetActions } from './registry';
 import { openVerification, openVerificationEditor } from './routes';
 import { SealCheckView } from './SealCheckView';
 import { statusTiles } from './status';
@@ -46,9 +46,7 @@ export function SealSheet({ row, onClose }: SealSheetProps) {
       {status === 'sealed' ? (
         <>
           <SealCheckView id={id} extraCheck={chipCheck} />
-          {sealSheetActions.map((Action, index) => (
-            <Action key={index} verificationId={id} />
-          ))}
+          <ShareEvidenceButton verificationId={id} />
         </>
       ) : (
         <>

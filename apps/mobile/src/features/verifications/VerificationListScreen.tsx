@@ -25,8 +25,9 @@ export function VerificationListScreen() {
   const [search, setSearch] = useState('');
   const [selectedId, setSelectedId] = useState<string>();
   const status = STATUSES.find((value) => value === params.status);
-  const query = useVerificationList({ branch_id: useActiveBranch().id, status, search });
-  const rows = mergeListRows(useQueueItems(), query.data, { search, status });
+  const filters = { branch_id: useActiveBranch().id, status, search };
+  const query = useVerificationList(filters);
+  const rows = mergeListRows(useQueueItems(), query.data, filters);
   const selectedRow = rows?.find(({ id }) => id === selectedId);
   const closeSheet = () => setSelectedId(undefined);
 
@@ -65,6 +66,7 @@ export function VerificationListScreen() {
           row.queueItem ? t('verifications.queued.section') : formatDay(row.created_at)
         }
         isFiltered={search !== '' || status !== undefined}
+        filterKey={JSON.stringify(filters)}
         emptyState={{
           icon: IdCard,
           title: t('verifications.empty.title'),

@@ -1,6 +1,8 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Nfc from 'lucide-react-native/icons/nfc';
 
 import { ActionCard } from '@/components';
+import { useQueueItems } from '@/features/sync';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
 import type { AttentionItem } from '@/navigation';
@@ -58,4 +60,21 @@ export function useVerificationAttention(): AttentionItem[] | undefined {
     });
   }
   return items;
+}
+
+/** The server can reject a queued record long after the wizard reported it as saved. */
+export function useRejectionAttention(): AttentionItem[] {
+  const { t } = useTranslation();
+  const count = useQueueItems().filter(({ rejectionCode }) => rejectionCode !== undefined).length;
+
+  if (count === 0) return [];
+  return [
+    {
+      icon: CloudAlert,
+      tone: 'error',
+      title: t('verifications.home.rejected', { count }),
+      subtitle: t('verifications.home.rejectedHint'),
+      href: { pathname: '/verifications', params: { status: 'all' } },
+    },
+  ];
 }

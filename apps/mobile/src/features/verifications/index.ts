@@ -1,6 +1,10 @@
-// Nothing here may import registry.ts, which imports the features that use this one.
+// The list and detail screens import features that use this index, so it must not export them.
 export { CheckRow } from './CheckRow';
-export { NewVerificationCard, useVerificationAttention } from './homeEntries';
+export {
+  NewVerificationCard,
+  useRejectionAttention,
+  useVerificationAttention,
+} from './homeEntries';
 export { invalidateVerificationLists, storeVerification, useVerification } from './queries';
 export { RecentVerifications } from './RecentVerifications';
 export { openVerification } from './routes';

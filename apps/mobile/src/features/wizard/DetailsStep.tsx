@@ -43,8 +43,8 @@ export function DetailsStep({ draft, navigation, onComplete }: StepProps) {
 
   function applyKnownDetails(details: KnownDetails) {
     setKnownDetails(details);
-    if (details.address) form.setValue('address', details.address);
-    if (details.occupation) form.setValue('occupation', details.occupation);
+    if (details.address) form.setValue('address', details.address, { shouldDirty: true });
+    if (details.occupation) form.setValue('occupation', details.occupation, { shouldDirty: true });
   }
 
   return (

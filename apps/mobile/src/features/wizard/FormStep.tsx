@@ -1,5 +1,6 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { KycForm, Language } from '@/api';
 import { Button, Notice, QueryFallback, Text } from '@/components';
@@ -50,6 +51,7 @@ function SigningScreen({
   const [signaturePng, setSignaturePng] = useState<Uint8Array>();
   const [isDrawing, setIsDrawing] = useState(false);
   const [showsErrors, setShowsErrors] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const requireUnlock = useExitLock();
   const { t } = getTranslator(language);
   const unanswered = listUnanswered(values, form.asks_risk_questions);
@@ -59,6 +61,8 @@ function SigningScreen({
     if (!hasAllAnswers || !signaturePng) {
       playHaptic('error');
       setShowsErrors(true);
+      // The questions and the signature box are at the end of the form.
+      scrollRef.current?.scrollToEnd();
       return;
     }
     const signature = createLocalFile('signature', signaturePng);
@@ -81,6 +85,7 @@ function SigningScreen({
       onBack={navigation.onBack && requireUnlock(navigation.onBack)}
       title={form[language].title}
       layout="scroll"
+      scrollRef={scrollRef}
       isScrollEnabled={!isDrawing}
       hasChanges={signaturePng !== undefined || values !== initialAnswerValues}
       onLater={signaturePng ? undefined : () => onComplete(draft)}

@@ -1,10 +1,11 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import type { Identity, IdentityDocumentType } from '@/api';
-import { Button, ErrorNotice, StepHeading } from '@/components';
+import { Button, ErrorNotice, StepHeading, Text } from '@/components';
 import type { DocumentScan } from '@/features/cardScan';
-import { isDocumentExpired } from '@/features/identity';
+import { getFieldLabel, isDocumentExpired } from '@/features/identity';
 import { parseDate } from '@/format';
 import { SelectField, useSchemaForm, useSubmit } from '@/forms';
 import { useTranslation } from '@/i18n';
@@ -46,7 +47,7 @@ export function IdentityForm({
   const isManager = useIsManager();
   const source = scan ? convertScannedDocument(scan.document) : (draft.fields.identity ?? {});
   const form = useSchemaForm(identitySchema, formatFormValues(source));
-  const { control } = form;
+  const { control, clearErrors } = form;
   const { errors, isDirty } = useFormState({ control });
   const [documentType, expiryText] = useWatch({ control, name: ['document_type', 'doc_expiry'] });
   const { submit, error } = useSubmit(form, (identity) =>
@@ -54,9 +55,15 @@ export function IdentityForm({
   );
 
   const fieldNames = DOCUMENT_FIELDS[documentType];
-  const hasFieldError = fieldNames.some((name) => name in errors);
+  const invalidLabels = fieldNames
+    .filter((name) => name in errors)
+    .map((name) => getFieldLabel(name, documentType, t));
+  const hasFieldError = invalidLabels.length > 0;
   const isExpired =
     fieldNames.includes('doc_expiry') && isDocumentExpired(parseDate(expiryText), draft.capturedAt);
+
+  // An error from another document type's rules would keep Next disabled.
+  useEffect(() => clearErrors(), [documentType, clearErrors]);
 
   async function readAgain() {
     if (!isDirty || (await confirmDiscard())) onReadAgain();
@@ -70,6 +77,12 @@ export function IdentityForm({
         <>
           <ErrorNotice error={error} />
           {isExpired && <ExpiredCardNotice />}
+          {/* The field that disables Next may be scrolled out of view. */}
+          {hasFieldError && (
+            <Text variant="caption" color="textSecondary" numberOfLines={1} className="text-center">
+              {t('wizard.confirm.invalidFields', { fields: invalidLabels.join(', ') })}
+            </Text>
+          )}
           <Button
             label={t('common.next')}
             onPress={submit}

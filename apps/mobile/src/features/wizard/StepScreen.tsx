@@ -44,6 +44,7 @@ export function StepScreen({
 
   const progressBar = (
     <View
+      accessible
       role="progressbar"
       aria-label={progressLabel}
       aria-valuemin={1}

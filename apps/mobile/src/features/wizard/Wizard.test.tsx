@@ -58,6 +58,18 @@ test('a manager can continue with an expired card', async () => {
   expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled();
 });
 
+test('a missing national ID stops blocking Next once the document does not need one', async () => {
+  const { user, pressButton } = await renderStep('identity', {
+    identity: { ...sampleIdentity, national_id: undefined },
+  });
+  await pressButton('Next');
+
+  await pressButton('Document: ID card');
+  await user.press(screen.getByRole('radio', { name: 'Residence permit' }));
+
+  expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled();
+});
+
 test('changing a signed value discards the signature after a confirmation', async () => {
   const { user, pressButton, saveDraft } = await renderStep('details');
 

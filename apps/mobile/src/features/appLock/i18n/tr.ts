@@ -24,7 +24,7 @@ export const tr: typeof en = {
   unlock: 'Kilidi aç',
   resume: {
     title: 'Miyar kilitli',
-    message: 'Yüzünüz, parmak iziniz veya telefon şifrenizle açın.',
+    message: 'Devam etmek için yüzünüzü, parmak izinizi veya telefon şifrenizi kullanın.',
   },
   customer: { title: 'Teşekkür ederiz', message: 'Lütfen telefonu görevliye geri verin.' },
 };

@@ -19,9 +19,12 @@ export const tr: typeof en = {
     scanFailed: 'Bilgiler okunamadı. Yeniden tarayın ya da yazın.',
     otherDocument: 'Bu belge kamerayla okunur. Ön yüzüyle başlayın.',
   },
-  antenna: { ios: 'telefonun arkasında üst kenara', android: 'telefonun arkasında orta kısma' },
+  antenna: {
+    ios: 'telefonun arka yüzünün üst kısmına',
+    android: 'telefonun arka yüzünün ortasına',
+  },
   prompts: {
-    hold: { title: 'Kartı yaklaştırın', message: 'Kartı {{antenna}} düz olarak dayayın.' },
+    hold: { title: 'Kartı yaklaştırın', message: 'Kartı {{antenna}} dayayın ve bekleyin.' },
     locateAntenna: {
       title: 'Kart aranıyor',
       message: 'Kart {{antenna}} değmeli. Birkaç saniye bekleyin.',
@@ -81,7 +84,7 @@ export const tr: typeof en = {
     },
     timeout: {
       title: 'Kart bulunamadı',
-      message: 'Kılıfı çıkarın ve kartı telefonun arkasına düz olarak dayayın.',
+      message: 'Kılıfı çıkarın ve kartı telefonun arkasına tam dayayın.',
     },
     unreadable: { title: 'Çip okunamadı', message: 'Kartı uzaklaştırıp yeniden telefona dayayın.' },
   },

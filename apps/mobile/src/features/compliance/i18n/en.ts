@@ -45,7 +45,7 @@ export const en = {
     },
     descriptions: {
       identification_threshold:
-        'In sectors obliged by MASAK, a customer whose linked transactions reach this amount must be verified first.',
+        'In sectors that MASAK regulates, a customer whose linked transactions reach this amount must be verified first.',
       linked_window_hours:
         'A customer’s documents within this many hours are added up, across all branches.',
       cash_limit: 'Cash above this amount with one customer on one day needs a confirmation.',

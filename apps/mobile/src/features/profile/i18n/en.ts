@@ -4,8 +4,7 @@ export const en = {
     setExplanation: 'With a password you can sign in without waiting for an SMS.',
     changeExplanation: 'Changing your password signs you out on your other phones.',
     current: 'Current password',
-    forgottenHint:
-      'Forgot it? Sign out and sign in by SMS; it is not asked for in the next 15 minutes.',
+    forgottenHint: 'Forgot it? Sign out, sign in by SMS and set a new one within 15 minutes.',
     new: 'New password',
     length: 'Use at least {{min}} characters.',
     saved: 'Password saved',
@@ -14,7 +13,7 @@ export const en = {
     title: 'About',
     version: 'Version {{version}}',
     privacy: 'Privacy',
-    noticeDescription: 'What your customers read under KVKK',
+    noticeDescription: 'The KVKK text for customers',
     encryption: {
       title: 'Encrypted storage',
       message:

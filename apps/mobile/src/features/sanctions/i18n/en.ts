@@ -126,6 +126,8 @@ export const en = {
     count_one: '{{amount}} possible sanctions match',
     count_other: '{{amount}} possible sanctions matches',
     hint: 'Awaiting your decision',
+    notice:
+      'These customers resemble a list entry. Compare the details and decide. Do not tell them.',
     emptyTitle: 'No match is waiting',
     emptyMessage: 'Customers are screened when they are saved and whenever a list changes.',
   },

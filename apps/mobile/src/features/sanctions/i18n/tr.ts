@@ -128,6 +128,8 @@ export const tr: typeof en = {
     count_one: '{{amount}} olası yaptırım eşleşmesi',
     count_other: '{{amount}} olası yaptırım eşleşmesi',
     hint: 'Kararınızı bekliyor',
+    notice:
+      'Bu müşterilerin bilgileri bir liste kaydına benziyor. Karşılaştırıp karar verin; müşteriye söylemeyin.',
     emptyTitle: 'Bekleyen eşleşme yok',
     emptyMessage: 'Müşteriler kaydedilirken ve listeler her değiştiğinde taranır.',
   },

@@ -29,6 +29,9 @@ export const en = {
     drafts_one: '{{amount}} record is incomplete',
     drafts_other: '{{amount}} records are incomplete',
     draftsHint: 'A phone or a signature is missing',
+    rejected_one: '{{count}} record was not accepted',
+    rejected_other: '{{count}} records were not accepted',
+    rejectedHint: 'Correct and send again',
   },
   queued: {
     section: 'On this phone',

@@ -31,6 +31,9 @@ export const tr: typeof en = {
     drafts_one: '{{amount}} kayıtta eksik var',
     drafts_other: '{{amount}} kayıtta eksik var',
     draftsHint: 'Telefon ya da imza eksik',
+    rejected_one: '{{count}} kayıt kabul edilmedi',
+    rejected_other: '{{count}} kayıt kabul edilmedi',
+    rejectedHint: 'Düzeltip yeniden gönderin',
   },
   queued: {
     section: 'Bu telefonda',

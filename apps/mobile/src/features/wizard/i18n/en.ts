@@ -32,13 +32,14 @@ export const en = {
     typingMessage: 'Type them exactly as the card shows them.',
     uncertain: 'Compare this with the card',
     unread: 'Could not be read. Please type it',
+    invalidFields: 'Check: {{fields}}',
     readAgain: 'Read the card again',
     birthDateOutOfRange: 'Enter a date between 1900 and today.',
   },
   expired: {
     title: 'This card has expired',
     managerMessage: 'You can save it as a manager. The record will be flagged.',
-    staffMessage: 'Only a manager can save a verification with it.',
+    staffMessage: 'Only a manager can save this verification.',
   },
   details: {
     title: 'Customer details',

@@ -34,6 +34,7 @@ export const tr: typeof en = {
     typingMessage: 'Kartta yazdığı gibi girin.',
     uncertain: 'Bu alanı kartla karşılaştırın',
     unread: 'Okunamadı, lütfen yazın',
+    invalidFields: 'Kontrol edin: {{fields}}',
     readAgain: 'Kartı yeniden okut',
     birthDateOutOfRange: '1900 ile bugün arasında bir tarih girin.',
   },
