@@ -1,5 +1,7 @@
 import { test } from '../support/screenshotFixtures';
 
+test.use({ organisationOptions: { branch_count: 3 } });
+
 test('sign-in', async ({ page, organisation, t, saveScreenshot }) => {
   await page.goto('/');
   await page.getByLabel(t('auth.phoneLabel')).waitFor();

@@ -27,16 +27,20 @@ test('company identification', async ({ api, app, page, t, saveScreenshot }) => 
   await saveScreenshot('compliance-owner');
 });
 
-test('legal settings', async ({ api, app, page, t, saveScreenshot }) => {
-  await api.put('/legal-settings/{name}/{effective_from}', {
-    path: { name: 'cash_limit', effective_from: '2099-01-01' },
-    body: { value: '45000' },
+test.describe(() => {
+  test.use({ organisationOptions: { branch_count: 1 } });
+
+  test('legal settings', async ({ api, app, page, t, saveScreenshot }) => {
+    await api.put('/legal-settings/{name}/{effective_from}', {
+      path: { name: 'cash_limit', effective_from: '2099-01-01' },
+      body: { value: '45000' },
+    });
+    await app.open('/legal-settings');
+    await saveScreenshot('compliance-settings');
+    await page
+      .getByRole('button', { name: t('common.change') })
+      .first()
+      .click();
+    await saveScreenshot('compliance-setting-editor');
   });
-  await app.open('/legal-settings');
-  await saveScreenshot('compliance-settings');
-  await page
-    .getByRole('button', { name: t('common.change') })
-    .first()
-    .click();
-  await saveScreenshot('compliance-setting-editor');
 });

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { pressButton } from '../support/buttons';
 import { apiUrl } from '../support/environment';
 import { test } from '../support/screenshotFixtures';
 import { Wizard } from '../support/Wizard';
@@ -21,6 +24,23 @@ test('a list that is loading, failed or offline', async ({ app, page, t, saveScr
   await saveScreenshot('verifications-offline');
 });
 
+test('a record that is loading or missing', async ({ app, page, t, saveScreenshot }) => {
+  const path = `/verifications/${randomUUID()}`;
+  await page.route(apiUrl + path, () => undefined);
+  await app.open(path);
+  await saveScreenshot('verifications-detail-loading');
+
+  await page.unroute(apiUrl + path);
+  await page.reload();
+  await page.getByText(t('common.errors.not_found')).waitFor();
+  await saveScreenshot('verifications-detail-missing');
+});
+
+test('an unknown link', async ({ app, saveScreenshot }) => {
+  await app.open('/no-such-screen');
+  await saveScreenshot('not-found');
+});
+
 test('a queued record that is then rejected', async ({ app, page, t, saveScreenshot }) => {
   const wizard = new Wizard(page, t);
   await app.open('/verifications');
@@ -31,10 +51,8 @@ test('a queued record that is then rejected', async ({ app, page, t, saveScreens
   await wizard.skipRemainingSteps();
   await page.getByText(t('wizard.savedOffline')).waitFor();
   await saveScreenshot('verifications-queued');
-  await page
-    .getByRole('button', { name: /^Gülşah Çetinkaya/ })
-    .first()
-    .click();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await pressButton(page, /^Gülşah Çetinkaya/);
   await saveScreenshot('verifications-queued-record');
 
   await page.context().route(`${apiUrl}/verifications`, (route) =>
@@ -47,6 +65,10 @@ test('a queued record that is then rejected', async ({ app, page, t, saveScreens
   await app.goOnline();
   await wizard.getButton('verifications.queued.correct').waitFor();
   await saveScreenshot('verifications-rejected-record');
+  await pressButton(page, t('common.close'));
+  await page.getByRole('tab', { name: t('home.tab') }).click();
+  await page.getByText(t('verifications.home.rejectedHint')).scrollIntoViewIfNeeded();
+  await saveScreenshot('home-rejected-record');
 });
 
 test('a 60-character name', async ({ app, page, t, saveScreenshot }) => {
@@ -65,6 +87,7 @@ test('a 60-character name', async ({ app, page, t, saveScreenshot }) => {
   await wizard.getButton('common.save').click();
   const rowButtons = page.getByRole('button', { name: t('verifications.statuses.pending_seal') });
   await rowButtons.last().click();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
   await saveScreenshot('long-name-list');
   await wizard.getButton('verifications.openRecord').click();
   await wizard.getButton('verifications.seal.action').waitFor();

@@ -1,5 +1,8 @@
+import { pressButton } from '../support/buttons';
 import { test } from '../support/screenshotFixtures';
 import { generateCustomerPhone, Wizard } from '../support/Wizard';
+
+test.use({ organisationOptions: { branch_count: 3 } });
 
 test('wizard', async ({ app, page, t, saveScreenshot }) => {
   const wizard = new Wizard(page, t);
@@ -24,10 +27,14 @@ test('wizard', async ({ app, page, t, saveScreenshot }) => {
   await wizard.confirmPhone(phone);
   await page.getByRole('checkbox').waitFor();
   await saveScreenshot('wizard-form');
+  await wizard.getButton('wizard.form.submit').click();
+  await saveScreenshot('wizard-form-errors');
   await wizard.fillForm();
   await saveScreenshot('wizard-form-signed');
   await wizard.getButton('wizard.form.submit').click();
   await saveScreenshot('wizard-review');
+  await wizard.getButton('common.close').click();
+  await saveScreenshot('wizard-discard');
 });
 
 test('wizard problems', async ({ app, page, organisation, t, saveScreenshot }) => {
@@ -35,7 +42,7 @@ test('wizard problems', async ({ app, page, organisation, t, saveScreenshot }) =
   await app.open('/verifications/new', organisation.staff);
   await page.getByRole('button', { name: t('kycForm.privacyNotice') }).click();
   await saveScreenshot('wizard-privacy-notice');
-  await page.reload();
+  await pressButton(page.getByRole('dialog'), t('common.close'));
   await app.setDevSetting('camera', 'denied');
   await wizard.openCamera();
   await saveScreenshot('wizard-camera-denied');
@@ -44,13 +51,17 @@ test('wizard problems', async ({ app, page, organisation, t, saveScreenshot }) =
   await saveScreenshot('wizard-expired');
 });
 
-test('a returning customer', async ({ app, page, t, saveScreenshot }) => {
-  const wizard = new Wizard(page, t);
-  await app.open('/verifications/new');
-  await wizard.typeIdentity();
-  await wizard.pressNext();
-  await wizard.getButton('wizard.returning.action').waitFor();
-  await saveScreenshot('wizard-returning-customer');
+test.describe(() => {
+  test.use({ organisationOptions: { seed: true, branch_count: 3 } });
+
+  test('a returning customer', async ({ app, page, t, saveScreenshot }) => {
+    const wizard = new Wizard(page, t);
+    await app.open('/verifications/new');
+    await wizard.typeIdentity();
+    await wizard.pressNext();
+    await wizard.getButton('wizard.returning.action').waitFor();
+    await saveScreenshot('wizard-returning-customer');
+  });
 });
 
 test('a passport', async ({ app, page, t, saveScreenshot }) => {
@@ -63,4 +74,6 @@ test('a passport', async ({ app, page, t, saveScreenshot }) => {
   await wizard.verifyPhone();
   await page.getByRole('checkbox').waitFor();
   await saveScreenshot('wizard-passport-form');
+  await wizard.getButton('wizard.later').click();
+  await saveScreenshot('wizard-review-incomplete');
 });

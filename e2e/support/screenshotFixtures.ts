@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { getTranslator, type Translate } from '@/i18n/translator';
 
-import { test as baseTest, expect } from './fixtures';
+import { test as baseTest } from './fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../build/screenshots');
 
@@ -16,6 +16,7 @@ export interface ScreenshotOptions {
 interface ScreenshotFixtures extends ScreenshotOptions {
   /** Translates into the project's language, so that one script serves both. */
   t: Translate;
+  /** Waits until no skeleton is visible, unless `name` ends with `-loading`. */
   saveScreenshot: (name: string) => Promise<void>;
 }
 
@@ -30,12 +31,14 @@ export const test = baseTest.extend<ScreenshotFixtures>({
   t: async ({ locale }, use) => {
     await use(getTranslator(locale).t);
   },
-  saveScreenshot: async ({ page }, use, { project }) => {
+  saveScreenshot: async ({ page, t }, use, { project }) => {
+    const skeletons = page.locator(
+      `[aria-busy="true"][aria-label="${t('common.loading')}"]:visible`
+    );
     await use(async (name) => {
+      if (!name.endsWith('-loading')) await skeletons.first().waitFor({ state: 'detached' });
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
     });
   },
 });
-
-export { expect };
