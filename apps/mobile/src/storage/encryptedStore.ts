@@ -1,8 +1,12 @@
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
+import { concatBytes } from '@noble/ciphers/utils.js';
 import { base64 } from '@scure/base';
+import { getRandomValues } from 'expo-crypto';
 import { createMMKV } from 'react-native-mmkv';
 
-import { decryptBytes, encryptBytes } from './cipher';
-import { getEncryptionKey } from './secrets';
+import { getSecrets } from './secrets';
+
+const NONCE_LENGTH = 24;
 
 /** Synchronous string storage. Values are encrypted; keys are not. */
 export interface EncryptedStore {
@@ -15,18 +19,29 @@ export interface EncryptedStore {
 
 export const encryptedDatabase = createMMKV({ id: 'encrypted' });
 
+/** Encrypts with XChaCha20-Poly1305. Returns the random nonce, the ciphertext and the tag in Base64. */
+function encryptValue(value: string): string {
+  const nonce = getRandomValues(new Uint8Array(NONCE_LENGTH));
+  const cipher = xchacha20poly1305(getSecrets().storeKey, nonce);
+  return base64.encode(concatBytes(nonce, cipher.encrypt(new TextEncoder().encode(value))));
+}
+
+function decryptValue(encryptedValue: string): string {
+  const bytes = base64.decode(encryptedValue);
+  const cipher = xchacha20poly1305(getSecrets().storeKey, bytes.subarray(0, NONCE_LENGTH));
+  return new TextDecoder().decode(cipher.decrypt(bytes.subarray(NONCE_LENGTH)));
+}
+
 /** Opens the keys under `namespace`. Data that belongs to one user has the user's ID in it. */
 export function openEncryptedStore(namespace: string): EncryptedStore {
   const prefix = `${namespace}/`;
   return {
     getItem(key) {
-      const encoded = encryptedDatabase.getString(prefix + key);
-      if (encoded === undefined) return null;
-      return new TextDecoder().decode(decryptBytes(getEncryptionKey(), base64.decode(encoded)));
+      const encryptedValue = encryptedDatabase.getString(prefix + key);
+      return encryptedValue === undefined ? null : decryptValue(encryptedValue);
     },
     setItem(key, value) {
-      const encrypted = encryptBytes(getEncryptionKey(), new TextEncoder().encode(value));
-      encryptedDatabase.set(prefix + key, base64.encode(encrypted));
+      encryptedDatabase.set(prefix + key, encryptValue(value));
     },
     removeItem(key) {
       encryptedDatabase.remove(prefix + key);

@@ -1,4 +1,4 @@
-export { decryptBytes, encryptBytes } from './cipher';
 export { openEncryptedStore, type EncryptedStore } from './encryptedStore';
+export * from './fileCipher';
 export * from './preferences';
-export * from './secrets';
+export { getSecureStorage, loadSecrets } from './secrets';

@@ -1,30 +1,39 @@
 import { base64 } from '@scure/base';
+import { AESEncryptionKey, getRandomValues } from 'expo-crypto';
 
 import type { SecureStorage } from '@/device/secureStorage';
 
-import { generateKey } from './cipher';
+const KEY_LENGTH = 32;
 
-const ENCRYPTION_KEY_NAME = 'encryption-key';
-
-let secrets: { secureStorage: SecureStorage; encryptionKey: Uint8Array } | undefined;
-
-/** Loads this installation's encryption key, generating it on the first launch. */
-export async function loadSecrets(secureStorage: SecureStorage): Promise<void> {
-  let encodedKey = await secureStorage.getItem(ENCRYPTION_KEY_NAME);
-  if (encodedKey === null) {
-    encodedKey = base64.encode(generateKey());
-    await secureStorage.setItem(ENCRYPTION_KEY_NAME, encodedKey);
-  }
-  secrets = { secureStorage, encryptionKey: base64.decode(encodedKey) };
+interface Secrets {
+  readonly secureStorage: SecureStorage;
+  /** Encrypts the values of every `EncryptedStore`. */
+  readonly storeKey: Uint8Array;
+  readonly fileKey: AESEncryptionKey;
 }
 
-function getSecrets() {
+let secrets: Secrets | undefined;
+
+async function loadKey(secureStorage: SecureStorage, name: string): Promise<Uint8Array> {
+  const encodedKey = await secureStorage.getItem(name);
+  if (encodedKey !== null) return base64.decode(encodedKey);
+  const key = getRandomValues(new Uint8Array(KEY_LENGTH));
+  await secureStorage.setItem(name, base64.encode(key));
+  return key;
+}
+
+/** Loads this installation's encryption keys, generating them on the first launch. */
+export async function loadSecrets(secureStorage: SecureStorage): Promise<void> {
+  secrets = {
+    secureStorage,
+    storeKey: await loadKey(secureStorage, 'store-key'),
+    fileKey: await AESEncryptionKey.import(await loadKey(secureStorage, 'file-key')),
+  };
+}
+
+export function getSecrets(): Secrets {
   if (!secrets) throw new Error('Secure storage was used before loadSecrets completed');
   return secrets;
-}
-
-export function getEncryptionKey(): Uint8Array {
-  return getSecrets().encryptionKey;
 }
 
 export function getSecureStorage(): SecureStorage {

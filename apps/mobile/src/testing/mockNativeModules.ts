@@ -25,10 +25,7 @@ jest.mock('react-native-reanimated', () =>
 // Without Nitro, MMKV uses its own in-memory implementation.
 jest.mock('react-native-nitro-modules', () => ({}));
 
-jest.mock('expo-crypto', () => {
-  const { randomFillSync, randomUUID } = jest.requireActual<Record<string, unknown>>('node:crypto');
-  return { getRandomValues: randomFillSync, randomUUID };
-});
+jest.mock('expo-crypto', () => jest.requireActual<object>('./expoCrypto'));
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
 

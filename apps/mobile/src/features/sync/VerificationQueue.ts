@@ -2,13 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { ApiErrorCode, NewVerification } from '@/api';
 import type { PrivateFiles } from '@/device/privateFiles';
-import {
-  decryptBytes,
-  encryptBytes,
-  getEncryptionKey,
-  openEncryptedStore,
-  type EncryptedStore,
-} from '@/storage';
+import { decryptFile, encryptFile, openEncryptedStore, type EncryptedStore } from '@/storage';
 
 import type { LocalFile } from './localFiles';
 
@@ -52,7 +46,7 @@ export class VerificationQueue {
     for (const { sha256, bytes } of files) {
       const name = this.formatFileName(request.id, sha256);
       if (!storedFileNames.includes(name)) {
-        await this.privateFiles.writeFile(name, encryptBytes(getEncryptionKey(), bytes));
+        await this.privateFiles.writeFile(name, await encryptFile(bytes));
       }
     }
     this.writeItem({
@@ -79,7 +73,7 @@ export class VerificationQueue {
         const encrypted = await this.privateFiles.readFile(
           this.formatFileName(request.id, file.sha256)
         );
-        return { ...file, bytes: decryptBytes(getEncryptionKey(), encrypted) };
+        return { ...file, bytes: await decryptFile(encrypted) };
       })
     );
     return results.filter((result) => result.status === 'fulfilled').map(({ value }) => value);

@@ -1,4 +1,4 @@
-export { createLocalFile, uploadFiles, type LocalFile } from './localFiles';
+export { createPhotoFile, createSignatureFile, uploadFiles, type LocalFile } from './localFiles';
 export { QueueSync } from './QueueSync';
 export { useQueue, useQueueItems } from './useQueue';
 export type { QueueItem } from './VerificationQueue';

@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { hex } from '@scure/base';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
 import { api, type FileKind } from '@/api';
 
@@ -10,8 +11,14 @@ export interface LocalFile {
   readonly bytes: Uint8Array;
 }
 
-export function createLocalFile(kind: FileKind, bytes: Uint8Array): LocalFile {
-  return { kind, sha256: hex.encode(sha256(bytes)), bytes };
+export function createSignatureFile(png: Uint8Array): LocalFile {
+  return { kind: 'signature', sha256: hex.encode(sha256(png)), bytes: png };
+}
+
+/** Uses the platform's SHA-256, because JavaScript takes several frames to hash a photo. */
+export async function createPhotoFile(kind: FileKind, jpeg: Uint8Array): Promise<LocalFile> {
+  const hash = await digest(CryptoDigestAlgorithm.SHA256, new Uint8Array(jpeg));
+  return { kind, sha256: hex.encode(new Uint8Array(hash)), bytes: jpeg };
 }
 
 /** Uploads the files of verification `id`. Repeating an upload has no effect. */

@@ -2,15 +2,12 @@ import { ApiError } from '@/api';
 import { encryptedDatabase } from '@/storage/encryptedStore';
 import { createMemoryFiles, mockApi, sampleRequest, sampleVerification } from '@/testing';
 
-import { createLocalFile } from './localFiles';
+import { createSignatureFile } from './localFiles';
 import { sendQueue } from './sendQueue';
 import { VerificationQueue } from './VerificationQueue';
 
 const FILE_PATH = '/verifications/{id}/files/{kind}/{sha256}';
-const signature = createLocalFile(
-  'signature',
-  Uint8Array.from({ length: 32 }, () => 0x41)
-);
+const signature = createSignatureFile(new Uint8Array(32).fill(0x41));
 
 async function createQueueWithItem(): Promise<VerificationQueue> {
   const queue = new VerificationQueue('user-1', createMemoryFiles());

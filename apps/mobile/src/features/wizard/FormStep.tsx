@@ -15,7 +15,7 @@ import {
   toFormAnswers,
   useKycForm,
 } from '@/features/kycForm';
-import { createLocalFile } from '@/features/sync';
+import { createSignatureFile } from '@/features/sync';
 import { playHaptic } from '@/feedback';
 import { getTranslator, useTranslation } from '@/i18n';
 
@@ -65,7 +65,7 @@ function SigningScreen({
       scrollRef.current?.scrollToEnd();
       return;
     }
-    const signature = createLocalFile('signature', signaturePng);
+    const signature = createSignatureFile(signaturePng);
     const answers = {
       ...toFormAnswers(values),
       form_version: form.version,

@@ -4,7 +4,7 @@ import type { Identity } from '@/api';
 import { DocumentScanner, type DocumentScan } from '@/features/cardScan';
 import { useIsNfcSupported } from '@/features/chip';
 import { ChipFlow, type ChipCapture, type FrameProps } from '@/features/chipScan';
-import { createLocalFile, type LocalFile } from '@/features/sync';
+import { createPhotoFile, type LocalFile } from '@/features/sync';
 import { useProfile } from '@/session';
 import { ThemeScope } from '@/theme';
 
@@ -29,11 +29,14 @@ interface IdentityStepProps extends StepProps<Draft> {
   readonly onCapture: () => void;
 }
 
-function listPhotos({ captures: { front, back } }: DocumentScan, identity: Identity): LocalFile[] {
-  const photos = front ? [createLocalFile('card_front', front.jpeg)] : [];
+async function createPhotoFiles(
+  { captures: { front, back } }: DocumentScan,
+  identity: Identity
+): Promise<LocalFile[]> {
+  const photos = front ? [await createPhotoFile('card_front', front.jpeg)] : [];
   // The back of the old card shows religion and blood group.
   if (back && identity.document_type !== 'legacy_id_card')
-    photos.push(createLocalFile('card_back', back.jpeg));
+    photos.push(await createPhotoFile('card_back', back.jpeg));
   return photos;
 }
 
@@ -69,10 +72,10 @@ export function IdentityStep({ draft, navigation, onCapture, onComplete }: Ident
     onCapture();
   }
 
-  function confirmIdentity(identity: Identity): Promise<void> {
+  async function confirmIdentity(identity: Identity): Promise<void> {
     const changedDraft = { ...updateFields(draft, { identity }), chip: undefined };
     if (!scan) return onComplete(changedDraft);
-    const photos = organisation.stores_id_images ? listPhotos(scan, identity) : [];
+    const photos = organisation.stores_id_images ? await createPhotoFiles(scan, identity) : [];
     return onComplete({
       ...replaceImages(changedDraft, photos),
       capturedAt: new Date().toISOString(),
