@@ -7,18 +7,15 @@ const phones = [
   { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } },
   { viewport: { width: 360, height: 640 }, safeAreaInsets: { top: 24, bottom: 0 } },
 ];
-const colorSchemes = ['light', 'dark'] as const;
 const locales = ['tr', 'en'];
 
 export default defineConfig<ScreenshotOptions>({
   ...testConfig,
   testDir: 'screenshots',
   projects: phones.flatMap((phone) =>
-    colorSchemes.flatMap((colorScheme) =>
-      locales.map((locale) => ({
-        name: `${colorScheme}-${locale}-${phone.viewport.width}`,
-        use: { ...phone, colorScheme, locale },
-      }))
-    )
+    locales.map((locale) => ({
+      name: `${locale}-${phone.viewport.width}`,
+      use: { ...phone, locale },
+    }))
   ),
 });

@@ -51,5 +51,9 @@ test('an invoice at 130% text size', async ({ page, t, saveScreenshot }) => {
   await fillDocument(page, t, t('documents.types.invoice.party'));
   await saveScreenshot('large-text-invoice-editor');
   await page.getByRole('button', { name: t('documents.preview') }).click();
+  await page
+    .getByText(t('series.kinds.e_archive'), { exact: true })
+    .filter({ visible: true })
+    .waitFor();
   await saveScreenshot('large-text-invoice-preview');
 });

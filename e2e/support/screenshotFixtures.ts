@@ -1,8 +1,11 @@
 import path from 'node:path';
 
-import { getTranslator, type Translate } from '@/i18n/translator';
+import type { Page } from '@playwright/test';
 
-import { test as baseTest } from './fixtures';
+import { getTranslator, type Translate } from '@/i18n/translator';
+import { palettes, type ColorScheme } from '@/theme/tokens';
+
+import { test as baseTest, expect } from './fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../build/screenshots');
 
@@ -16,8 +19,15 @@ export interface ScreenshotOptions {
 interface ScreenshotFixtures extends ScreenshotOptions {
   /** Translates into the project's language, so that one script serves both. */
   t: Translate;
-  /** Waits until no skeleton is visible, unless `name` ends with `-loading`. */
+  /** Saves a light and a dark image. It waits for skeletons, unless `name` ends with `-loading`. */
   saveScreenshot: (name: string) => Promise<void>;
+}
+
+/** Changes the system's colour scheme and waits until the app has rendered in it. */
+async function setColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  const channels = Buffer.from(palettes[colorScheme].background.slice(1), 'hex');
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator('body')).toHaveCSS('background-color', `rgb(${channels.join(', ')})`);
 }
 
 export const test = baseTest.extend<ScreenshotFixtures>({
@@ -35,10 +45,18 @@ export const test = baseTest.extend<ScreenshotFixtures>({
     const skeletons = page.locator(
       `[aria-busy="true"][aria-label="${t('common.loading')}"]:visible`
     );
+    const colorSchemes: ColorScheme[] = ['light', 'dark'];
     await use(async (name) => {
       if (!name.endsWith('-loading')) await skeletons.first().waitFor({ state: 'detached' });
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+      for (const colorScheme of colorSchemes) {
+        await setColorScheme(page, colorScheme);
+        await page.screenshot({
+          path: path.join(OUTPUT_DIRECTORY, `${colorScheme}-${project.name}`, `${name}.png`),
+        });
+      }
+      // The next screenshot starts with the scheme that is already set.
+      colorSchemes.reverse();
     });
   },
 });

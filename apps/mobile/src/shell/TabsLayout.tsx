@@ -42,7 +42,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={routeName}
             role="tab"
             aria-selected={isActive}
-            className="min-w-[18%] grow items-center gap-0.5 pb-1.5 pt-2"
+            className="min-w-[16%] grow items-center gap-0.5 px-1 pb-1.5 pt-2"
             onPress={() => selectTab(routeName)}>
             <Icon icon={icon} size={24} color={color} />
             <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>

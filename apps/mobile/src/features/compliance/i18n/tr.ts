@@ -9,13 +9,13 @@ export const tr: typeof en = {
   threshold: {
     title: 'Önce kimlik tespiti gerekli',
     message:
-      'Müşterinin bağlantılı işlemleri toplam {{total}}. {{limit}} ve üzerinde eksiksiz kimlik tespiti zorunludur.',
+      'Müşterinin bağlantılı işlemleri toplam {{total}} tutuyor. Yasaya göre {{limit}} ve üzerinde eksiksiz kimlik tespiti zorunludur.',
     action: 'Şimdi doğrula',
   },
   cashLimit: {
     title: 'Nakit sınırı aşılıyor',
     message:
-      'Bu müşteriyle bugünkü nakit toplamı {{total}}. {{limit}} üzeri banka ya da kartla ödenmelidir; yoksa iki tarafa da ceza kesilebilir.',
+      'Bu müşteriyle bugünkü nakit toplamı {{total}} oluyor. Sınır olan {{limit}} aşılırsa ödeme banka ya da kartla yapılmalıdır; yoksa iki tarafa da ceza kesilebilir.',
     action: 'Yine de kes',
     saveAction: 'Yine de kaydet',
   },
