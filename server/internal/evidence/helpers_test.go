@@ -1,39 +1,21 @@
 package evidence_test
 
 import (
-	"bytes"
-	"compress/zlib"
-	"io"
-	"regexp"
 	"strings"
 	"testing"
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
-	"golang.org/x/text/encoding/unicode"
 
 	"miyar.app/server/internal/api"
 	"miyar.app/server/test/apitest"
 	"miyar.app/server/test/fixture"
+	"miyar.app/server/test/pdftext"
 )
 
-var (
-	pageContentPattern = regexp.MustCompile(`(?s)/Type /Page\n.*?stream\n(.*?)\nendstream`)
-	textPattern        = regexp.MustCompile(`(?s)Td \((.*?)\) ?Tj ET`)
-	textUnescaper      = strings.NewReplacer(`\\`, `\`, `\(`, "(", `\)`, ")", `\r`, "\r")
-)
-
-// extractText returns the lines of a PDF that fpdf wrote, separated by spaces.
+// extractText returns the lines of a PDF, separated by spaces.
 func extractText(content []byte) string {
-	decoder := unicode.UTF16(unicode.BigEndian, unicode.IgnoreBOM).NewDecoder()
-	var lines []string
-	for _, page := range pageContentPattern.FindAllSubmatch(content, -1) {
-		operators := lo.Must(io.ReadAll(lo.Must(zlib.NewReader(bytes.NewReader(page[1])))))
-		for _, text := range textPattern.FindAllSubmatch(operators, -1) {
-			lines = append(lines, lo.Must(decoder.String(textUnescaper.Replace(string(text[1])))))
-		}
-	}
-	return strings.Join(lines, " ")
+	return strings.Join(lo.Flatten(pdftext.ExtractPages(content)), " ")
 }
 
 func formatPath(verification api.Verification) string {

@@ -56,6 +56,17 @@ func TestExportHoldsAPDFPerRecordAndAnOriginalPerSeal(t *testing.T) {
 	}, lo.Map(reader.File, func(entry *zip.File, _ int) string { return entry.Name }))
 }
 
+func TestRecordsAreNumberedInCaptureOrder(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := lo.Times(10, func(int) string {
+		server.Clock.AdvanceTime(time.Minute)
+		return server.CreateVerification().ID.String()
+	})
+
+	assert.Equal(t, expected, readIndexColumn(t, downloadExport(server.Manager, apitest.TodayQuery), "Kayıt no"))
+}
+
 func TestExportPassesVerification(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -2,10 +2,10 @@ package pdf
 
 import (
 	"bytes"
-	"crypto/sha256"
-	"fmt"
+	"cmp"
+	"image/jpeg"
 
-	"codeberg.org/go-pdf/fpdf"
+	"github.com/signintech/gopdf"
 )
 
 const (
@@ -22,23 +22,30 @@ type Figure struct {
 
 // AddFigures draws framed images side by side, each scaled to fit. The row is never split across pages.
 func (d Document) AddFigures(height float64, figures ...Figure) {
-	captionHeight := d.applyStyle(LabelStyle) + 2*rowPadding
-	d.Ln(rowPadding)
+	captionHeight := LabelStyle.getLineHeight() + 2*rowPadding
+	d.AddSpace(rowPadding)
 	d.ReserveHeight(height + captionHeight)
-	left, top := pageMargin, d.GetY()
+	left := pageMargin
 	for _, figure := range figures {
-		name, options := fmt.Sprintf("%x", sha256.Sum256(figure.JPEG)), fpdf.ImageOptions{ImageType: "JPEG"}
-		image := d.RegisterImageOptionsReader(name, options, bytes.NewReader(figure.JPEG))
-		if d.Err() {
-			return
-		}
-		scale := min((figure.Width-2*figurePadding)/image.Width(), (height-2*figurePadding)/image.Height())
-		imageWidth, imageHeight := scale*image.Width(), scale*image.Height()
-		d.ImageOptions(name, left+(figure.Width-imageWidth)/2, top+(height-imageHeight)/2, imageWidth, imageHeight, false, options, 0, "")
-		d.Rect(left, top, figure.Width, height, "D")
-		d.SetXY(left, top+height)
-		d.CellFormat(figure.Width, captionHeight, prepareText(figure.Caption), "", 0, "C", false, 0, "")
+		d.imageErr = cmp.Or(d.imageErr, d.drawImage(figure, left, height))
+		d.file.RectFromUpperLeft(left, d.top, figure.Width, height)
+		d.drawText(LabelStyle, prepareText(figure.Caption), left, d.top+height+rowPadding, figure.Width, centreAlignment)
 		left += figure.Width + figureGap
 	}
-	d.SetY(top + height + captionHeight)
+	d.AddSpace(height + captionHeight)
+}
+
+// drawImage centres the image of a figure in its frame.
+func (d Document) drawImage(figure Figure, left, frameHeight float64) error {
+	config, err := jpeg.DecodeConfig(bytes.NewReader(figure.JPEG))
+	if err != nil {
+		return err
+	}
+	image, err := gopdf.ImageHolderByBytes(figure.JPEG)
+	if err != nil {
+		return err
+	}
+	scale := min((figure.Width-2*figurePadding)/float64(config.Width), (frameHeight-2*figurePadding)/float64(config.Height))
+	size := gopdf.Rect{W: scale * float64(config.Width), H: scale * float64(config.Height)}
+	return d.file.ImageByHolder(image, left+(figure.Width-size.W)/2, d.top+(frameHeight-size.H)/2, &size)
 }

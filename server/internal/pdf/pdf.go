@@ -2,50 +2,45 @@
 package pdf
 
 import (
-	"bytes"
+	"cmp"
 	"fmt"
 	"strconv"
-	"strings"
 	"time"
-	"unicode"
 
-	"codeberg.org/go-fonts/liberation/liberationsansbold"
-	"codeberg.org/go-fonts/liberation/liberationsansregular"
-	"codeberg.org/go-pdf/fpdf"
-	anyascii "github.com/anyascii/go"
-	"golang.org/x/text/unicode/norm"
+	"github.com/samber/lo"
 )
 
 // ContentWidth is the width of an A4 page less its margins.
 const ContentWidth = 210 - 2*pageMargin
 
 const (
-	pageMargin = 18.0
-	fontFamily = "sans"
-	rowPadding = 1.2
-	labelWidth = 48.0
-	// lineHeightPerPoint is a line spacing of 1.35 in millimetres per point of font size.
-	lineHeightPerPoint = 0.476
-	// maxCodePoint is the last code point for which fpdf has a glyph width.
-	maxCodePoint = 0xFFFF
+	pageMargin    = 18.0
+	contentBottom = 297 - pageMargin
+	footerTop     = contentBottom + 4
+	rowPadding    = 1.2
+	labelWidth    = 48.0
+	lineSpacing   = 1.35
 )
 
-// Style is a font size in points, an fpdf font style, and a grey level from 0 (black) to 255.
+// Style is a font, its size in points, and a grey level from 0 (black) to 255.
 type Style struct {
+	font      string
 	size      float64
-	fontStyle string
-	greyLevel int
+	greyLevel uint8
 }
 
 // The text styles.
 var (
-	TitleStyle   = Style{size: 18, fontStyle: "B", greyLevel: 30}
-	HeadingStyle = Style{size: 11.5, fontStyle: "B", greyLevel: 30}
-	StrongStyle  = Style{size: 9.5, fontStyle: "B", greyLevel: 30}
-	BodyStyle    = Style{size: 9.5, greyLevel: 30}
-	LabelStyle   = Style{size: 9.5, greyLevel: 95}
-	footerStyle  = Style{size: 8, greyLevel: 95}
+	TitleStyle   = Style{font: boldFont, size: 18, greyLevel: 30}
+	HeadingStyle = Style{font: boldFont, size: 11.5, greyLevel: 30}
+	StrongStyle  = Style{font: boldFont, size: 9.5, greyLevel: 30}
+	BodyStyle    = Style{font: regularFont, size: 9.5, greyLevel: 30}
+	LabelStyle   = Style{font: regularFont, size: 9.5, greyLevel: 95}
+	footerStyle  = Style{font: regularFont, size: 8, greyLevel: 95}
+	codeStyle    = Style{font: regularFont, size: 6.5, greyLevel: 30}
 )
+
+func (s Style) getLineHeight() float64 { return s.size * lineSpacing * millimetresPerPoint }
 
 // Cell is one column of a row. Its text wraps at Width.
 type Cell struct {
@@ -55,43 +50,37 @@ type Cell struct {
 	IsRightAligned bool
 }
 
-// Document is a PDF under construction. The embedded Fpdf draws images and other shapes.
+// Document is a PDF under construction. Its copies write to the same file.
 type Document struct {
-	*fpdf.Fpdf
+	*canvas
+	title string
 }
 
-// NewDocument starts the first page. Every page's footer has the title and the page number.
+// NewDocument starts the first page.
 func NewDocument(title string, createdAt time.Time) Document {
-	d := Document{fpdf.New("P", "mm", "A4", "")}
-	// fpdf writes to the font data while it builds the subset, so each document needs a copy.
-	d.AddUTF8FontFromBytes(fontFamily, "", bytes.Clone(liberationsansregular.TTF))
-	d.AddUTF8FontFromBytes(fontFamily, "B", bytes.Clone(liberationsansbold.TTF))
-	d.SetTitle(title, true)
-	d.SetCreationDate(createdAt)
-	d.SetModificationDate(createdAt)
-	d.SetCatalogSort(true)
-	d.SetMargins(pageMargin, pageMargin, pageMargin)
-	d.SetAutoPageBreak(true, pageMargin)
-	d.SetDrawColor(200, 200, 200)
-	d.SetFooterFunc(func() {
-		d.SetY(-pageMargin + 4)
-		lineHeight := d.applyStyle(footerStyle)
-		d.CellFormat(ContentWidth-20, lineHeight, prepareText(title), "", 0, "L", false, 0, "")
-		d.CellFormat(20, lineHeight, strconv.Itoa(d.PageNo()), "", 0, "R", false, 0, "")
-	})
+	d := Document{canvas: newCanvas(title, createdAt), title: title}
 	d.AddPage()
 	return d
 }
 
+// AddPage starts a page whose footer has the title and the page number.
+func (d Document) AddPage() {
+	d.file.AddPage()
+	d.file.SetStrokeColor(200, 200, 200)
+	d.file.SetLineWidth(0.2)
+	d.drawText(footerStyle, prepareText(d.title), pageMargin, footerTop, ContentWidth, leftAlignment)
+	d.drawText(footerStyle, strconv.Itoa(d.file.GetNumberOfPages()), pageMargin, footerTop, ContentWidth, rightAlignment)
+	d.top = pageMargin
+}
+
 // AddText writes a paragraph, which can continue on the next page.
 func (d Document) AddText(style Style, text string) {
-	d.MultiCell(ContentWidth, d.applyStyle(style), prepareText(text), "", "L", false)
-	d.Ln(rowPadding)
+	d.addWrappedRow(d.wrapRow([]Cell{{Text: text, Width: ContentWidth, Style: style}}))
 }
 
 // AddHeading starts a section, on a new page if no line would fit below the heading.
 func (d Document) AddHeading(text string) {
-	d.Ln(5)
+	d.AddSpace(5)
 	d.ReserveHeight(22)
 	d.AddText(HeadingStyle, text)
 	d.AddRule()
@@ -102,72 +91,79 @@ func (d Document) AddField(label, value string) {
 	d.AddRow(Cell{Text: label, Width: labelWidth, Style: LabelStyle}, Cell{Text: value, Width: ContentWidth - labelWidth, Style: BodyStyle})
 }
 
-// AddRow writes cells side by side. A row is never split across pages.
+// AddCodeField is AddField for a hash or signature, in type small enough for 88 characters a line.
+func (d Document) AddCodeField(label, code string) {
+	d.AddRow(Cell{Text: label, Width: labelWidth, Style: footerStyle}, Cell{Text: code, Width: ContentWidth - labelWidth, Style: codeStyle})
+}
+
+// AddRow writes cells side by side. A row is split across pages only if it is taller than one.
 func (d Document) AddRow(cells ...Cell) {
-	var rowHeight float64
-	for _, cell := range cells {
-		lineHeight := d.applyStyle(cell.Style)
-		lineCount := max(len(d.SplitText(prepareText(cell.Text), cell.Width)), 1)
-		rowHeight = max(rowHeight, float64(lineCount)*lineHeight+rowPadding)
-	}
-	d.ReserveHeight(rowHeight)
-	left, top := pageMargin, d.GetY()
-	for _, cell := range cells {
-		alignment := "L"
-		if cell.IsRightAligned {
-			alignment = "R"
-		}
-		d.SetXY(left, top)
-		d.MultiCell(cell.Width, d.applyStyle(cell.Style), prepareText(cell.Text), "", alignment, false)
-		left += cell.Width
-	}
-	d.SetY(top + rowHeight)
+	row := d.wrapRow(cells)
+	d.ReserveHeight(float64(row.lineCount)*row.lineHeight + rowPadding)
+	d.addWrappedRow(row)
 }
 
 // AddRule draws a horizontal line across the page.
 func (d Document) AddRule() {
-	d.Line(pageMargin, d.GetY(), pageMargin+ContentWidth, d.GetY())
-	d.Ln(2 * rowPadding)
+	d.file.Line(pageMargin, d.top, pageMargin+ContentWidth, d.top)
+	d.AddSpace(2 * rowPadding)
 }
+
+// AddSpace moves the next content down by height.
+func (d Document) AddSpace(height float64) { d.top += height }
+
+// Ln is AddSpace.
+func (d Document) Ln(height float64) { d.AddSpace(height) }
 
 // ReserveHeight starts a new page unless height fits on the current one.
 func (d Document) ReserveHeight(height float64) {
-	if _, pageHeight := d.GetPageSize(); d.GetY()+height > pageHeight-pageMargin {
+	if d.top+height > contentBottom {
 		d.AddPage()
 	}
 }
 
 // Render closes the document and returns the file, or the first error of any earlier call.
 func (d Document) Render() ([]byte, error) {
-	var content bytes.Buffer
-	if err := d.Output(&content); err != nil {
+	content, err := d.file.GetBytesPdfReturnErr()
+	if err := cmp.Or(d.imageErr, err); err != nil {
 		return nil, fmt.Errorf("render PDF: %w", err)
 	}
-	return content.Bytes(), nil
+	return content, nil
 }
 
-func (d Document) applyStyle(style Style) (lineHeight float64) {
-	d.SetFont(fontFamily, style.fontStyle, style.size)
-	d.SetTextColor(style.greyLevel, style.greyLevel, style.greyLevel)
-	return style.size * lineHeightPerPoint
+// wrappedRow holds the lines of each cell of a row.
+type wrappedRow struct {
+	cells      []Cell
+	lines      [][]string
+	lineCount  int
+	lineHeight float64
 }
 
-// fontScripts are the scripts that the font covers and that fpdf can lay out.
-var fontScripts = []*unicode.RangeTable{unicode.Latin, unicode.Greek, unicode.Cyrillic, unicode.Common, unicode.Inherited}
-
-// prepareText composes diacritics, replaces the code points that fpdf cannot encode, such as emoji,
-// and transliterates other scripts, which would print as empty boxes.
-func prepareText(text string) string {
-	var prepared strings.Builder
-	for _, character := range norm.NFC.String(text) {
-		switch {
-		case character > maxCodePoint:
-			prepared.WriteRune('?')
-		case unicode.In(character, fontScripts...):
-			prepared.WriteRune(character)
-		default:
-			prepared.WriteString(anyascii.TransliterateRune(character))
-		}
+func (d Document) wrapRow(cells []Cell) wrappedRow {
+	row := wrappedRow{cells: cells}
+	for _, cell := range cells {
+		lines := d.wrapText(cell.Style, cell.Text, cell.Width)
+		row.lines = append(row.lines, lines)
+		row.lineCount, row.lineHeight = max(row.lineCount, len(lines)), max(row.lineHeight, cell.Style.getLineHeight())
 	}
-	return prepared.String()
+	return row
+}
+
+// addWrappedRow fills a page cell by cell, so that copied text has each cell's lines together.
+func (d Document) addWrappedRow(row wrappedRow) {
+	for startIndex := 0; startIndex < row.lineCount; {
+		d.ReserveHeight(row.lineHeight)
+		lineCount := lo.Clamp(int((contentBottom-d.top)/row.lineHeight), 1, row.lineCount-startIndex)
+		left := pageMargin
+		for cellIndex, cell := range row.cells {
+			align := lo.Ternary(cell.IsRightAligned, rightAlignment, leftAlignment)
+			for index, line := range lo.Slice(row.lines[cellIndex], startIndex, startIndex+lineCount) {
+				d.drawText(cell.Style, line, left, d.top+float64(index)*row.lineHeight, cell.Width, align)
+			}
+			left += cell.Width
+		}
+		d.AddSpace(float64(lineCount) * row.lineHeight)
+		startIndex += lineCount
+	}
+	d.AddSpace(rowPadding)
 }

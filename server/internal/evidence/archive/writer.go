@@ -13,12 +13,16 @@ import (
 	"time"
 
 	"github.com/gabriel-vasile/mimetype"
+	"github.com/klauspost/compress/flate"
 	"github.com/samber/lo"
 
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/clock"
 	"miyar.app/server/internal/keys"
 )
+
+// endRecordLength is the size of the record that ends a ZIP. Its first four bytes are its signature.
+const endRecordLength = 22
 
 // Original is a sealed record as it was signed.
 type Original struct {
@@ -39,7 +43,14 @@ type Writer struct {
 }
 
 func NewWriter(output io.Writer, createdAt time.Time) *Writer {
-	return &Writer{output: zip.NewWriter(output), createdAt: createdAt}
+	return &Writer{output: newZIPWriter(output), createdAt: createdAt}
+}
+
+// newZIPWriter has a compressor that passes quickly over images and other compressed data.
+func newZIPWriter(output io.Writer) *zip.Writer {
+	writer := zip.NewWriter(output)
+	writer.RegisterCompressor(zip.Deflate, func(entry io.Writer) (io.WriteCloser, error) { return flate.NewStatelessWriter(entry), nil })
+	return writer
 }
 
 // AddFile writes an entry.
@@ -57,7 +68,7 @@ func (w *Writer) AddOriginal(baseName string, original Original) error {
 	}
 
 	var content bytes.Buffer
-	nested := zip.NewWriter(&content)
+	nested := newZIPWriter(&content)
 	for _, name := range slices.Sorted(maps.Keys(entries)) {
 		lo.Must0(w.writeEntry(nested, name, entries[name]))
 	}
@@ -105,12 +116,16 @@ func (w *Writer) writeEntry(output *zip.Writer, name string, content []byte) err
 	if err != nil {
 		return err
 	}
-	_, err = entry.Write(content)
+	// Deflate copies incompressible bytes as they are, so a reader could take the end record of a nested
+	// ZIP for that of a truncated export. Each write is a block, and this boundary splits its signature.
+	splitIndex := max(len(content)-endRecordLength+2, 0)
+	if _, err := entry.Write(content[:splitIndex]); err != nil {
+		return err
+	}
+	_, err = entry.Write(content[splitIndex:])
 	return err
 }
 
-// createEntry deflates even compressed formats. A stored nested ZIP would leave its own directory in
-// plain bytes, where a reader could take it for the directory of a truncated export.
 func (w *Writer) createEntry(output *zip.Writer, name string) (io.Writer, error) {
 	return output.CreateHeader(&zip.FileHeader{Name: name, Method: zip.Deflate, Modified: w.createdAt.In(clock.Istanbul)})
 }
