@@ -6,7 +6,7 @@ import { readSide } from './readSide';
 import type { DocumentReader, RgbaImage } from './types';
 
 /** In pixels. No document is legible in a narrower photo. */
-const MINIMUM_SHORT_SIDE = 64;
+const MIN_SHORT_SIDE = 64;
 
 function validateImage({ width, height, data }: RgbaImage): void {
   if (Math.max(width, height) > PHOTO_LONG_SIDE) {
@@ -37,7 +37,7 @@ export async function createDocumentReader(
     readSide: (image, side) =>
       enqueueTask(async () => {
         validateImage(image);
-        if (Math.min(image.width, image.height) < MINIMUM_SHORT_SIDE)
+        if (Math.min(image.width, image.height) < MIN_SHORT_SIDE)
           return { status: 'rejected', problem: 'no_card' };
         return readSide(await Photo.create(engine, image), side, currentYear);
       }),

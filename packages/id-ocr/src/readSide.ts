@@ -9,7 +9,7 @@ import type { DocumentSide, SideResult } from './types';
 
 const RELIABLE_THRESHOLD = 0.55;
 const LEGIBLE_THRESHOLD = 0.25;
-const MINIMUM_LEGIBLE_FIELD_COUNT = 2;
+const MIN_LEGIBLE_FIELD_COUNT = 2;
 
 function countFields(
   { kind, printedFields, mrzFields }: PageReading,
@@ -28,15 +28,10 @@ function isComplete(reading: PageReading): boolean {
 }
 
 function isLegible(reading: PageReading): boolean {
-  return (
-    isComplete(reading) || countFields(reading, LEGIBLE_THRESHOLD) >= MINIMUM_LEGIBLE_FIELD_COUNT
-  );
+  return isComplete(reading) || countFields(reading, LEGIBLE_THRESHOLD) >= MIN_LEGIBLE_FIELD_COUNT;
 }
 
-/**
- * Reads the block again with a finer detection and the other recognizer, and keeps the best of both
- * readings.
- */
+/** Reads the block again with a finer detection, and keeps the best of both readings. */
 async function improveReading(
   photo: Photo,
   block: TextBlock,
@@ -44,7 +39,7 @@ async function improveReading(
   currentYear: number
 ): Promise<PageReading> {
   const boxes = await detectDetailedLines(photo, block.region);
-  const second = await readPage(new Page(photo, boxes, 'latinRecognizer'), currentYear);
+  const second = await readPage(new Page(photo, boxes), currentYear);
   if (!second) return first;
   const getScore = (reading: PageReading) =>
     countFields(reading, RELIABLE_THRESHOLD) + countFields(reading, LEGIBLE_THRESHOLD);
@@ -60,7 +55,7 @@ async function improveReading(
 /** Returns the first block that is recognized as a document, with its reading. */
 async function findDocument(photo: Photo, side: DocumentSide, currentYear: number) {
   for await (const block of findTextBlocks(photo)) {
-    const reading = await readPage(new Page(photo, block.boxes, 'turkishRecognizer'), currentYear);
+    const reading = await readPage(new Page(photo, block.boxes), currentYear);
     if (!reading) continue;
     const isSettled = reading.side === side ? isComplete(reading) : isLegible(reading);
     return {
@@ -93,5 +88,5 @@ export async function readSide(
   const qualityProblem = await diagnoseQuality(photo, block.region);
   return isLegible(reading)
     ? { status: 'read', reading: { ...reading, isComplete: false, qualityProblem } }
-    : { status: 'rejected', problem: qualityProblem ?? 'no_card' };
+    : { status: 'rejected', problem: qualityProblem ?? 'illegible' };
 }

@@ -4,7 +4,6 @@ import type {
   DocumentKind,
   FieldName,
   FieldReading,
-  FieldReadings,
   IdentityDocument,
   ReconcileResult,
   SideReading,
@@ -29,7 +28,13 @@ const CONTRADICTION_CONFIDENCE = 0.7;
 /** How much a passed check counts when two readings differ. */
 const CHECKED_WEIGHT = 4;
 
-function showsDifferentCards(printedFields: FieldReadings, mrzFields: FieldReadings): boolean {
+function showsDifferentCards(front: SideReading, back: SideReading): boolean {
+  const { printedFields } = front;
+  const { mrzFields } = back;
+  // A foreign card's front is recognized by one word and has no fields that could contradict.
+  if (front.kind === 'foreign_card' && back.kind === 'id_card' && !printedFields.nationalId)
+    return true;
+
   const contradictions = FIELD_NAMES.filter((name) => {
     const printed = printedFields[name];
     const mrz = mrzFields[name];
@@ -157,8 +162,7 @@ function isRequired(name: FieldName, { kind, mrzFields }: SideReading): boolean 
  * passport.
  */
 export function reconcileSides(front: SideReading, back?: SideReading): ReconcileResult {
-  if (back && showsDifferentCards(front.printedFields, back.mrzFields))
-    return { status: 'different_cards' };
+  if (back && showsDifferentCards(front, back)) return { status: 'different_cards' };
 
   const mrzSide = back ?? front;
   const { kind, mrzLines } = mrzSide;

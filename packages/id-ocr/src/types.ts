@@ -27,7 +27,8 @@ export type DocumentSide = 'front' | 'back';
 
 export type QualityProblem = 'glare' | 'blur' | 'darkness';
 
-export type CaptureProblem = QualityProblem | 'no_card' | 'wrong_side';
+/** `illegible` is a recognized document in a good photo, with its fields covered or worn. */
+export type CaptureProblem = QualityProblem | 'no_card' | 'wrong_side' | 'illegible';
 
 /** A field is absent when the document does not have it or it could not be read. */
 export interface DocumentFields {

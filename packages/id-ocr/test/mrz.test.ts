@@ -79,3 +79,9 @@ test('does not invent a digit to satisfy a check digit', () => {
 
   expect(birthDate).toMatchObject({ value: '1990-01-16', isChecked: false });
 });
+
+test('reads the letter O as 0 in the composite check digit', () => {
+  const { lines } = readRows([NUMBER_ROW, replaceFrame(DATE_ROW, 29, 'O'), NAME_ROW]);
+
+  expect(lines[1]).toBe('9001158F3101012TUR<<<<<<<<<<<0');
+});

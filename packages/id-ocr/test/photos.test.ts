@@ -4,7 +4,12 @@ import sharp from 'sharp';
 
 import { decodeImage, nodeRuntime } from '../scripts/nodeAdapters';
 import { readCard } from '../scripts/readCard';
-import { createDocumentReader, type DocumentReader, type DocumentSide } from '../src';
+import {
+  createDocumentReader,
+  type DocumentReader,
+  type DocumentSide,
+  reconcileSides,
+} from '../src';
 import { cards } from './fixtures/expected.json';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures');
@@ -19,8 +24,15 @@ function openPhoto(side: DocumentSide) {
   return sharp(path.join(FIXTURE_DIRECTORY, `02-typical-${side}.jpg`));
 }
 
-function createSvg(content: string): Buffer {
-  return Buffer.from(`<svg width="1280" height="960" font-family="sans-serif">${content}</svg>`);
+function createSvg(content: string, width = 1280): Buffer {
+  return Buffer.from(
+    `<svg width="${width}" height="960" font-family="sans-serif">${content}</svg>`
+  );
+}
+
+function createFinger(x: number, y: number, width: number, height: number) {
+  const rectangle = `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="#b8805f"/>`;
+  return [{ input: createSvg(rectangle, 960), left: 0, top: 0 }];
 }
 
 function createPage(lines: string[]) {
@@ -65,6 +77,25 @@ describe('reading', () => {
       'reading.printedFields.nationalId.box.centerY',
       expect.closeTo(342, -1)
     );
+  });
+
+  test('follows a name into a reflection', async () => {
+    const reflection = createSvg(`<filter id="soft"><feGaussianBlur stdDeviation="20"/></filter>
+      <circle cx="720" cy="425" r="150" fill="white" opacity="0.85" filter="url(#soft)"/>`);
+
+    expect(
+      await readPhoto(openPhoto('front').composite([{ input: reflection }]), 'front')
+    ).toHaveProperty('reading.printedFields.surname.value', 'ALTINTAŞ');
+  });
+
+  test("flags an old card's surname when a finger hides its last letter", async () => {
+    const photo = sharp(path.join(FIXTURE_DIRECTORY, '04-legacy-front.jpg'));
+
+    const result = await readPhoto(photo.composite(createFinger(376, 672, 80, 44)), 'front');
+
+    expect(result.status === 'read' && reconcileSides(result.reading)).toMatchObject({
+      document: { uncertainFields: ['surname'] },
+    });
   });
 
   test('recognizes the front of a residence permit', async () => {
@@ -116,6 +147,12 @@ describe('a problem is named for', () => {
     expect(await readPhoto(openPhoto('front').blur(sigma), 'front')).toMatchObject({
       problem: 'blur',
     });
+  });
+
+  test('a finger over the MRZ', async () => {
+    const photo = openPhoto('back').composite(createFinger(140, 640, 600, 150));
+
+    expect(await readPhoto(photo, 'back')).toMatchObject({ problem: 'illegible' });
   });
 
   test('darkness', async () => {

@@ -177,6 +177,12 @@ describe('sides of different cards', () => {
     expect(reconcileSides(createFront(), back)).toEqual({ status: 'different_cards' });
   });
 
+  test('are detected for a foreign front with a Turkish back', () => {
+    const front: SideReading = { ...createFront(), kind: 'foreign_card', printedFields: {} };
+
+    expect(reconcileSides(front, createBack())).toEqual({ status: 'different_cards' });
+  });
+
   test('are not inferred from barely legible characters', () => {
     const back = createBack({
       documentNumber: createCheckedField('A58F69537', 0.1),

@@ -42,12 +42,6 @@ export class GraphBuilder {
     return name;
   }
 
-  addIndexInput(name: string): string {
-    const dim = [{ dimParam: 'indexCount' }];
-    this.inputs.push({ name, type: { tensorType: { elemType: DataType.INT32, shape: { dim } } } });
-    return name;
-  }
-
   addOutput(name: string, value: string, elemType = DataType.FLOAT): string {
     this.nodes.push({ opType: 'Identity', input: [value], output: [name] });
     this.outputs.push({ name, type: { tensorType: { elemType } } });
@@ -80,6 +74,10 @@ export class GraphBuilder {
 
   addScalar(value: number): string {
     return this.addFloats([value], []);
+  }
+
+  addScalarIndex(index: number): string {
+    return this.addTensor({ dataType: DataType.INT64, dims: [], int64Data: [index] });
   }
 
   addIntegers(values: number[]): string {

@@ -1,5 +1,5 @@
 /** Graphs without trained weights. They run the per-pixel work that is too slow in Hermes. */
-import { LINE_BORDER, LINE_HEIGHT } from '../../src/inference/models';
+import { LATIN_LINE_BORDER, LATIN_LINE_HEIGHT } from '../../src/inference/models';
 import { DataType, GraphBuilder } from './graphBuilder';
 
 /** `rgba` [1, H, W, 4] to `full` [1, 1, H, W] and `half` [1, 1, H/2, W/2], both from 0 to 1. */
@@ -141,26 +141,26 @@ export function addPhotoNormalization(graph: GraphBuilder, pixels: string): stri
 }
 
 function createGaussianKernel(sigma: number): number[] {
-  const curve = Array.from({ length: 2 * LINE_BORDER + 1 }, (_, index) =>
-    Math.exp(-(((index - LINE_BORDER) / sigma) ** 2) / 2)
+  const curve = Array.from({ length: 2 * LATIN_LINE_BORDER + 1 }, (_, index) =>
+    Math.exp(-(((index - LATIN_LINE_BORDER) / sigma) ** 2) / 2)
   );
   const total = curve.reduce((sum, value) => sum + value);
   return curve.map((value) => value / total);
 }
 
 /**
- * Blurs a line and removes its outer `LINE_BORDER` pixels. A convolution with one channel is slow,
+ * Blurs a line and removes its outer `LATIN_LINE_BORDER` pixels. A convolution with one channel is slow,
  * so the vertical pass is a product with a band matrix and the horizontal one has a channel per row.
  */
 function addGaussianBlur(graph: GraphBuilder, pixels: string, sigma: number): string {
   const kernel = createGaussianKernel(sigma);
-  const inputHeight = LINE_HEIGHT + 2 * LINE_BORDER;
-  const rowIndexes = Array.from({ length: LINE_HEIGHT }, (_, index) => index);
+  const inputHeight = LATIN_LINE_HEIGHT + 2 * LATIN_LINE_BORDER;
+  const rowIndexes = Array.from({ length: LATIN_LINE_HEIGHT }, (_, index) => index);
   const band = rowIndexes.flatMap((rowIndex) =>
     Array.from({ length: inputHeight }, (_, index) => kernel[index - rowIndex] ?? 0)
   );
   const vertical = graph.addNode('MatMul', [
-    graph.addFloats(band, [LINE_HEIGHT, inputHeight]),
+    graph.addFloats(band, [LATIN_LINE_HEIGHT, inputHeight]),
     pixels,
   ]);
 
@@ -168,21 +168,18 @@ function addGaussianBlur(graph: GraphBuilder, pixels: string, sigma: number): st
     graph.addNode('Transpose', [tensor], { perm: [0, 2, 1, 3] });
   const rowKernels = graph.addFloats(
     rowIndexes.flatMap(() => kernel),
-    [LINE_HEIGHT, 1, 1, kernel.length]
+    [LATIN_LINE_HEIGHT, 1, 1, kernel.length]
   );
   return swapRowsAndChannels(
-    graph.addNode('Conv', [swapRowsAndChannels(vertical), rowKernels], { group: LINE_HEIGHT })
+    graph.addNode('Conv', [swapRowsAndChannels(vertical), rowKernels], { group: LATIN_LINE_HEIGHT })
   );
 }
 
-/** Removes sensor noise and amplifies stroke-sized detail by the graph input `sharpening`. */
+/** Removes sensor noise and amplifies stroke-sized detail. */
 function addUnsharpMask(graph: GraphBuilder, pixels: string): string {
   const denoised = addGaussianBlur(graph, pixels, 1.25);
   const detail = graph.addNode('Sub', [denoised, addGaussianBlur(graph, pixels, 2.6)]);
-  return graph.addNode('Add', [
-    denoised,
-    graph.addNode('Mul', [detail, graph.addScalarInput('sharpening')]),
-  ]);
+  return graph.addNode('Add', [denoised, graph.addNode('Mul', [detail, graph.addFloats([2])])]);
 }
 
 /**

@@ -36,19 +36,6 @@ export function buildDetectorModel(modelBytes: Uint8Array): Uint8Array {
   return graph.encodeModel();
 }
 
-/** `pixels` of one line to the `probabilities` that it is upright and that it is inverted. */
-export function buildOrientationModel(modelBytes: Uint8Array): Uint8Array {
-  const { graph, output } = createGraph(new PaddleNetwork(modelBytes), addLineNormalization);
-  graph.addOutput('probabilities', output);
-  return graph.encodeModel();
-}
-
-/** Normalizes a line and keeps the rows that the graph input `rowIndexes` lists. */
-function addSelectedRows(graph: GraphBuilder, pixels: string): string {
-  const rowIndexes = graph.addIndexInput('rowIndexes');
-  return graph.addNode('Gather', [addLineNormalization(graph, pixels), rowIndexes], { axis: 2 });
-}
-
 /** `pixels` of one line to `probabilities` [1, width / 8, alphabet length]. */
 export function buildLatinRecognizerModel(modelBytes: Uint8Array, dictionary: string): Uint8Array {
   const classes = [BLANK, ...dictionary.replace(/\n$/, '').split('\n'), ' '];
@@ -58,7 +45,7 @@ export function buildLatinRecognizerModel(modelBytes: Uint8Array, dictionary: st
   });
   const network = new PaddleNetwork(modelBytes);
   network.selectClasses(classIndexes);
-  const { graph, output } = createGraph(network, addSelectedRows);
+  const { graph, output } = createGraph(network, addLineNormalization);
   graph.addOutput('probabilities', output);
   return graph.encodeModel();
 }

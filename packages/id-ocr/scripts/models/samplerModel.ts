@@ -14,8 +14,7 @@ interface Coordinates {
 }
 
 function addElement(graph: GraphBuilder, tensor: string, index: number): string {
-  const scalarIndex = graph.addTensor({ dataType: DataType.INT64, dims: [], int64Data: [index] });
-  return graph.addNode('Gather', [tensor, scalarIndex]);
+  return graph.addNode('Gather', [tensor, graph.addScalarIndex(index)]);
 }
 
 function addFlattened(graph: GraphBuilder, tensor: string): string {

@@ -5,7 +5,7 @@ import { findComponents } from './components';
 
 /** The detector's input dimensions must be multiples of this. */
 const DETECTOR_STRIDE = 32;
-const MINIMUM_COMPONENT_AREA = 16;
+const MIN_COMPONENT_AREA = 16;
 
 /**
  * Detects the text in `region`, resampled to about `pixelCount` pixels. The direction of a box is
@@ -28,7 +28,7 @@ export async function detectBoxes(
   );
 
   return findComponents(runBounds)
-    .filter((component) => component.width * component.height >= MINIMUM_COMPONENT_AREA)
+    .filter((component) => component.width * component.height >= MIN_COMPONENT_AREA)
     .map((component) => ({
       ...moveBox(
         region,

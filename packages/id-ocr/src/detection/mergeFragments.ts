@@ -3,12 +3,12 @@ import { encloseBoxes, getCenterOffset } from '../geometry';
 import type { TextBox } from '../types';
 
 /** In line heights. */
-const MAXIMUM_GAP = 0.9;
+const MAX_GAP = 0.9;
 
 function isContinuation(line: TextBox, fragment: TextBox): boolean {
   const { x, y } = getCenterOffset(line, fragment);
   const gap = Math.abs(x) - (line.width + fragment.width) / 2;
-  return Math.abs(y) < 0.45 * line.height && gap < MAXIMUM_GAP * line.height;
+  return Math.abs(y) < 0.45 * line.height && gap < MAX_GAP * line.height;
 }
 
 /** Joins the boxes of a line that the detector split at a space or a faint character. */

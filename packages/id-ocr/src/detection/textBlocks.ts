@@ -7,6 +7,7 @@ import {
   invertBox,
 } from '../geometry';
 import type { Photo } from '../inference/photo';
+import { NORMAL_CROP, recognizeBox } from '../recognition/crops';
 import type { TextBox } from '../types';
 import { detectBoxes } from './detectBoxes';
 import { mergeFragments } from './mergeFragments';
@@ -17,13 +18,15 @@ const DETAILED_PIXEL_COUNT = 640 * 416;
 /** Perspective spreads the directions of one document's lines over up to this many radians. */
 const AXIS_TOLERANCE = 0.17;
 /** Beyond this skew in radians, the detector joins and splits lines. */
-const MAXIMUM_SKEW = 0.12;
+const MAX_SKEW = 0.12;
+/** A shorter box may be a single character, which has no direction. */
+const LINE_ASPECT_RATIO = 2.5;
 /** The direction of a shorter box depends on the shapes of its letters. */
 const DIRECTED_ASPECT_RATIO = 5;
-/** One line contributes at most 4.6, so two lines decide only if both are nearly certain. */
+/** One line contributes about 5 at most, so two lines decide only if both are nearly certain. */
 const DECISIVE_LOG_ODDS = 8;
-const MINIMUM_LINE_COUNT = 2;
-const MAXIMUM_BLOCK_COUNT = 2;
+const MIN_LINE_COUNT = 2;
+const MAX_BLOCK_COUNT = 2;
 
 function isParallel(first: TextBox, second: TextBox): boolean {
   return Math.abs(getAxisDifference(first.angle, second.angle)) < AXIS_TOLERANCE;
@@ -52,8 +55,8 @@ function getMeanAngle(
  */
 function groupParallelBoxes(boxes: TextBox[]): { boxes: TextBox[]; angle: number }[] {
   const groups = [];
-  let remaining = boxes.filter((box) => getAspectRatio(box) >= 2.5);
-  while (groups.length < MAXIMUM_BLOCK_COUNT) {
+  let remaining = boxes.filter((box) => getAspectRatio(box) >= LINE_ASPECT_RATIO);
+  while (groups.length < MAX_BLOCK_COUNT) {
     const candidates = remaining;
     const getMembers = (seed: TextBox) => candidates.filter((box) => isParallel(seed, box));
     const seed = findMaxBy(candidates, (box) => sumBy(getMembers(box), ({ width }) => width));
@@ -62,7 +65,7 @@ function groupParallelBoxes(boxes: TextBox[]): { boxes: TextBox[]; angle: number
     groups.push({ boxes: members, angle: getMeanAngle(members, seed.angle, ({ width }) => width) });
     remaining = candidates.filter((box) => !members.includes(box));
   }
-  return groups.filter((group) => group.boxes.length >= MINIMUM_LINE_COUNT);
+  return groups.filter((group) => group.boxes.length >= MIN_LINE_COUNT);
 }
 
 /**
@@ -72,7 +75,7 @@ function groupParallelBoxes(boxes: TextBox[]): { boxes: TextBox[]; angle: number
 function alignBoxes(boxes: TextBox[], angle: number): TextBox[] {
   const isDirected = (box: TextBox) => getAspectRatio(box) >= DIRECTED_ASPECT_RATIO;
   const aligned = boxes.filter(
-    (box) => getAspectRatio(box) < 2.5 || isParallel(box, { ...box, angle })
+    (box) => getAspectRatio(box) < LINE_ASPECT_RATIO || isParallel(box, { ...box, angle })
   );
   const directed = aligned.filter(isDirected);
   return aligned.map((box) => {
@@ -87,9 +90,10 @@ async function measureInversion(photo: Photo, boxes: TextBox[]): Promise<number>
   const largest = sortBy(boxes, (box) => -box.height * Math.min(box.width, 8 * box.height));
   let logOdds = 0;
   for (const box of largest.slice(0, 8)) {
-    const asDetected = await photo.getInversionProbability(box);
-    const inverted = await photo.getInversionProbability(invertBox(box));
-    logOdds += Math.log((asDetected + 0.01) / (inverted + 0.01));
+    const sample = { ...box, width: Math.min(box.width, 8 * box.height) };
+    const asDetected = await recognizeBox(photo, sample, NORMAL_CROP);
+    const inverted = await recognizeBox(photo, invertBox(sample), NORMAL_CROP);
+    logOdds += Math.log((asDetected.invertedCount + 0.1) / (inverted.invertedCount + 0.1));
     if (Math.abs(logOdds) >= DECISIVE_LOG_ODDS) break;
   }
   return logOdds;
@@ -139,12 +143,12 @@ async function* findBlocksInView(photo: Photo, viewAngle: number): AsyncGenerato
     const angle = inversion > 0 ? group.angle + Math.PI : group.angle;
     const region = getSurroundings(group.boxes, angle);
     const boxes =
-      Math.abs(getAxisDifference(viewAngle, angle)) <= MAXIMUM_SKEW
+      Math.abs(getAxisDifference(viewAngle, angle)) <= MAX_SKEW
         ? mergeFragments(alignBoxes(overview, angle))
         : await detectLines(photo, region, DESKEWED_PIXEL_COUNT);
     yield { region, boxes };
-    if (Math.abs(inversion) < DECISIVE_LOG_ODDS)
-      yield { region: invertBox(region), boxes: boxes.map(invertBox) };
+    // The lines that decided the direction may belong to a paper beside the document.
+    yield { region: invertBox(region), boxes: boxes.map(invertBox) };
   }
 }
 

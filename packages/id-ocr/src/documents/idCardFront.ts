@@ -4,7 +4,7 @@
  */
 import { findMaxBy, sortBy } from '../arrays';
 import { getStartOffset } from '../geometry';
-import { type Line, locateMatches, type Page } from '../recognition/page';
+import { locateMatches, type Page } from '../recognition/page';
 import { readPrintedName } from '../recognition/printedNames';
 import {
   DATE_PATTERN,
@@ -13,6 +13,7 @@ import {
   readPrintedNationalId,
   readPrintedValue,
 } from '../recognition/printedValues';
+import type { Line } from '../recognition/readLine';
 import type { FieldReadings, TextBox } from '../types';
 import { hasKeyword } from './keywords';
 
@@ -96,7 +97,7 @@ function locateColumnByShape(lines: Line[]): Anchors {
 /** Reads lines until all four numeric fields are located. */
 async function findAnchors(page: Page): Promise<Anchors> {
   const lines: Line[] = [];
-  for (const box of page.getProminentBoxes(4, 19)) {
+  for (const box of page.getValueBoxes()) {
     lines.push(await page.readLine(box));
     if (countAnchors(locateAnchors(lines)) === 4) break;
   }
@@ -168,10 +169,11 @@ export async function readIdCardFront(page: Page): Promise<FieldReadings | undef
   const documentNumber = anchors.documentNumber ?? (await findColumnValue(page, anchors, 3));
   return {
     nationalId: anchors.nationalId && (await readPrintedNationalId(photo, anchors.nationalId)),
-    surname: surname && (await readPrintedName(photo, surname)),
-    givenNames: givenNames && (await readPrintedName(photo, givenNames)),
+    surname: surname && (await readPrintedName(photo, surname, options)),
+    givenNames: givenNames && (await readPrintedName(photo, givenNames, options)),
     birthDate: anchors.birthDate && (await readPrintedDate(photo, anchors.birthDate, options)),
-    documentNumber: documentNumber && (await readPrintedValue(photo, documentNumber, 'a99a99999')),
+    documentNumber:
+      documentNumber && (await readPrintedValue(photo, documentNumber, 'a99a99999', options)),
     expiryDate: anchors.expiryDate && (await readPrintedDate(photo, anchors.expiryDate, options)),
   };
 }

@@ -1,6 +1,6 @@
 import { foldName, getSimilarity } from '../text';
 
-const MINIMUM_SIMILARITY = 0.75;
+const MIN_SIMILARITY = 0.75;
 
 /**
  * Returns whether a word of `text` is close to one of `keywords`, which are capitals without
@@ -13,7 +13,7 @@ export function hasKeyword(text: string, keywords: string[]): boolean {
       keywords.some(
         (keyword) =>
           Math.abs(word.length - keyword.length) <= 2 &&
-          getSimilarity(word, keyword) >= MINIMUM_SIMILARITY
+          getSimilarity(word, keyword) >= MIN_SIMILARITY
       )
     );
 }

@@ -5,7 +5,9 @@
 import { findMaxBy, getQuantile, sortBy } from '../arrays';
 import { getReliability } from '../fields';
 import { encloseBoxes, getCenterOffset, getStartOffset } from '../geometry';
-import { type Line, locateMatches, type Page } from '../recognition/page';
+import type { Photo } from '../inference/photo';
+import { mayBeCovered } from '../quality';
+import { locateMatches, type Page } from '../recognition/page';
 import { readPrintedName } from '../recognition/printedNames';
 import {
   DATE_PATTERN,
@@ -14,15 +16,18 @@ import {
   readPrintedNationalId,
   readPrintedValue,
 } from '../recognition/printedValues';
+import type { Line } from '../recognition/readLine';
 import type { FieldReading, FieldReadings, TextBox } from '../types';
 import { hasKeyword } from './keywords';
 
 const CARD_KEYWORDS = ['NUFUS', 'CUZDANI', 'NUFUSCUZDANI', 'BABA', 'BABAADI'];
 const SERIES_PATTERN = /\S{1,2} ?[\dO]{2}(?=[ .-]|$)/;
-const NUMBER_PATTERN = /\d{5,7}(?=[ .-]*$)/;
+const NUMBER_PATTERN = /\d(?:\.?\d){4,6}(?=[ .-]*$)/;
 /** Matches a line's text after its label, if the two were detected as one line. */
 const NAME_PATTERN =
   /(?<=^(?:SOY|BABA ?|ANA ?)?AD[Iİl] ).+|^(?!(?:SOY|BABA ?|ANA ?)?AD[Iİl](?: |$)).+/;
+/** Too low to confirm a name, and high enough to accept the photo. */
+const COVERED_NAME_CONFIDENCE = 0.6;
 
 async function readSerialNumber(
   page: Page,
@@ -83,6 +88,13 @@ async function findNameBoxes(page: Page, nationalId: TextBox): Promise<(TextBox 
   );
 }
 
+/** Nothing else on this card would reveal a hidden letter. */
+async function readName(photo: Photo, box: TextBox): Promise<FieldReading | undefined> {
+  const reading = await readPrintedName(photo, box);
+  if (!reading || !(await mayBeCovered(photo, box))) return reading;
+  return { ...reading, confidence: Math.min(reading.confidence, COVERED_NAME_CONFIDENCE) };
+}
+
 function findBirthDate(lines: Line[], nationalId: TextBox): TextBox | undefined {
   const dates = locateMatches(lines, DATE_PATTERN);
   return dates.find((box) => {
@@ -94,7 +106,7 @@ function findBirthDate(lines: Line[], nationalId: TextBox): TextBox | undefined 
 /** Returns undefined if `page` is not the front of an old card. */
 export async function readLegacyCard(page: Page): Promise<FieldReadings | undefined> {
   const { photo } = page;
-  const lines = await page.readLines(page.getProminentBoxes(4, 19));
+  const lines = await page.readLines(page.getValueBoxes());
   if (!lines.some(({ text }) => hasKeyword(text, CARD_KEYWORDS))) return undefined;
 
   const candidates: (FieldReading | undefined)[] = [];
@@ -108,8 +120,8 @@ export async function readLegacyCard(page: Page): Promise<FieldReadings | undefi
   const birthDate = findBirthDate(lines, nationalId.box);
   return {
     nationalId,
-    surname: surname && (await readPrintedName(photo, surname)),
-    givenNames: givenNames && (await readPrintedName(photo, givenNames)),
+    surname: surname && (await readName(photo, surname)),
+    givenNames: givenNames && (await readName(photo, givenNames)),
     birthDate: birthDate && (await readPrintedDate(photo, birthDate)),
     documentNumber: await readSerialNumber(page, nationalId.box),
   };

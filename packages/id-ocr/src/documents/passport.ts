@@ -10,7 +10,7 @@ import { readPrintedValue } from '../recognition/printedValues';
 import { foldName, getSimilarity } from '../text';
 import type { FieldReading, FieldReadings, TextBox } from '../types';
 
-const MINIMUM_SIMILARITY = 0.55;
+const MIN_SIMILARITY = 0.55;
 const DECISIVE_SIMILARITY = 0.8;
 
 async function findPrintedCopy(
@@ -25,7 +25,7 @@ async function findPrintedCopy(
   const getShapeError = (box: TextBox) =>
     Math.abs(Math.log(getAspectRatio(box) / length)) - Math.log(box.height);
 
-  let best: { box?: TextBox; similarity: number } = { similarity: MINIMUM_SIMILARITY };
+  let best: { box?: TextBox; similarity: number } = { similarity: MIN_SIMILARITY };
   for (const candidate of sortBy(candidates, getShapeError)) {
     const { box, text } = await page.readLine(candidate);
     const similarity = getSimilarity(foldName(text), mrzField.value);
@@ -43,9 +43,10 @@ export async function readPassportPrint(
   mrzFields: FieldReadings
 ): Promise<FieldReadings> {
   const isTurkish = mrzFields.issuingState?.value === 'TUR';
+  const options = { isRepeatedInMrz: true };
   const readName = async (mrzField: FieldReading | undefined) => {
     const box = await findPrintedCopy(page, mrzField);
-    const reading = box && (await readPrintedName(page.photo, box));
+    const reading = box && (await readPrintedName(page.photo, box, options));
     // The recognizer would mistake the accents of other languages for Turkish ones.
     return reading && !isTurkish ? { ...reading, value: foldName(reading.value) } : reading;
   };
@@ -56,6 +57,7 @@ export async function readPassportPrint(
   return {
     surname: await readName(mrzFields.surname),
     givenNames: await readName(mrzFields.givenNames),
-    documentNumber: numberBox && (await readPrintedValue(page.photo, numberBox, numberPattern)),
+    documentNumber:
+      numberBox && (await readPrintedValue(page.photo, numberBox, numberPattern, options)),
   };
 }

@@ -25,14 +25,14 @@ const SIDE_KEYWORDS: (Pick<SideReading, 'kind' | 'side'> & { keywords: string[] 
  * Inverted or unrelated digits can be repaired into a date that passes its check, at a lower
  * confidence.
  */
-const MINIMUM_DATE_CONFIDENCE = 0.35;
+const MIN_DATE_CONFIDENCE = 0.35;
 const FOREIGNER_ID_PREFIX = '99';
 
 async function findMrz(page: Page, currentYear: number): Promise<MrzReading | undefined> {
   for await (const zone of findMrzZones(page)) {
     const reading = await readMrz(page.photo, zone, currentYear);
     const dates = [reading?.fields.birthDate, reading?.fields.expiryDate];
-    if (dates.some((date) => date?.isChecked && date.confidence >= MINIMUM_DATE_CONFIDENCE))
+    if (dates.some((date) => date?.isChecked && date.confidence >= MIN_DATE_CONFIDENCE))
       return reading;
   }
   return undefined;

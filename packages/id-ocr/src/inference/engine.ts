@@ -8,9 +8,8 @@ interface OutputNames {
   sharpness: 'contrasts';
   skew: 'moments';
   detector: 'runBounds';
-  orientation: 'probabilities';
+  documentRecognizer: 'probabilities' | 'invertedCount';
   latinRecognizer: 'probabilities';
-  turkishRecognizer: 'probabilities';
 }
 
 export type FloatTensor = TypedTensor<'float32'>;

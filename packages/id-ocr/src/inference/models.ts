@@ -7,14 +7,13 @@ export const MODEL_NAMES = [
   'sharpness',
   'skew',
   'detector',
-  'orientation',
+  'documentRecognizer',
   'latinRecognizer',
-  'turkishRecognizer',
 ] as const;
 
 export type ModelName = (typeof MODEL_NAMES)[number];
 
-export type RecognizerName = 'latinRecognizer' | 'turkishRecognizer';
+export type RecognizerName = 'documentRecognizer' | 'latinRecognizer';
 
 export interface OnnxSession {
   run(inputs: InferenceSession.FeedsType): Promise<InferenceSession.ReturnType>;
@@ -38,22 +37,35 @@ export const SESSION_OPTIONS: InferenceSession.SessionOptions = {
 
 export const DIGITS = '0123456789';
 export const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
-export const TURKISH_LETTERS = 'ÇĞİÖŞÜ';
 
 /** Stands for the CTC blank, which is class 0 of each recognizer. */
 export const BLANK = '_';
 
 const COMMON_ALPHABET = `${BLANK} ${DIGITS}${LETTERS}${LETTERS.toLowerCase()}./-()`;
 
-/** The character of each output class. The model build removes all other classes. */
+/**
+ * The character of each output class. Changing the first alphabet requires training; the model
+ * build reduces the Latin recognizer to the second.
+ */
 export const ALPHABETS: Record<RecognizerName, string> = {
+  documentRecognizer: `${COMMON_ALPHABET}<ÇĞİÖŞÜçğıöşüÂÎÛ`,
   latinRecognizer: `${COMMON_ALPHABET}<`,
-  // This model was trained without the letter Q.
-  turkishRecognizer: `${COMMON_ALPHABET.replace(/q/gi, '')}${TURKISH_LETTERS}çğıöşü`,
 };
 
-/** The input height of both recognizers and the orientation classifier, in pixels. */
-export const LINE_HEIGHT = 48;
+/** The document recognizer's input height in pixels. Capitals fill about half of it. */
+export const DOCUMENT_LINE_HEIGHT = 32;
+/** The document recognizer's input pixels per output frame. */
+export const DOCUMENT_FRAME_WIDTH = 4;
 
-/** The pixels around a line's input that its sharpening filter consumes. */
-export const LINE_BORDER = 6;
+/**
+ * The Latin recognizer was trained on 48 rows. Its time is proportional to its input height, and
+ * its four strides reduce 40 rows to three, as they do 48.
+ */
+export const LATIN_LINE_HEIGHT = 40;
+/** The pixels around the Latin recognizer's input that its sharpening filter consumes. */
+export const LATIN_LINE_BORDER = 6;
+
+export const LINE_HEIGHTS: Record<RecognizerName, number> = {
+  documentRecognizer: DOCUMENT_LINE_HEIGHT,
+  latinRecognizer: LATIN_LINE_HEIGHT,
+};

@@ -1,7 +1,7 @@
 import { getItem } from '../arrays';
 import type { RgbaImage, TextBox } from '../types';
 import type { Engine, FloatTensor } from './engine';
-import { ALPHABETS, LINE_BORDER, LINE_HEIGHT, type RecognizerName } from './models';
+import { ALPHABETS, LATIN_LINE_BORDER, LINE_HEIGHTS, type RecognizerName } from './models';
 
 /** A recognizer's output: for each frame, the probability of each character of `alphabet`. */
 export interface Lattice {
@@ -9,13 +9,10 @@ export interface Lattice {
   probabilities: Float32Array;
 }
 
-const ORIENTATION_ASPECT_RATIO = 4;
-const ORIENTATION_SHARPENING = 3;
-/**
- * The Latin recognizer's time is proportional to its input height, and its four strides reduce 40
- * rows to three, as they do `LINE_HEIGHT` rows. The trimmed rows hold only paper.
- */
-const TRIMMED_LINE_HEIGHT = 40;
+export interface Recognition extends Lattice {
+  /** The expected number of frames that show an inverted character; 0 from the Latin recognizer. */
+  invertedCount: number;
+}
 
 /** A gray photo held in tensors, with the model operations on its regions. */
 export class Photo {
@@ -44,37 +41,27 @@ export class Photo {
     return runBounds.data;
   }
 
-  async getInversionProbability(box: TextBox): Promise<number> {
-    const height = 1.6 * box.height;
-    const region = {
-      ...box,
-      height,
-      width: Math.min(box.width, 1.25 * ORIENTATION_ASPECT_RATIO * height),
-    };
-    const inputs = await this.sampleLine(
-      region,
-      ORIENTATION_ASPECT_RATIO * LINE_HEIGHT,
-      ORIENTATION_SHARPENING
-    );
-    const { probabilities } = await this.engine.runModel('orientation', inputs);
-    return getItem(probabilities.data, 1);
-  }
-
-  /** The Latin recognizer reads only the middle `latinRowCount` rows of the line. */
+  /** Recognizes `region`, resampled to `width` pixels and the recognizer's line height. */
   async recognizeText(
     recognizer: RecognizerName,
     region: TextBox,
-    width: number,
-    sharpening: number,
-    latinRowCount = TRIMMED_LINE_HEIGHT
-  ): Promise<Lattice> {
-    const line = await this.sampleLine(region, width, sharpening);
-    const inputs =
-      recognizer === 'latinRecognizer'
-        ? { ...line, rowIndexes: this.createRowIndexes(latinRowCount) }
-        : line;
-    const { probabilities } = await this.engine.runModel(recognizer, inputs);
-    return { alphabet: ALPHABETS[recognizer], probabilities: probabilities.data };
+    width: number
+  ): Promise<Recognition> {
+    const height = LINE_HEIGHTS[recognizer];
+    const padding = recognizer === 'latinRecognizer' ? 2 * LATIN_LINE_BORDER : 0;
+    const padded = {
+      ...region,
+      width: region.width * (1 + padding / width),
+      height: region.height * (1 + padding / height),
+    };
+    const { pixels } = await this.sampleRegion(padded, width + padding, height + padding);
+    const outputs = await this.engine.runModel(recognizer, { pixels });
+    return {
+      alphabet: ALPHABETS[recognizer],
+      probabilities: outputs.probabilities.data,
+      invertedCount:
+        recognizer === 'documentRecognizer' ? getItem(outputs.invertedCount.data, 0) : 0,
+    };
   }
 
   /** Returns the largest contrast across 2 and across 16 pixels, along x and then along y. */
@@ -115,8 +102,8 @@ export class Photo {
 
   /** Resamples `region` to `width` × `height` brightness values from 0 to 1. */
   sampleRegion(region: TextBox, width: number, height: number) {
-    // Bilinear sampling aliases when it skips pixels, so a reduction starts from the half-
-    // size level.
+    // Bilinear sampling aliases when it skips pixels, so a reduction starts from the
+    // half-size level.
     const image = region.height / height > 1.6 ? this.levels.half : this.levels.full;
     const xScale = getItem(image.dims, 3) / this.bounds.width;
     const yScale = getItem(image.dims, 2) / this.bounds.height;
@@ -136,25 +123,5 @@ export class Photo {
       transform: new this.engine.Tensor('float32', transform, [2, 3]),
       size: new this.engine.Tensor('float32', [height, width]),
     });
-  }
-
-  private createRowIndexes(rowCount: number) {
-    const firstIndex = (LINE_HEIGHT - rowCount) / 2;
-    return new this.engine.Tensor(
-      'int32',
-      Int32Array.from({ length: rowCount }, (_, index) => firstIndex + index)
-    );
-  }
-
-  private async sampleLine(region: TextBox, width: number, sharpening: number) {
-    const borderedWidth = width + 2 * LINE_BORDER;
-    const borderedHeight = LINE_HEIGHT + 2 * LINE_BORDER;
-    const bordered = {
-      ...region,
-      width: (region.width * borderedWidth) / width,
-      height: (region.height * borderedHeight) / LINE_HEIGHT,
-    };
-    const { pixels } = await this.sampleRegion(bordered, borderedWidth, borderedHeight);
-    return { pixels, sharpening: new this.engine.Tensor('float32', [sharpening]) };
   }
 }

@@ -1,60 +1,31 @@
 import { findMaxBy, getItem, sumBy } from '../arrays';
 import { DIGITS, LETTERS } from '../inference/models';
 import type { Lattice } from '../inference/photo';
-import { getText, type Glyph } from '../recognition/ctc';
+import {
+  createGlyph,
+  getBestClasses,
+  getText,
+  type Glyph,
+  restrictLattice,
+} from '../recognition/ctc';
 import { decodeTemplate } from '../recognition/template';
-import { isNameRow, type RowFormat } from './formats';
+import { endsWithCheckDigit, isNameRow, type RowFormat } from './formats';
 
 /** One character position of a row. A restored filler has no `peak`. */
 export type Cell = Pick<Glyph, 'character' | 'confidence'> & Partial<Pick<Glyph, 'peak'>>;
 
 export const FILLER = '<';
-const FILLER_PRIOR = 2.5;
-const FILLER_LOOKALIKES = 'ACEKLRS';
-const CLEAR_LETTER_CONFIDENCE = 0.75;
 /** The log-probability that a general template must gain to be preferred to a Turkish one. */
 const GENERAL_TEMPLATE_PENALTY = 5;
-
-/**
- * The recognizer was trained on text in which the filler is rare, and takes a blurred one for K or
- * C.
- */
-function boostFillers({ alphabet, probabilities }: Lattice): Lattice {
-  const boosted = probabilities.slice();
-  const fillerClass = alphabet.indexOf(FILLER);
-  for (let start = 0; start < boosted.length; start += alphabet.length) {
-    const frame = boosted.subarray(start, start + alphabet.length);
-    const probability = getItem(frame, fillerClass);
-    if (probability < 0.01 || getItem(frame, 0) > 0.5) continue;
-    frame[fillerClass] = FILLER_PRIOR * probability;
-    frame.set(frame.map((value) => value / (1 + (FILLER_PRIOR - 1) * probability)));
-  }
-  return { alphabet, probabilities: boosted };
-}
-
-/**
- * After the first `fixedCount` glyphs, takes a doubtful lookalike between fillers or other such
- * lookalikes for a filler.
- */
-function correctFillerRuns(glyphs: Glyph[], fixedCount: number): Glyph[] {
-  const mayBeFiller = (glyph: Glyph | undefined) =>
-    glyph === undefined ||
-    glyph.character === FILLER ||
-    (FILLER_LOOKALIKES.includes(glyph.character) && glyph.confidence < CLEAR_LETTER_CONFIDENCE);
-  return glyphs.map((glyph, index) => {
-    const isFiller =
-      index >= fixedCount && [-1, 0, 1].every((offset) => mayBeFiller(glyphs[index + offset]));
-    return isFiller ? { ...glyph, character: FILLER } : glyph;
-  });
-}
 
 function createFillers(count: number, confidence = 1): Cell[] {
   return Array.from({ length: count }, () => ({ character: FILLER, confidence }));
 }
 
 /**
- * The recognizer miscounts repeated fillers. The typeface is monospaced, so their number follows
- * from the distance between the characters around them. The first `fixedCount` glyphs are kept.
+ * Fillers are thin, and the first characters to vanish in a reflection. The typeface is monospaced,
+ * so their number follows from the distance between the characters around them. The first
+ * `fixedCount` glyphs are kept.
  */
 function restoreFillers(glyphs: Glyph[], fixedCount: number, rowLength: number): Cell[] {
   const cells: Cell[] = glyphs.slice(0, fixedCount);
@@ -65,9 +36,8 @@ function restoreFillers(glyphs: Glyph[], fixedCount: number, rowLength: number):
     if (index < fixedCount || glyph.character === FILLER) return;
     const measuredCount = (glyph.position - getItem(glyphs, previousIndex).position) / pitch - 1;
     const recognizedCount = index - previousIndex - 1;
-    // Two equal glyphs within one pitch are one character, recognized twice.
-    const isRepeat =
-      measuredCount < -0.4 && glyph.character === getItem(glyphs, previousIndex).character;
+    // Two glyphs within one pitch are one character, recognized twice.
+    const isRepeat = measuredCount < -0.5;
     previousIndex = index;
     if (isRepeat) return;
     const count =
@@ -102,11 +72,16 @@ function padDataRow(cells: Cell[], rowLength: number, endsWithFiller: boolean): 
   return [...beginning.slice(0, rowLength - ending.length), ...ending].slice(0, rowLength);
 }
 
+function restrictToDigit(cell: Cell): Cell {
+  if (!cell.peak) return cell;
+  const digits = restrictLattice(cell.peak, DIGITS);
+  return createGlyph(digits, getItem(getBestClasses(digits, 1), 0).classIndex, 0, 1);
+}
+
 /**
  * Returns exactly `rowLength` cells, each restricted to the characters that its position permits.
  */
-export function decodeRow(recognized: Lattice, format: RowFormat, rowLength: number): Cell[] {
-  const lattice = boostFillers(recognized);
+export function decodeRow(lattice: Lattice, format: RowFormat, rowLength: number): Cell[] {
   const hasName = isNameRow(format);
   const tailCharacters = LETTERS + FILLER + (hasName ? '' : DIGITS);
   const decodings = format.templates
@@ -122,8 +97,10 @@ export function decodeRow(recognized: Lattice, format: RowFormat, rowLength: num
   );
   if (!best) return createFillers(rowLength, 0);
 
-  const glyphs = correctFillerRuns(best.glyphs, best.template.length);
+  const { glyphs } = best;
   const cells = restoreFillers(glyphs, best.template.length, rowLength);
   if (hasName) return padNameRow(cells, best.template.length - 1, rowLength);
-  return padDataRow(cells, rowLength, glyphs.at(-1)?.character === FILLER);
+  const row = padDataRow(cells, rowLength, glyphs.at(-1)?.character === FILLER);
+  if (!endsWithCheckDigit(format)) return row;
+  return [...row.slice(0, -1), restrictToDigit(getItem(row, rowLength - 1))];
 }

@@ -8,8 +8,8 @@ import {
   moveBox,
   sliceBox,
 } from '../geometry';
-import { getCropRegion } from '../recognition/crops';
-import type { Line, Page } from '../recognition/page';
+import type { Page } from '../recognition/page';
+import type { Line } from '../recognition/readLine';
 import type { TextBox } from '../types';
 import { type MrzFormat, TD1, TD3 } from './formats';
 
@@ -18,11 +18,11 @@ export interface MrzZone {
   rows: TextBox[];
 }
 
-const MINIMUM_ROW_ASPECT_RATIO = 15;
-const MAXIMUM_CANDIDATE_COUNT = 4;
+const MIN_ROW_ASPECT_RATIO = 15;
+const MAX_CANDIDATE_COUNT = 4;
 /** The date row has at least 15 digits, of which the quick reading may lose most. */
-const MINIMUM_DIGIT_COUNT = 5;
-const MINIMUM_TD3_TEXT_LENGTH = 26;
+const MIN_DIGIT_COUNT = 5;
+const MIN_TD3_TEXT_LENGTH = 26;
 
 /** Returns the row directly above (`direction` -1) or below (1) `row`. */
 function findAdjacentRow(boxes: TextBox[], row: TextBox, direction: -1 | 1): TextBox | undefined {
@@ -40,14 +40,12 @@ function findAdjacentRow(boxes: TextBox[], row: TextBox, direction: -1 | 1): Tex
 }
 
 /** Returns the distance between the characters of `line`, in pixels. */
-function measurePitch({ box, glyphs }: Line): number {
-  const positions = glyphs
-    .filter(({ character }) => character !== ' ')
-    .map(({ position }) => position);
+function measurePitch({ characters }: Line): number {
+  const positions = characters.filter(({ character }) => character !== ' ').map(({ x }) => x);
   const spans = positions
     .slice(4, 20)
     .map((position, index) => position - getItem(positions, index));
-  return (getQuantile(spans, 0.5) / 4) * getCropRegion(box, 1).width;
+  return getQuantile(spans, 0.5) / 4;
 }
 
 /**
@@ -84,7 +82,7 @@ async function fitRows(page: Page, format: MrzFormat, detectedRows: TextBox[]): 
  */
 export async function* findMrzZones(page: Page): AsyncGenerator<MrzZone> {
   const candidates = page.boxes
-    .filter((box) => getAspectRatio(box) >= MINIMUM_ROW_ASPECT_RATIO)
+    .filter((box) => getAspectRatio(box) >= MIN_ROW_ASPECT_RATIO)
     .flatMap((row) => {
       const above = findAdjacentRow(page.boxes, row, -1);
       return above ? [{ above, row, below: findAdjacentRow(page.boxes, row, 1) }] : [];
@@ -94,21 +92,21 @@ export async function* findMrzZones(page: Page): AsyncGenerator<MrzZone> {
     ({ above, row, below }) => -(above.width + row.width + (below?.width ?? 0))
   );
 
-  for (const { above, row, below } of widestFirst.slice(0, MAXIMUM_CANDIDATE_COUNT)) {
+  for (const { above, row, below } of widestFirst.slice(0, MAX_CANDIDATE_COUNT)) {
     const line = await page.readLine({ ...row, height: Math.max(row.height, row.width / 45) });
     const text = line.text.replace(/[ .]/g, '');
-    if (text.replace(/\D/g, '').length < MINIMUM_DIGIT_COUNT) continue;
+    if (text.replace(/\D/g, '').length < MIN_DIGIT_COUNT) continue;
     const pitch = measurePitch(line);
     if (below && text.length < TD3.rowLength) {
       yield {
         format: TD1,
-        rows: await fitRows(page, TD1, [above, extendRow(row, TD1.rowLength * pitch), below]),
+        rows: await fitRows(page, TD1, [above, extendRow(line.box, TD1.rowLength * pitch), below]),
       };
     }
-    if (text.length >= MINIMUM_TD3_TEXT_LENGTH) {
+    if (text.length >= MIN_TD3_TEXT_LENGTH) {
       yield {
         format: TD3,
-        rows: await fitRows(page, TD3, [above, extendRow(row, TD3.rowLength * pitch)]),
+        rows: await fitRows(page, TD3, [above, extendRow(line.box, TD3.rowLength * pitch)]),
       };
     }
   }

@@ -47,3 +47,8 @@ export const TD3: MrzFormat = {
 export function isNameRow({ fieldNames }: RowFormat): boolean {
   return fieldNames.includes('surname');
 }
+
+/** The row of the dates ends with the composite check digit. */
+export function endsWithCheckDigit({ fieldNames }: RowFormat): boolean {
+  return fieldNames.includes('birthDate');
+}

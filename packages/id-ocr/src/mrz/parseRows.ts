@@ -15,8 +15,8 @@ type CheckedField = (typeof CHECKED_FIELDS)[number];
 /**
  * A less probable character would satisfy a check digit more often by chance than by being right.
  */
-const MINIMUM_REPAIR_PROBABILITY = 0.02;
-const MAXIMUM_VALIDITY_YEARS = 50;
+const MIN_REPAIR_PROBABILITY = 0.02;
+const MAX_VALIDITY_YEARS = 50;
 
 function getDetails(details: Details[], field: MrzFieldName): Details {
   return getItem(
@@ -48,7 +48,7 @@ function repairField(rows: Cell[][], field: CheckedField): Cell[][] {
       replacement: { character: cell.peak?.alphabet[classIndex] ?? FILLER, confidence },
     })).filter(
       ({ replacement }, classIndex) =>
-        classIndex > 0 && replacement.confidence >= MINIMUM_REPAIR_PROBABILITY
+        classIndex > 0 && replacement.confidence >= MIN_REPAIR_PROBABILITY
     )
   );
   const candidates = sortBy(substitutions, ({ replacement }) => -replacement.confidence)
@@ -124,7 +124,7 @@ export function parseRows(rows: Cell[][], zone: MrzZone, currentYear: number): F
     birthDate: readCheckedField('birthDate', (text) => parseMrzDate(text, currentYear)),
     documentNumber,
     expiryDate: readCheckedField('expirationDate', (text) =>
-      parseMrzDate(text, currentYear + MAXIMUM_VALIDITY_YEARS)
+      parseMrzDate(text, currentYear + MAX_VALIDITY_YEARS)
     ),
     sex: readField('sex'),
     nationality: readState('nationality'),

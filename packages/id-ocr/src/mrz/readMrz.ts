@@ -1,36 +1,26 @@
 import { getItem, getQuantile, sumBy } from '../arrays';
 import { getReliability } from '../fields';
 import type { Photo } from '../inference/photo';
+import {
+  CLOSE_CROP,
+  type Crop,
+  DISTANT_CROP,
+  NORMAL_CROP,
+  recognizeBox,
+} from '../recognition/crops';
 import { getText } from '../recognition/ctc';
 import type { FieldName, FieldReadings } from '../types';
 import { type Cell, decodeRow, FILLER } from './decodeRow';
 import type { MrzZone } from './findZone';
-import { isNameRow } from './formats';
 import { parseRows, repairRows } from './parseRows';
-import { recognizeRow, type RowCrop } from './recognizeRow';
 
 export interface MrzReading {
   lines: string[];
   fields: FieldReadings;
 }
 
-const CLOSE_CROP: RowCrop = {
-  recognizer: 'latinRecognizer',
-  heightRatio: 1.5,
-  stretch: 0.78,
-  sharpening: 3,
-  isSegmented: false,
-};
-const DISTANT_CROP: RowCrop = { ...CLOSE_CROP, heightRatio: 2.15, stretch: 1.08 };
-const SEGMENTED_CROP: RowCrop = {
-  ...CLOSE_CROP,
-  heightRatio: 1.8,
-  stretch: 1,
-  sharpening: 2,
-  isSegmented: true,
-};
-/** In pixels. For smaller characters, a close crop magnifies the noise to the size of strokes. */
-const MINIMUM_CLOSE_CROP_PITCH = 24;
+/** In characters. The detector often ends a row inside its first or last character. */
+const EXTRA_MARGIN = 0.7;
 const DECISIVE_RELIABILITY = 0.75;
 const DATE_ROW_INDEX = 1;
 /**
@@ -58,19 +48,14 @@ export async function readMrz(
   currentYear: number
 ): Promise<MrzReading | undefined> {
   const { format } = zone;
-  const isLarge = getItem(zone.rows, DATE_ROW_INDEX).height >= MINIMUM_CLOSE_CROP_PITCH;
-  const firstCrop = isLarge ? CLOSE_CROP : DISTANT_CROP;
-  const retryCrops = [SEGMENTED_CROP, isLarge ? DISTANT_CROP : CLOSE_CROP];
-
-  const readRow = async (index: number, crop: RowCrop) => {
-    const rowFormat = getItem(format.rows, index);
-    const lattice = await recognizeRow(
+  const readRow = async (index: number, crop: Crop) => {
+    const row = getItem(zone.rows, index);
+    const lattice = await recognizeBox(
       photo,
-      getItem(zone.rows, index),
-      crop,
-      isNameRow(rowFormat)
+      { ...row, width: row.width + EXTRA_MARGIN * row.height },
+      crop
     );
-    return decodeRow(lattice, rowFormat, format.rowLength);
+    return decodeRow(lattice, getItem(format.rows, index), format.rowLength);
   };
   const getReliabilities = (rows: Cell[][], names: FieldName[]) => {
     const fields = parseRows(rows, zone, currentYear);
@@ -80,13 +65,13 @@ export async function readMrz(
       .map((name) => getReliability(fields[name]));
   };
 
-  let dateRow = await readRow(DATE_ROW_INDEX, firstCrop);
-  if (!fitsTemplate(dateRow)) dateRow = await readRow(DATE_ROW_INDEX, SEGMENTED_CROP);
+  let dateRow = await readRow(DATE_ROW_INDEX, NORMAL_CROP);
+  if (!fitsTemplate(dateRow)) dateRow = await readRow(DATE_ROW_INDEX, DISTANT_CROP);
   if (!fitsTemplate(dateRow)) return undefined;
 
   let rows: Cell[][] = [];
   for (const index of format.rows.keys()) {
-    rows.push(index === DATE_ROW_INDEX ? dateRow : await readRow(index, firstCrop));
+    rows.push(index === DATE_ROW_INDEX ? dateRow : await readRow(index, NORMAL_CROP));
   }
   rows = repairRows(rows);
 
@@ -94,7 +79,7 @@ export async function readMrz(
     const getScore = (candidate: Cell[][]) =>
       sumBy(getReliabilities(candidate, fieldNames), Number) +
       SCORE_PER_CHARACTER * countClearCharacters(getItem(candidate, index));
-    for (const crop of retryCrops) {
+    for (const crop of [DISTANT_CROP, CLOSE_CROP]) {
       if (Math.min(...getReliabilities(rows, fieldNames)) >= DECISIVE_RELIABILITY) break;
       const retriedRow = await readRow(index, crop);
       const candidate = repairRows(

@@ -1,31 +1,22 @@
 /**
  * Names are read in two steps. Both recognizers vote on the letters without diacritics; then the
- * Turkish one, which alone knows ÇĞİÖŞÜ, decides for each letter whether it has a diacritic.
+ * document recognizer, which alone knows them, decides for each letter whether it has one.
  */
 
-import { sliceBox } from '../geometry';
 import { LETTERS } from '../inference/models';
 import type { Lattice, Photo } from '../inference/photo';
 import type { FieldReading, TextBox } from '../types';
-import { type Crop, recognizeBox } from './crops';
+import { CLOSE_CROP, DISTANT_CROP, LATIN_CROP, NORMAL_CROP, recognizeBox } from './crops';
 import { decodeGreedily, getConfidence, getText, restrictLattice } from './ctc';
 import { restoreDiacritics } from './diacritics';
-import { countVotes, type Vote } from './voting';
+import type { ValueOptions } from './printedValues';
+import { selectWinningVote, type Vote } from './voting';
 
 const NAME_CHARACTERS = `${LETTERS} -`;
 
-const CROP_ROUNDS: Crop[][] = [
-  [
-    { recognizer: 'latinRecognizer', heightRatio: 2, stretch: 1.15, sharpening: 1 },
-    { recognizer: 'turkishRecognizer', heightRatio: 2.5, stretch: 1.3, sharpening: 2.5 },
-    { recognizer: 'turkishRecognizer', heightRatio: 1.8, stretch: 1.1, sharpening: 3 },
-  ],
-  [
-    { recognizer: 'latinRecognizer', heightRatio: 1.7, stretch: 1.15, sharpening: 3 },
-    { recognizer: 'turkishRecognizer', heightRatio: 2.1, stretch: 1.1, sharpening: 4 },
-    { recognizer: 'turkishRecognizer', heightRatio: 2.8, stretch: 1.35, sharpening: 2 },
-    { recognizer: 'turkishRecognizer', heightRatio: 2.2, stretch: 1.3, sharpening: 2 },
-  ],
+const CROP_ROUNDS = [
+  [NORMAL_CROP, CLOSE_CROP],
+  [DISTANT_CROP, LATIN_CROP],
 ];
 const DECISIVE_CONFIDENCE = 0.9;
 const SPACED_VOTE_WEIGHT = 3;
@@ -45,9 +36,11 @@ function decodeFoldedName(lattice: Lattice): Vote {
  * Recognizers lose spaces far more often than they invent them, so letters and spacing are voted
  * separately.
  */
-function countNameVotes(votes: Vote[]): Vote | undefined {
+function selectWinningName(votes: Vote[]): Vote | undefined {
   const removeSpaces = (text: string) => text.replace(/ /g, '');
-  const letters = countVotes(votes.map((vote) => ({ ...vote, text: removeSpaces(vote.text) })));
+  const letters = selectWinningVote(
+    votes.map((vote) => ({ ...vote, text: removeSpaces(vote.text) }))
+  );
   if (!letters) return undefined;
   const spacings = votes
     .filter(({ text }) => removeSpaces(text) === letters.text)
@@ -55,43 +48,33 @@ function countNameVotes(votes: Vote[]): Vote | undefined {
       text,
       confidence: /^\S{2,}( \S{2,})+$/.test(text) ? SPACED_VOTE_WEIGHT : 1,
     }));
-  return { ...letters, text: countVotes(spacings)?.text ?? letters.text };
+  return { ...letters, text: selectWinningVote(spacings)?.text ?? letters.text };
 }
 
 export async function readPrintedName(
   photo: Photo,
-  box: TextBox
+  box: TextBox,
+  { isRepeatedInMrz = false }: Pick<ValueOptions, 'isRepeatedInMrz'> = {}
 ): Promise<FieldReading | undefined> {
-  // The Turkish recognizer invents a first letter when the line starts with a wide margin.
-  const trimmedBox = sliceBox(box, (0.3 * box.height) / box.width, 1);
   const votes: Vote[] = [];
-  const turkishLattices: Lattice[] = [];
+  const latticesWithDiacritics: Lattice[] = [];
   let reading: FieldReading | undefined;
   for (const crops of CROP_ROUNDS) {
     for (const crop of crops) {
-      const lattice = await recognizeBox(
-        photo,
-        crop.recognizer === 'turkishRecognizer' ? trimmedBox : box,
-        crop
-      );
+      const lattice = await recognizeBox(photo, box, crop);
       votes.push(decodeFoldedName(lattice));
-      if (crop.recognizer === 'turkishRecognizer') turkishLattices.push(lattice);
+      if (crop.recognizer === 'documentRecognizer') latticesWithDiacritics.push(lattice);
     }
-    const folded = countNameVotes(votes);
+    const folded = selectWinningName(votes);
     if (!folded) return undefined;
-    const { text, confidence } = await restoreDiacritics(
-      photo,
-      trimmedBox,
-      folded.text,
-      turkishLattices
-    );
+    const { text, confidence } = restoreDiacritics(folded.text, latticesWithDiacritics);
     reading = {
       value: text,
       confidence: Math.min(confidence, folded.confidence),
       isChecked: false,
       box,
     };
-    if (reading.confidence >= DECISIVE_CONFIDENCE) break;
+    if (isRepeatedInMrz && reading.confidence >= DECISIVE_CONFIDENCE) break;
   }
   return reading;
 }

@@ -2,27 +2,22 @@ import { formatIsoDate } from '../dates';
 import type { Photo } from '../inference/photo';
 import { isValidNationalId } from '../nationalId';
 import type { FieldReading, TextBox } from '../types';
-import { type Crop, recognizeBox } from './crops';
+import { CLOSE_CROP, DISTANT_CROP, LATIN_CROP, NORMAL_CROP, recognizeBox } from './crops';
 import { getConfidence, getText } from './ctc';
 import { decodeTemplate, parseTemplate } from './template';
-import { countVotes, type Vote } from './voting';
+import { selectWinningVote, type Vote } from './voting';
 
-const CROPS: Crop[] = [
-  { recognizer: 'turkishRecognizer', heightRatio: 2.3, stretch: 1.3, sharpening: 3 },
-  { recognizer: 'latinRecognizer', heightRatio: 1.8, stretch: 0.9, sharpening: 2 },
-  { recognizer: 'latinRecognizer', heightRatio: 1.65, stretch: 1, sharpening: 4 },
-  { recognizer: 'turkishRecognizer', heightRatio: 1.8, stretch: 1.1, sharpening: 4 },
-];
+const CROPS = [NORMAL_CROP, LATIN_CROP, CLOSE_CROP, DISTANT_CROP];
 const DECISIVE_CONFIDENCE = 0.95;
 /** A template makes a value out of any text, at a confidence below this. */
-const MINIMUM_CONFIDENCE = 0.05;
+const MIN_CONFIDENCE = 0.05;
 
 /** These tolerate a lost or misread character, since they only locate a value. */
-export const NATIONAL_ID_PATTERN = /\d[\dOoIilSB ]{8,11}\d/;
+export const NATIONAL_ID_PATTERN = /\d(?:[ .]?[\dOoIilSB]){7,10}[ .]?\d/;
 export const DATE_PATTERN =
-  /[\dO]{1,2}[./-] ?[\dO]{1,2}[./ -]{0,2}\d{3,4}|\d{2} ?\d{2}[./-]\d{4}|^\d{4} ?\d{4}$/;
+  /\w?[\dO][./-] ?[\dO]\w{0,2}?[./ -]{0,2}\d{3,4}(?!\d)|\d{2} ?\d{2}[./-]\d{4}|^\d{4} ?\d{4}$/;
 
-interface ValueOptions {
+export interface ValueOptions {
   /** The value's checksum. */
   isValid?: (text: string) => boolean;
   /** If so, the MRZ takes the place of the second recognizer. */
@@ -47,11 +42,11 @@ export async function readPrintedValue(
     if (isValid?.(vote.text) && vote.confidence > 0.3)
       return { value: vote.text, confidence: vote.confidence, isChecked: true, box };
     votes.push(vote);
-    winner = countVotes(votes);
+    winner = selectWinningVote(votes);
     if ((isRepeatedInMrz || votes.length > 1) && winner && winner.confidence >= DECISIVE_CONFIDENCE)
       break;
   }
-  if (!winner || winner.confidence < MINIMUM_CONFIDENCE) return undefined;
+  if (!winner || winner.confidence < MIN_CONFIDENCE) return undefined;
   return { value: winner.text, confidence: winner.confidence, isChecked: false, box };
 }
 

@@ -88,6 +88,7 @@ test('starts again when the sides belong to different cards', async () => {
 
 test.each([
   ['no_card', /No card/],
+  ['illegible', /Unreadable/],
   ['wrong_side', /Wrong side/],
   ['glare', /Glare/],
   ['blur', /Blurry/],

@@ -17,6 +17,7 @@ export const tr: typeof en = {
   problems: {
     no_card: 'Çerçevede kart yok',
     wrong_side: 'Yanlış yüz. Kartı çevirin',
+    illegible: 'Okunamıyor. Kartın üzerini kapatmayın',
     glare: 'Parlama var. Kartı biraz eğin',
     blur: 'Bulanık. Uzaklaşıp sabit tutun',
     darkness: 'Çok karanlık. Feneri açın',
