@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Store from 'lucide-react-native/icons/store';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Chip, OptionSheet, useDisclosure } from '@/components';
 import { useTranslation } from '@/i18n';
@@ -13,6 +13,8 @@ export function BranchChip() {
   const branch = useActiveBranch();
   const options = useBranchOptions();
   const sheet = useDisclosure();
+  // With large text, the branch name needs the icon's width.
+  const icon = useWindowDimensions().fontScale > 1 ? undefined : Store;
 
   if (options.length < 2) return null;
   return (
@@ -20,7 +22,7 @@ export function BranchChip() {
       <Chip
         label={branch.name}
         accessibilityLabel={t('common.branchChip', { name: branch.name })}
-        icon={Store}
+        icon={icon}
         trailingIcon={ChevronDown}
         onPress={sheet.open}
       />

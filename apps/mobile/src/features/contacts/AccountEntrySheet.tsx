@@ -39,7 +39,7 @@ function EntryDetails({ entry, onClose }: Required<AccountEntrySheetProps>) {
 
   function openDocument() {
     onClose();
-    router.push(`/documents/${entry.document_id}`);
+    router.navigate(`/documents/${entry.document_id}`);
   }
 
   async function reverseEntry() {

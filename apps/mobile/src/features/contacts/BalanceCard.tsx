@@ -48,7 +48,7 @@ export function BalanceCard({ contactId, balance }: BalanceCardProps) {
             size="small"
             className="min-w-[45%] grow"
             onPress={() =>
-              router.push({
+              router.navigate({
                 pathname: '/contacts/[id]/transaction',
                 params: { id: contactId, kind },
               })

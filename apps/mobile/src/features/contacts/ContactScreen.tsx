@@ -59,7 +59,7 @@ export function ContactScreen() {
             icon={FilePlus}
             label={t('contacts.account.newInvoice')}
             onPress={() =>
-              router.push({
+              router.navigate({
                 pathname: '/documents/new',
                 params: { doc_type: 'invoice', contact_id: contact.id },
               })
@@ -68,7 +68,7 @@ export function ContactScreen() {
           <IconButton
             icon={Pencil}
             label={t('common.edit')}
-            onPress={() => router.push(`/contacts/${contact.id}/edit`)}
+            onPress={() => router.navigate(`/contacts/${contact.id}/edit`)}
             className="-mr-2.5"
           />
         </>

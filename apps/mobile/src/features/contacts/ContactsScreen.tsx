@@ -20,7 +20,7 @@ export function ContactsScreen() {
   const newAction = {
     label: t('contacts.new'),
     icon: Plus,
-    onPress: () => router.push('/contacts/new'),
+    onPress: () => router.navigate('/contacts/new'),
   };
 
   return (
@@ -33,6 +33,7 @@ export function ContactsScreen() {
         query={query}
         items={query.data}
         renderRow={(contact) => <ContactRow contact={contact} />}
+        filterKey={search}
         isFiltered={search !== ''}
         emptyState={{
           icon: Users,
@@ -67,7 +68,7 @@ function ContactRow({ contact }: { readonly contact: Contact }) {
       }
       onPress={() => {
         cacheContact(contact);
-        router.push(`/contacts/${contact.id}`);
+        router.navigate(`/contacts/${contact.id}`);
       }}
     />
   );

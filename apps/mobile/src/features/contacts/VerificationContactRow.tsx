@@ -21,7 +21,7 @@ export function VerificationContactRow({ verification }: { readonly verification
       cacheSavedContact(contact);
       invalidateResources('verifications');
       showToast(t('common.saved'));
-      router.push(`/contacts/${contact.id}`);
+      router.navigate(`/contacts/${contact.id}`);
     },
     onError: (error) => showErrorToast(error),
   });
@@ -44,7 +44,7 @@ export function VerificationContactRow({ verification }: { readonly verification
             icon={Users}
             title={t('contacts.verification.open')}
             subtitle={t('contacts.verification.openHint')}
-            onPress={() => router.push(`/contacts/${contactId}`)}
+            onPress={() => router.navigate(`/contacts/${contactId}`)}
           />
         )}
       </RowGroup>

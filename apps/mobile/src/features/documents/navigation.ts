@@ -23,17 +23,17 @@ export const useBulkSources = create<{ sources: readonly MovementSource[] }>(() 
 subscribeToSessionEnd(() => useBulkSources.setState({ sources: [] }));
 
 export function openDocument(id: string): void {
-  router.push({ pathname: '/documents/[id]', params: { id } });
+  router.navigate({ pathname: '/documents/[id]', params: { id } });
 }
 
 export function openDraft(id: string): void {
-  router.push({ pathname: '/documents/[id]/edit', params: { id } });
+  router.navigate({ pathname: '/documents/[id]/edit', params: { id } });
 }
 
 /** Opens an invoice for incoming money or a voucher for outgoing money, on its preview if nothing is missing. */
 export function startFromMovement(source: MovementSource): void {
   const amount = Big(source.amount);
-  router.push({
+  router.navigate({
     pathname: '/documents/new',
     params: {
       doc_type: amount.gt(0) ? 'invoice' : 'expense_voucher',
@@ -50,5 +50,5 @@ export function startFromMovement(source: MovementSource): void {
 /** Opens the bulk editor with one row per incoming movement, or with one empty row. */
 export function startBulkInvoice(sources: readonly MovementSource[] = []): void {
   useBulkSources.setState({ sources });
-  router.push('/bulk-invoices/new');
+  router.navigate('/bulk-invoices/new');
 }

@@ -23,7 +23,7 @@ export function ConnectAction({ keyPrefix, href }: IntegrationProps) {
         label={t(`${keyPrefix}.connect`)}
         icon={Plug}
         variant="secondary"
-        onPress={() => router.push(href)}
+        onPress={() => router.navigate(href)}
       />
     </View>
   );
@@ -56,7 +56,7 @@ export function AccountActions({ keyPrefix, href, onDisconnect }: AccountActions
         variant="secondary"
         size="small"
         className="min-w-[45%] grow"
-        onPress={() => router.push(href)}
+        onPress={() => router.navigate(href)}
       />
       <Button
         label={t('integrations.disconnect')}

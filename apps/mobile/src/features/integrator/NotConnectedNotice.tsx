@@ -17,7 +17,7 @@ export function NotConnectedNotice() {
       message={t('integrator.notConnected.message')}
       action={{
         label: t('integrator.notConnected.action'),
-        onPress: () => router.push('/integrations/mysoft'),
+        onPress: () => router.navigate('/integrations/mysoft'),
       }}
     />
   );

@@ -48,7 +48,7 @@ export function LookupScreen() {
           <IconButton
             icon={History}
             label={t('kmts.history.title')}
-            onPress={() => router.push('/kmts/history')}
+            onPress={() => router.navigate('/kmts/history')}
             className="-mr-2.5"
           />
         )

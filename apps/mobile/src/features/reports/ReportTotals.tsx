@@ -29,7 +29,7 @@ export function ReportTotals({ totals }: { readonly totals: readonly MonthlyTota
   const branchNamesById = new Map(totals.map((total) => [total.branch_id, total.branch_name]));
   return (
     <>
-      <GradientCard material="touchstone" className="gap-3">
+      <GradientCard material="touchstone" className="gap-3 border border-border">
         <View>
           <Text variant="caption" color="textSecondary">
             {t('reports.sales')}

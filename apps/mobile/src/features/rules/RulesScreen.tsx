@@ -16,7 +16,11 @@ export function RulesScreen() {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const query = useRules();
-  const newAction = { label: t('rules.new'), icon: Plus, onPress: () => router.push('/rules/new') };
+  const newAction = {
+    label: t('rules.new'),
+    icon: Plus,
+    onPress: () => router.navigate('/rules/new'),
+  };
 
   return (
     <StackScreen
@@ -33,6 +37,7 @@ export function RulesScreen() {
           )
         )}
         renderRow={(rule) => <RuleRow rule={rule} />}
+        filterKey={search}
         isFiltered={search !== ''}
         emptyState={{
           icon: MessageSquareWarning,
@@ -57,7 +62,7 @@ function RuleRow({ rule }: { readonly rule: Rule }) {
       tone="warning"
       title={[party, matchText].filter(Boolean).join(' · ')}
       subtitle={rule.warning}
-      onPress={() => router.push(`/rules/${rule.id}`)}
+      onPress={() => router.navigate(`/rules/${rule.id}`)}
     />
   );
 }

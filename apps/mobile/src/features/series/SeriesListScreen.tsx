@@ -18,7 +18,7 @@ export function SeriesListScreen() {
   const newAction = {
     label: t('series.new'),
     icon: Plus,
-    onPress: () => router.push('/series/new'),
+    onPress: () => router.navigate('/series/new'),
   };
 
   return (
@@ -75,7 +75,7 @@ function SeriesRow({ series }: { readonly series: Series }) {
           {series.next_number}
         </Text>
       }
-      onPress={() => router.push(`/series/${series.id}`)}
+      onPress={() => router.navigate(`/series/${series.id}`)}
     />
   );
 }

@@ -49,7 +49,7 @@ export function ProductPickerSheet({
         }}
         onCreate={() => {
           onClose();
-          router.push('/products/new');
+          router.navigate('/products/new');
         }}
       />
     </Sheet>

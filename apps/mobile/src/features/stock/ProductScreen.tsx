@@ -49,7 +49,7 @@ export function ProductScreen() {
         <IconButton
           icon={Pencil}
           label={t('common.edit')}
-          onPress={() => router.push(`/products/${id}/edit`)}
+          onPress={() => router.navigate(`/products/${id}/edit`)}
           className="-mr-2.5"
         />
       }>
@@ -103,7 +103,9 @@ function StockCard({ product, branchName }: StockCardProps) {
         icon={ArrowDownUp}
         variant="secondary"
         size="small"
-        onPress={() => router.push({ pathname: '/bulk-stock', params: { productId: product.id } })}
+        onPress={() =>
+          router.navigate({ pathname: '/bulk-stock', params: { productId: product.id } })
+        }
       />
     </Card>
   );

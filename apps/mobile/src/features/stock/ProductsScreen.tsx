@@ -25,13 +25,14 @@ function getSection(product: Product): (typeof sections)[number] {
 export function ProductsScreen() {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const query = useProducts(useActiveBranch().id);
+  const branchId = useActiveBranch().id;
+  const query = useProducts(branchId);
   const starterCatalogueAction = useStarterCatalogueAction();
   const matches = query.data?.filter((product) => matchesSearch(product.name, search));
   const newAction = {
     label: t('stock.newProduct'),
     icon: Plus,
-    onPress: () => router.push('/products/new'),
+    onPress: () => router.navigate('/products/new'),
   };
 
   return (
@@ -53,8 +54,12 @@ export function ProductsScreen() {
         }
         getSectionLabel={(product) => t(`stock.sections.${getSection(product)}`)}
         renderRow={(product) => (
-          <ProductRow product={product} onPress={() => router.push(`/products/${product.id}`)} />
+          <ProductRow
+            product={product}
+            onPress={() => router.navigate(`/products/${product.id}`)}
+          />
         )}
+        filterKey={JSON.stringify({ branchId, search })}
         isFiltered={search !== ''}
         emptyState={{
           icon: Gem,

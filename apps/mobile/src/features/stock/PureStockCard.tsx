@@ -41,7 +41,7 @@ export function PureStockCard({ products }: { readonly products: readonly Produc
         label={t('stock.bulk.title')}
         icon={Layers}
         size="small"
-        onPress={() => router.push('/bulk-stock')}
+        onPress={() => router.navigate('/bulk-stock')}
       />
     </GradientCard>
   );

@@ -35,7 +35,7 @@ export function StockMoveRow({ move, unit }: StockMoveRowProps) {
       onPress={
         move.document_id === undefined
           ? undefined
-          : () => router.push(`/documents/${move.document_id}`)
+          : () => router.navigate(`/documents/${move.document_id}`)
       }
       trailing={
         <View className="items-end">

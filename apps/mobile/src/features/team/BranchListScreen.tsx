@@ -33,7 +33,7 @@ export function BranchListScreen() {
             icon={Store}
             title={name}
             subtitle={describeStaff(id)}
-            onPress={() => router.push({ pathname: '/branches/[id]', params: { id } })}
+            onPress={() => router.navigate({ pathname: '/branches/[id]', params: { id } })}
           />
         ))}
       </RowGroup>
@@ -41,7 +41,7 @@ export function BranchListScreen() {
         label={t('team.branch.add')}
         icon={Plus}
         variant="dashed"
-        onPress={() => router.push('/branches/new')}
+        onPress={() => router.navigate('/branches/new')}
       />
     </StackScreen>
   );

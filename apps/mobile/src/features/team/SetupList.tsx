@@ -86,7 +86,7 @@ function SetupSteps() {
             tone={isDone ? 'success' : 'accent'}
             title={t(`team.setup.${name}.title`)}
             subtitle={t(isDone ? 'team.setup.completed' : `team.setup.${name}.message`)}
-            onPress={() => router.push(href)}
+            onPress={() => router.navigate(href)}
           />
         ))}
       </RowGroup>

@@ -26,7 +26,7 @@ export function UserListScreen() {
   const addAction = {
     icon: Plus,
     label: t('team.user.add'),
-    onPress: () => router.push('/users/new'),
+    onPress: () => router.navigate('/users/new'),
   };
 
   return (
@@ -38,6 +38,7 @@ export function UserListScreen() {
       <PagedList
         query={query}
         items={query.data?.filter(({ fields }) => matchesSearch(fields.name, search))}
+        filterKey={search}
         isFiltered={search !== ''}
         renderRow={(user) => <UserRow user={user} />}
         getSectionLabel={(user) => t(user.is_active ? 'team.user.active' : 'team.user.inactive')}
@@ -77,7 +78,7 @@ function UserRow({ user: { id, fields, is_active: isActive } }: { readonly user:
           {` · ${branchText}\n${formatPhone(fields.phone)}`}
         </>
       }
-      onPress={() => router.push({ pathname: '/users/[id]', params: { id } })}
+      onPress={() => router.navigate({ pathname: '/users/[id]', params: { id } })}
     />
   );
 }

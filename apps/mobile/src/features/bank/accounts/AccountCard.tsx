@@ -26,8 +26,8 @@ export function AccountCard({ account, onOpenMovements, className = '' }: Accoun
       className={`justify-between gap-3 border border-border ${className}`}>
       <Pressable onPress={onOpenMovements} className="gap-3">
         <View>
-          <View className="flex-row items-center gap-3">
-            <Text weight="medium" numberOfLines={1} className="flex-1">
+          <View className="flex-row gap-3">
+            <Text weight="medium" numberOfLines={2} className="flex-1">
               {account.bank} · {account.name}
             </Text>
             <View className="-mb-1 -mt-2">

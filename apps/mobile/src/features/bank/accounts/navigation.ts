@@ -4,18 +4,18 @@ import type { BankAccount } from '@/api';
 import { selectBranch } from '@/session';
 
 export function openAccount({ id }: BankAccount): void {
-  router.push({ pathname: '/bank-accounts/[id]', params: { id } });
+  router.navigate({ pathname: '/bank-accounts/[id]', params: { id } });
 }
 
 export function openAccountPage(
   { id }: BankAccount,
   page: 'edit' | 'qr' | 'scan' | 'statement'
 ): void {
-  router.push({ pathname: `/bank-accounts/[id]/${page}`, params: { id } });
+  router.navigate({ pathname: `/bank-accounts/[id]/${page}`, params: { id } });
 }
 
 export function openNewAccount(): void {
-  router.push('/bank-accounts/new');
+  router.navigate('/bank-accounts/new');
 }
 
 /** The Bank tab, filtered to one account. */

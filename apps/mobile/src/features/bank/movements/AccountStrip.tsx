@@ -41,7 +41,7 @@ export function AccountStrip({ accounts, filters }: AccountStripProps) {
       })}
       <Pressable
         aria-label={t('bank.accounts.title')}
-        onPress={() => router.push('/bank-accounts')}
+        onPress={() => router.navigate('/bank-accounts')}
         className="w-11 items-center justify-center rounded-group border border-border bg-surface">
         <Icon icon={ChevronRight} color="textSecondary" />
       </Pressable>

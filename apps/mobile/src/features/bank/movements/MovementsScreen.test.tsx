@@ -75,6 +75,14 @@ test('internal transfers can be left out', async () => {
   await waitFor(() => expect(getLastQuery()).toMatchObject({ transfer: false }));
 });
 
+test('an active filter comes before the others', async () => {
+  await renderMovements([incomingPayment], { transfer: 'hidden' });
+
+  const [firstChip] = screen.getAllByRole('button', { name: /: All$|^Remove filter/ });
+
+  expect(firstChip).toHaveTextContent('No internal transfers');
+});
+
 test('an account of another branch does not filter the list', async () => {
   const { getLastQuery } = await renderMovements([incomingPayment], { account: 'account-9' });
 

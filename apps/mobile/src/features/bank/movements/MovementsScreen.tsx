@@ -111,6 +111,7 @@ function BranchMovements({ accounts }: { readonly accounts: readonly BankAccount
             onLongPress={() => selection.toggleMovement(movement)}
           />
         )}
+        filterKey={JSON.stringify(filters)}
         emptyState={emptyState}
       />
       <MovementSheet

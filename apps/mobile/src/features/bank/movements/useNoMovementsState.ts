@@ -21,7 +21,7 @@ export function useNoMovementsState(
   function openStatementImport() {
     const account = accounts.find(({ id }) => accounts.length === 1 || id === filters.account);
     if (account) openAccountPage(account, 'statement');
-    else router.push('/bank-accounts');
+    else router.navigate('/bank-accounts');
   }
 
   if (filters.transfer ?? filters.uninvoiced) {

@@ -49,7 +49,7 @@ function DocumentContent({ record }: { readonly record: Document }) {
         seriesPrefix={record.number?.slice(0, PREFIX_LENGTH)}
         paymentMethod={record.payment_method}
         onPress={() =>
-          router.push({ pathname: '/contacts/[id]', params: { id: record.contact_id } })
+          router.navigate({ pathname: '/contacts/[id]', params: { id: record.contact_id } })
         }
       />
       {record.lines.map((line, index) => (

@@ -24,7 +24,7 @@ import { DocumentRow } from './DocumentRow';
 import { typeIcons } from './typeIcons';
 
 function startDocument(docType: DocumentType): void {
-  router.push({ pathname: '/documents/new', params: { doc_type: docType } });
+  router.navigate({ pathname: '/documents/new', params: { doc_type: docType } });
 }
 
 export function DocumentsScreen() {
@@ -33,7 +33,8 @@ export function DocumentsScreen() {
   const [docType, setDocType] = useState<DocumentType>('invoice');
   const [search, setSearch] = useState('');
   const branchId = useActiveBranch().id;
-  const query = useDocuments({ branch_id: branchId, doc_type: docType, search });
+  const filters = { branch_id: branchId, doc_type: docType, search };
+  const query = useDocuments(filters);
   const failedCount = useFailedCount(branchId) ?? 0;
   const menu = useDisclosure();
 
@@ -56,7 +57,7 @@ export function DocumentsScreen() {
       message={t('documents.failed.count', { count: failedCount })}
       action={{
         label: t('documents.failed.review'),
-        onPress: () => router.push('/documents/failed'),
+        onPress: () => router.navigate('/documents/failed'),
       }}
     />
   );
@@ -76,6 +77,7 @@ export function DocumentsScreen() {
         header={failureNotice}
         renderRow={(item) => <DocumentRow item={item} />}
         getSectionLabel={(item) => formatDay(item.edited_at)}
+        filterKey={JSON.stringify(filters)}
         isFiltered={search !== ''}
         emptyState={{
           icon: typeIcons[docType],

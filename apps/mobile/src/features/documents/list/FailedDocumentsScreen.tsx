@@ -11,7 +11,8 @@ import { DocumentRow } from './DocumentRow';
 export function FailedDocumentsScreen() {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
-  const query = useDocuments({ branch_id: useActiveBranch().id, status: 'failed' });
+  const branchId = useActiveBranch().id;
+  const query = useDocuments({ branch_id: branchId, status: 'failed' });
 
   return (
     <StackScreen title={t('documents.failed.title')} layout="fill" actions={<BranchChip />}>
@@ -20,6 +21,7 @@ export function FailedDocumentsScreen() {
         items={query.data}
         renderRow={(item) => <DocumentRow item={item} />}
         getSectionLabel={(item) => formatDay(item.edited_at)}
+        filterKey={branchId}
         emptyState={{
           icon: CircleCheck,
           tone: 'success',
