@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { pressButton, pressButtonContaining } from '../support/buttons';
+import { getButton, pressButton, pressButtonContaining } from '../support/buttons';
 import { test } from '../support/screenshotFixtures';
 
 test('Current account', async ({ app, page, t, saveScreenshot }) => {
