@@ -1,7 +1,7 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { IconButton, PagedList, Row, StackScreen } from '@/components';
+import { IconButton, NavigationRow, PagedList, StackScreen } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useIsManager, useProfile } from '@/session';
 
@@ -43,12 +43,16 @@ export function AccountListScreen() {
         items={accountsByBranch}
         getSectionLabel={branches.length > 1 ? (account) => account.branchName : undefined}
         renderRow={(account) => (
-          <Row
+          <NavigationRow
             icon={Landmark}
             tone="accent"
             title={account.name}
-            subtitle={`${account.bank}\n${maskIban(account.iban)}`}
-            trailing={<BalanceText balance={account.balance} weight="medium" />}
+            subtitle={
+              <>
+                {`${account.bank} · ${maskIban(account.iban)}\n`}
+                <BalanceText balance={account.balance} weight="semibold" />
+              </>
+            }
             onPress={() => openAccount(account)}
           />
         )}

@@ -25,7 +25,9 @@ export function SelectionFooter({ movements, onDone }: SelectionFooterProps) {
   return (
     <>
       <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text weight="medium">{t('bank.attention.total', { amount: formatMoney(total) })}</Text>
+        <Text weight="medium" className="py-2">
+          {t('bank.attention.total', { amount: formatMoney(total) })}
+        </Text>
         <TextButton
           label={t('bank.movements.exempt')}
           isDisabled={movements.length === 0 || !isOnline}

@@ -1,13 +1,15 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import Files from 'lucide-react-native/icons/files';
+import { View } from 'react-native';
 
-import { ApiError, type DocumentListItem } from '@/api';
+import type { DocumentListItem } from '@/api';
 import { Button, Card, PagedList, ProgressBar, Row, StackScreen, Text } from '@/components';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
 import { goBack } from '@/navigation';
 
+import { FailureText } from '../cards/FailureText';
 import { StatusTag } from '../cards/StatusTag';
 import { issueDocument } from '../issuing/issueDocument';
 import { openDocument } from '../navigation';
@@ -100,20 +102,18 @@ function ProgressRow({ row }: { readonly row: DocumentListItem }) {
   const mutationKey = ['documents', 'retry', row.id];
   const { mutateAsync } = useMutation({ mutationKey, mutationFn: issueDocument });
   const isRetrying = useIsMutating({ mutationKey }) > 0;
-  const hasFailed = row.status === 'failed';
 
   return (
-    <Row
-      title={row.party_name}
-      subtitle={
-        <>
-          {[formatMoney(row.total_amount), row.number].filter(Boolean).join(' · ')}
-          <FailureLine row={row} />
-        </>
-      }
-      trailing={!hasFailed && <StatusTag state={row} />}
-      action={
-        hasFailed && (
+    <View>
+      <Row
+        title={row.party_name}
+        subtitle={[formatMoney(row.total_amount), row.number].filter(Boolean).join(' · ')}
+        trailing={<StatusTag state={row} />}
+        onPress={() => openDocument(row.id)}
+      />
+      {row.status === 'failed' && (
+        <View className="flex-row items-center gap-3 px-4 pb-3">
+          <FailureText item={row} className="flex-1" />
           <Button
             label={t('common.retry')}
             variant="secondary"
@@ -122,19 +122,8 @@ function ProgressRow({ row }: { readonly row: DocumentListItem }) {
             isLoading={isRetrying}
             requiresConnection
           />
-        )
-      }
-      onPress={() => openDocument(row.id)}
-    />
+        </View>
+      )}
+    </View>
   );
-}
-
-function FailureLine({ row }: { readonly row: DocumentListItem }) {
-  const { t, translateError } = useTranslation();
-  if (!row.failure_code) return null;
-  const isScheduled = row.retry_deadline !== undefined;
-  const message = isScheduled
-    ? t('documents.automaticRetry.title')
-    : translateError(new ApiError(row.failure_code));
-  return <Text variant="caption" color={isScheduled ? 'warning' : 'error'}>{`\n${message}`}</Text>;
 }

@@ -7,6 +7,7 @@ import { copyText } from '@/feedback';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
 
+import { FailureText } from '../cards/FailureText';
 import { StatusTag } from '../cards/StatusTag';
 import { openDocument, openDraft } from '../navigation';
 import { getDisplayStatus } from '../status';
@@ -21,28 +22,26 @@ export function DocumentRow({ item }: { readonly item: DocumentListItem }) {
     <View>
       <Pressable
         onPress={() => (getDisplayStatus(item) === 'draft' ? openDraft(id) : openDocument(id))}
-        className={`flex-row gap-3 px-4 pt-3 ${number === undefined ? 'pb-3' : 'pb-8'}`}>
-        <View className="flex-1 gap-0.5">
-          <Text weight="medium">{item.party_name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {typeName} · {formatTime(item.edited_at)}
-          </Text>
-          {item.retry_deadline !== undefined && (
-            <Text variant="caption" color="warning">
-              {t('documents.automaticRetry.title')}
+        className={`gap-0.5 px-4 pt-3 ${number === undefined ? 'pb-3' : 'pb-8'}`}>
+        <View className="flex-row gap-3">
+          <View className="flex-1 gap-0.5">
+            <Text weight="medium">{item.party_name}</Text>
+            <Text variant="caption" color="textSecondary">
+              {typeName} · {formatTime(item.edited_at)}
             </Text>
-          )}
+          </View>
+          <View className="items-end gap-0.5">
+            {item.doc_type !== 'dispatch' && (
+              <Text
+                weight="medium"
+                color={item.status === 'cancelled' ? 'textTertiary' : 'textPrimary'}>
+                {formatMoney(item.total_amount)}
+              </Text>
+            )}
+            <StatusTag state={item} />
+          </View>
         </View>
-        <View className="items-end gap-0.5">
-          {item.doc_type !== 'dispatch' && (
-            <Text
-              weight="medium"
-              color={item.status === 'cancelled' ? 'textTertiary' : 'textPrimary'}>
-              {formatMoney(item.total_amount)}
-            </Text>
-          )}
-          <StatusTag state={item} />
-        </View>
+        <FailureText item={item} />
       </Pressable>
       {number !== undefined && (
         // A sibling above the row's bottom padding, because screen readers cannot reach a nested button.
