@@ -86,6 +86,7 @@ test('Mixed invoice with a timeout', async ({ app, page, t, saveScreenshot }) =>
 
   await pressButton(page, t('common.change'));
   await page.getByLabel(t('documents.referenceRate.label')).fill('6812');
+  await page.getByRole('status').waitFor({ state: 'hidden' });
   await saveScreenshot('documents-reference-rate');
   await pressButton(page, t('documents.referenceRate.save'));
 
@@ -96,7 +97,6 @@ test('Mixed invoice with a timeout', async ({ app, page, t, saveScreenshot }) =>
   );
   await pressButton(page, t('documents.types.invoice.issue'));
   await page.getByText(t('documents.number'), { exact: true }).waitFor();
-  await page.getByRole('status').waitFor({ state: 'hidden' });
   await saveScreenshot('documents-detail-timeout');
 });
 

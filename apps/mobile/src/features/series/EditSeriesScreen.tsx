@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
 import { api, invalidateResources, type Series } from '@/api';
-import { QueryFallback, RowGroup, StackScreen, SwitchRow, ValueRow } from '@/components';
+import { Notice, QueryFallback, RowGroup, StackScreen, SwitchRow, ValueRow } from '@/components';
 import { showToast } from '@/feedback';
 import { FormScreen, useSchemaForm } from '@/forms';
 import { useTranslation } from '@/i18n';
@@ -65,15 +65,18 @@ function SeriesEditor({ series }: { readonly series: Series }) {
           onChange={defaultsField.onChange}
         />
       )}
-      <RowGroup>
-        <SwitchRow
-          title={t('series.archive')}
-          subtitle={t(isDefault ? 'series.errors.series_is_default' : 'series.archiveHint')}
-          isOn={archivedField.value}
-          onChange={archivedField.onChange}
-          isDisabled={isDefault}
-        />
-      </RowGroup>
+      {isDefault ? (
+        <Notice message={t('series.errors.series_is_default')} />
+      ) : (
+        <RowGroup>
+          <SwitchRow
+            title={t('series.archive')}
+            subtitle={t('series.archiveHint')}
+            isOn={archivedField.value}
+            onChange={archivedField.onChange}
+          />
+        </RowGroup>
+      )}
     </FormScreen>
   );
 }

@@ -35,7 +35,7 @@ export const tr: typeof en = {
   balanceSides: {
     debtor: 'Borçlu',
     creditor: 'Alacaklı',
-    settled: 'Bakiye yok',
+    settled: 'Borcu yok',
   },
   entryKinds: {
     invoice: 'Fatura',
