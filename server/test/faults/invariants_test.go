@@ -3,8 +3,10 @@
 package faults_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"strconv"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -16,12 +18,12 @@ import (
 	"miyar.app/server/test/apitest"
 )
 
-// invariants run in order. The first one issues the failed invoices, which the others then expect.
+// invariants run in order. The first one issues the rejected invoices, which the others then expect.
 var invariants = []struct {
 	name  string
 	check func(*testing.T, *shop)
 }{
-	{"one retry issues each failed invoice", checkRetries},
+	{"each rejected invoice waits for one Retry request", checkRejections},
 	{"every acknowledged row is stored", checkRows},
 	{"seals are valid", checkSeals},
 	{"numbers have no gap and no duplicate", checkNumberSequence},
@@ -31,6 +33,7 @@ var invariants = []struct {
 	{"each bank transaction is stored once", checkBankMovements},
 	{"each seal and invoice has one audit event", checkAuditEvents},
 	{"audit chain is extended and intact", checkAuditChain},
+	{"every log line is JSON", checkLogFormat},
 }
 
 func getResource[Result any](t *testing.T, s *shop, path string) Result {
@@ -49,10 +52,11 @@ func assertQueryReturnsIDs(t *testing.T, s *shop, expected []uuid.UUID, query st
 	assert.Empty(t, lo.FindDuplicates(actual), "duplicated in %s", query)
 }
 
-func checkRetries(t *testing.T, s *shop) {
-	failedIDs := queryColumn[uuid.UUID](t, s.system, "SELECT id FROM documents WHERE status = 'failed'")
-	t.Logf("failed invoices: %d", len(failedIDs))
-	for _, id := range failedIDs {
+func checkRejections(t *testing.T, s *shop) {
+	rejectedIDs := queryColumn[uuid.UUID](t, s.system, "SELECT id FROM documents WHERE send_state = 'rejected'")
+	t.Logf("rejected invoices: %d", len(rejectedIDs))
+	assert.GreaterOrEqual(t, len(rejectedIDs), minFailureCount)
+	for _, id := range rejectedIDs {
 		assert.NoError(t, s.requestIssue(id))
 	}
 }
@@ -75,7 +79,7 @@ func checkSeals(t *testing.T, s *shop) {
 func checkNumberSequence(t *testing.T, s *shop) {
 	expected := lo.RangeFrom(1, len(s.acknowledged.listIDs("documents")))
 
-	assert.Equal(t, expected, queryColumn[int](t, s.system, "SELECT right(number, 9)::integer FROM documents ORDER BY issued_at, number"))
+	assert.Equal(t, expected, queryColumn[int](t, s.system, "SELECT right(number, 9)::integer FROM documents WHERE number IS NOT NULL ORDER BY issued_at, number"))
 }
 
 func checkNumberAgreement(t *testing.T, s *shop) {
@@ -122,4 +126,12 @@ func checkAuditChain(t *testing.T, s *shop) {
 	actual := getResource[api.AuditCheck](t, s, "/audit-events/check")
 
 	assert.Equal(t, api.AuditCheck{IsIntact: true, EventCount: countRows(t, s.system, "audit_events")}, actual)
+}
+
+func checkLogFormat(t *testing.T, s *shop) {
+	for _, server := range s.startedServers {
+		for line := range strings.Lines(server.ReadLog()) {
+			require.True(t, json.Valid([]byte(line)), "log line: %s", line)
+		}
+	}
 }

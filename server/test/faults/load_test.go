@@ -11,15 +11,11 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
+
+	"miyar.app/server/test/apitest"
 )
 
-const (
-	recoveryTimeout = time.Minute
-	pollInterval    = 50 * time.Millisecond
-)
+const recoveryTimeout = time.Minute
 
 // errInterrupted is an iteration that a fault ended in a way that the API allows.
 var errInterrupted = errors.New("iteration was interrupted")
@@ -70,14 +66,13 @@ func (l *load) stopWorkloads() {
 func (l *load) waitForProgress(t *testing.T) time.Duration {
 	t.Helper()
 	startedAt := time.Now()
-	require.EventuallyWithT(t, func(collector *assert.CollectT) {
-		stalledNames := lo.FilterMap(l.workloads, func(current workload, _ int) (string, bool) {
+	for _, current := range l.workloads {
+		apitest.WaitWithTimeout(t, recoveryTimeout-time.Since(startedAt), "workload "+current.name, func() bool {
 			lastSuccess, ok := l.lastSuccesses.Load(current.name)
-			return current.name, !ok || lastSuccess.(time.Time).Before(startedAt)
+			return ok && lastSuccess.(time.Time).After(startedAt)
 		})
-		assert.Empty(collector, stalledNames, "stalled workloads")
-	}, recoveryTimeout, pollInterval)
-	return time.Since(startedAt).Round(pollInterval)
+	}
+	return time.Since(startedAt).Round(time.Millisecond)
 }
 
 // acknowledgements holds what the server has confirmed with a 2xx response.

@@ -30,8 +30,8 @@ var accountIBAN = fixture.GenerateIBAN(fixture.ZiraatBankCode, 1)
 
 // faultInjector is in front of one provider.
 type faultInjector struct {
-	// isFailing refuses each request without processing it.
-	isFailing atomic.Bool
+	// failureStatus, unless zero, is the HTTP status that refuses each request without processing it.
+	failureStatus atomic.Int64
 	// isHanging withholds each response until the caller disconnects. An HTTP request is processed first.
 	isHanging atomic.Bool
 
@@ -40,9 +40,10 @@ type faultInjector struct {
 
 func (i *faultInjector) wrapHandler(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		switch {
-		case i.isFailing.Load():
-			w.WriteHeader(http.StatusInternalServerError)
+		switch status := i.failureStatus.Load(); {
+		case status != 0:
+			// With status 200, this body is a rejection by the integrator.
+			http.Error(w, `{"succeed": false}`, int(status))
 			i.failureCount.Add(1)
 		case i.isHanging.Load():
 			next.ServeHTTP(httptest.NewRecorder(), r)
@@ -57,7 +58,7 @@ func (i *faultInjector) wrapHandler(next http.Handler) http.Handler {
 // NewSession implements smtp.Backend.
 func (i *faultInjector) NewSession(connection *smtp.Conn) (smtp.Session, error) {
 	switch {
-	case i.isFailing.Load():
+	case i.failureStatus.Load() != 0:
 		i.failureCount.Add(1)
 		return nil, errors.New("injected failure")
 	case i.isHanging.Load():

@@ -32,6 +32,8 @@ type system struct {
 	providers    *providers
 	servers      [2]*deployment.Server
 	client       *client
+	// startedServers includes the processes that have been killed.
+	startedServers []*deployment.Server
 
 	branchID uuid.UUID
 	product  api.Product
@@ -62,6 +64,7 @@ func startSystem(t *testing.T) *system {
 func (s *system) startServer(index int) {
 	s.installation.Environment["PGAPPNAME"] = fmt.Sprintf("server-%d", index)
 	s.servers[index] = s.installation.StartServer()
+	s.startedServers = append(s.startedServers, s.servers[index])
 }
 
 func (s *system) importSanctionsList() {
@@ -71,8 +74,11 @@ func (s *system) importSanctionsList() {
 	s.installation.RequireCommand("sanctions", "import", "--list", "un", "--directory", directory)
 }
 
+// newManagerClient returns a client that does not repeat its requests.
+func (s *system) newManagerClient() apitest.Client { return s.servers[0].NewClient(s.client.token) }
+
 func (s *system) configureShop() {
-	manager := s.servers[0].NewClient(s.client.token)
+	manager := s.newManagerClient()
 	s.branchID = apitest.DecodeBody[api.Profile](manager.Get("/me")).Branches[0].ID
 	s.product = apitest.DecodeBody[api.Product](manager.Post("/products", apitest.PrepareProduct()))
 	organisation := fixture.NewOrganisationUpdate()

@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"slices"
 	"strings"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
@@ -35,6 +36,8 @@ type shop struct {
 	*system
 	acknowledged  acknowledgements
 	customerCount int
+	// scheduledInvoiceCount counts the issue requests whose response had a retry_deadline.
+	scheduledInvoiceCount atomic.Int64
 }
 
 func newShop(s *system) *shop {
@@ -108,16 +111,20 @@ func (s *shop) saveAndSealVerification() error {
 	return lo.Ternary(hasProblemCode(err, api.ErrorCodeVerificationSealed), nil, err)
 }
 
-// issueInvoice does not retry a failed invoice, which leaves an unknown send for the server to resolve.
+func (s *shop) prepareInvoice(contactID uuid.UUID) api.NewDocument {
+	line := api.DocumentLineFields{ProductID: s.product.ID, Grams: &oneGram, Purity: s.product.Purity, PureRate: &pureRate, UnitPrice: &gramPrice}
+	return api.NewDocument{ID: uuid.New(), DocType: api.DocumentTypeInvoice, Fields: api.DocumentFields{
+		BranchID: s.branchID, ContactID: contactID, PaymentMethod: new(api.PaymentMethodTransfer), Lines: []api.DocumentLineFields{line},
+	}}
+}
+
+// issueInvoice does not retry a failed invoice.
 func (s *shop) issueInvoice() error {
 	contactID, err := s.createContact()
 	if err != nil {
 		return err
 	}
-	line := api.DocumentLineFields{ProductID: s.product.ID, Grams: &oneGram, Purity: s.product.Purity, PureRate: &pureRate, UnitPrice: &gramPrice}
-	id, err := s.createRow("documents", "/documents", api.NewDocument{ID: uuid.New(), DocType: api.DocumentTypeInvoice, Fields: api.DocumentFields{
-		BranchID: s.branchID, ContactID: contactID, PaymentMethod: new(api.PaymentMethodTransfer), Lines: []api.DocumentLineFields{line},
-	}})
+	id, err := s.createRow("documents", "/documents", s.prepareInvoice(contactID))
 	if err != nil {
 		return err
 	}
@@ -128,6 +135,9 @@ func (s *shop) requestIssue(id uuid.UUID) error {
 	document, err := sendRequest[api.Document](s.client, http.MethodPost, apitest.FormatDocumentPath(id)+"/issue", api.IssueRequest{ExpectedVersion: 1})
 	if err != nil {
 		return err
+	}
+	if document.RetryDeadline != nil {
+		s.scheduledInvoiceCount.Add(1)
 	}
 	if document.Status != api.DocumentStatusIssued {
 		return fmt.Errorf("%w: document has failure_code %s", errInterrupted, lo.FromPtr(document.FailureCode))
