@@ -10,3 +10,6 @@ ON CONFLICT (org_id) DO UPDATE SET
 
 -- name: DeleteAccount :execrows
 DELETE FROM integrator_accounts WHERE org_id = @org_id;
+
+-- name: DeleteSeriesRegistrations :exec
+DELETE FROM registered_series r USING series s WHERE s.id = r.series_id AND s.org_id = @org_id;

@@ -96,6 +96,10 @@ func (s *Service) ConnectAccount(ctx context.Context, actor access.Actor, creden
 		if err != nil {
 			return fmt.Errorf("store integrator account of %s: %w", actor.OrgID, err)
 		}
+		// The new access key may belong to a company that does not have the prefixes.
+		if err := store.New(tx).DeleteSeriesRegistrations(ctx, actor.OrgID); err != nil {
+			return fmt.Errorf("delete series registrations of %s: %w", actor.OrgID, err)
+		}
 		return s.recordEvent(ctx, tx, actor, api.AuditActionIntegratorConnected)
 	})
 	if err != nil {

@@ -52,7 +52,7 @@ func (s *Service) CancelDocument(ctx context.Context, actor access.Actor, id uui
 }
 
 func (s *Service) cancelAtIntegrator(ctx context.Context, actor access.Actor, record documents.Record, reason string) error {
-	account, err := s.Integrator.GetAccount(ctx, record.OrgID)
+	account, err := s.getIssuerAccount(ctx, record)
 	if err != nil {
 		return err
 	}

@@ -59,7 +59,7 @@ func (s *Service) checkDelivery(ctx context.Context, id uuid.UUID) error {
 }
 
 func (s *Service) getStatus(ctx context.Context, record documents.Record) (mysoft.Status, error) {
-	account, err := s.Integrator.GetAccount(ctx, record.OrgID)
+	account, err := s.getIssuerAccount(ctx, record)
 	if err != nil {
 		return mysoft.Status{}, err
 	}

@@ -94,7 +94,7 @@ func (s *Service) waitAndSend(ctx context.Context, plan issuePlan) error {
 	deadline := time.Now().Add(seriesWaitTimeout)
 	queueContext, cancel := context.WithDeadlineCause(ctx, deadline, newSeriesBusyError(plan.series.ID))
 	defer cancel()
-	release, err := s.queues.acquire(queueContext, plan.series.ID)
+	release, err := s.queues.acquireSemaphore(queueContext, plan.series.ID)
 	if err != nil {
 		return err
 	}

@@ -27,20 +27,20 @@ type seriesQueue struct {
 	yieldedAt time.Time
 }
 
-// acquire waits for the series' semaphore until ctx ends, and then returns the cause. Only the
+// acquireSemaphore waits for the series' semaphore until ctx ends, and then returns the cause. Only the
 // first call of release has an effect.
-func (q *seriesQueues) acquire(ctx context.Context, seriesID uuid.UUID) (release func(), err error) {
+func (q *seriesQueues) acquireSemaphore(ctx context.Context, seriesID uuid.UUID) (release func(), err error) {
 	stored, _ := q.queues.LoadOrStore(seriesID, &seriesQueue{semaphore: make(chan struct{}, 1), yieldedAt: time.Now()})
 	queue := stored.(*seriesQueue)
 	select {
 	case queue.semaphore <- struct{}{}:
-		return sync.OnceFunc(queue.release), nil
+		return sync.OnceFunc(queue.releaseSemaphore), nil
 	case <-ctx.Done():
 		return nil, context.Cause(ctx)
 	}
 }
 
-func (q *seriesQueue) release() {
+func (q *seriesQueue) releaseSemaphore() {
 	if time.Since(q.yieldedAt) < yieldInterval {
 		<-q.semaphore
 		return

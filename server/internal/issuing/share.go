@@ -66,7 +66,7 @@ func (s *Service) getPDF(ctx context.Context, record documents.Record) ([]byte, 
 	if !record.IsElectronic() {
 		return documents.RenderVoucher(record)
 	}
-	account, err := s.Integrator.GetAccount(ctx, record.OrgID)
+	account, err := s.getIssuerAccount(ctx, record)
 	if err != nil {
 		return nil, err
 	}

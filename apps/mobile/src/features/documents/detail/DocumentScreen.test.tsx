@@ -35,6 +35,12 @@ test('a document with an unknown outcome cannot be edited or deleted', async () 
   expect(screen.queryByRole('button', { name: /Edit|Delete/ })).toBeNull();
 });
 
+test('an unknown outcome names the access key that blocks it', async () => {
+  await renderDocument({ ...timedOutInvoice, failure_code: 'integrator_credentials_rejected' });
+
+  expect(screen.getByText(/did not accept the access key/)).toBeVisible();
+});
+
 test('a document that the server retries warns against creating it again', async () => {
   await renderDocument(
     buildDraft({

@@ -19,11 +19,16 @@ export function StatusNotice({ record }: { readonly record: Document }) {
   }
 
   if (record.send_state === 'unknown') {
+    // Any other cause, such as a rejected access key, needs a manager's action.
+    const cause =
+      record.failure_code && record.failure_code !== 'integrator_unreachable'
+        ? `\n${translateError(new ApiError(record.failure_code))}`
+        : '';
     return (
       <Notice
         tone="warning"
         title={t('documents.notices.unknownTitle')}
-        message={t('documents.notices.unknown')}
+        message={t('documents.notices.unknown') + cause}
       />
     );
   }
