@@ -82,6 +82,10 @@ func (s *Service) UpdateAccount(ctx context.Context, actor access.Actor, id uuid
 		if fields.Iban != current.Iban && (current.LastMovementDate != nil || len(current.QrCodes) > 0) {
 			return api.BankAccount{}, problem.NewInvalidField("iban", api.FieldErrorCodeLocked)
 		}
+		// The account may leave its previous branch. PostgreSQL delivers equal events once.
+		if err := publishChange(ctx, tx, account); err != nil {
+			return api.BankAccount{}, err
+		}
 		if account, err = store.New(tx).UpdateAccount(ctx, fields); err != nil {
 			return api.BankAccount{}, convertSaveError(err)
 		}

@@ -88,6 +88,10 @@ func (s *Service) UpdateDocument(ctx context.Context, actor access.Actor, id uui
 		if err := s.SaveContent(ctx, tx, &record); err != nil {
 			return Record{}, err
 		}
+		// The draft may have left its previous branch. PostgreSQL delivers equal events once.
+		if err := publishChange(ctx, tx, previous); err != nil {
+			return Record{}, err
+		}
 		return record, s.RecordEvent(ctx, tx, actor, api.AuditActionDocumentUpdated, record)
 	})
 	return DescribeRecord(record), err

@@ -49,6 +49,31 @@ func TestSavedRecordReachesAClientOfAnotherInstance(t *testing.T) {
 	assert.Equal(t, verification.ID, client.RequireEvent(api.LiveEventTypeVerification).ID)
 }
 
+func TestBranchIsNotifiedOfADraftThatLeavesIt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	draft := server.PrepareDocument(api.DocumentTypeInvoice)
+	server.Manager.Post("/documents", draft).RequireSuccess()
+	client := subscribeStaff(t, server)
+	draft.Fields.BranchID = server.Shop.Branches[1].ID
+
+	server.Manager.Put(apitest.FormatDocumentPath(draft.ID), api.DocumentUpdate{ExpectedVersion: 1, Fields: draft.Fields}).RequireSuccess()
+
+	assert.Equal(t, draft.ID, client.RequireEvent(api.LiveEventTypeDocument).ID)
+}
+
+func TestBranchIsNotifiedOfABankAccountThatLeavesIt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	account := server.CreateBankAccount()
+	client := subscribeStaff(t, server)
+	update := api.BankAccountUpdate{ExpectedVersion: account.Version, BranchID: server.Shop.Branches[1].ID, Name: account.Name, Iban: account.Iban}
+
+	server.Manager.Put("/bank-accounts/"+account.ID.String(), update).RequireSuccess()
+
+	assert.Equal(t, account.ID, client.RequireEvent(api.LiveEventTypeBankAccount).ID)
+}
+
 func TestEventOfAnotherBranchIsWithheld(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
