@@ -67,15 +67,15 @@ func isSameMovement(left, right statement.Movement) bool {
 		return left.FeedID == right.FeedID
 	case left.BalanceAfter != nil && right.BalanceAfter != nil:
 		return left.BalanceAfter.Equal(*right.BalanceAfter) &&
-			(left.Description == right.Description || mayBeSameName(left.Counterparty.Name, right.Counterparty.Name))
+			(left.Description == right.Description || areNamesCompatible(left.Counterparty.Name, right.Counterparty.Name))
 	default:
 		return turkish.FoldText(left.Description) == turkish.FoldText(right.Description) &&
 			(left.Reference == right.Reference || left.Reference == "" || right.Reference == "" || left.FeedID != right.FeedID)
 	}
 }
 
-// mayBeSameName allows for an unknown or truncated name.
-func mayBeSameName(left, right string) bool {
+// areNamesCompatible allows for an unknown or truncated name.
+func areNamesCompatible(left, right string) bool {
 	left, right = statement.FoldName(left), statement.FoldName(right)
 	return strings.HasPrefix(left, right) || strings.HasPrefix(right, left)
 }

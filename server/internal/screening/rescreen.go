@@ -24,10 +24,6 @@ const (
 // RescreenCustomers screens every record whose result predates a change of the lists. Each batch
 // commits on its own, so an interrupted run resumes and several instances share the work.
 func (s *Service) RescreenCustomers(ctx context.Context) error {
-	if !s.rescreenMutex.TryLock() {
-		return nil
-	}
-	defer s.rescreenMutex.Unlock()
 	var workers errgroup.Group
 	for range workerCount {
 		workers.Go(func() error { return s.rescreenRemainingBatches(ctx) })

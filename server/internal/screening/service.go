@@ -7,7 +7,6 @@ package screening
 import (
 	"context"
 	"fmt"
-	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -33,9 +32,6 @@ type Service struct {
 	Clock         clock.Clock
 	Sanctions     *sanctions.Service
 	Verifications *verifications.Service
-
-	// rescreenMutex keeps periodic runs from accumulating during a long one.
-	rescreenMutex sync.Mutex
 }
 
 // RegisterHooks attaches screening to the saving, editing, sealing and describing of records.

@@ -146,7 +146,7 @@ func findLabelledTaxID(words []string) string {
 
 func findNameAndNote(description string, isIncoming, hasTransferType bool) (name, note string) {
 	characters := []rune(description)
-	text := transliterate(description)
+	text := transliterateToASCII(description)
 	lowerText := strings.ToLower(text)
 	for _, pattern := range descriptionPatterns {
 		if !strings.Contains(lowerText, pattern.keyword) || pattern.needsTransferType && !hasTransferType {
@@ -172,9 +172,9 @@ func findNameAndNote(description string, isIncoming, hasTransferType bool) (name
 	return "", ""
 }
 
-// transliterate replaces each character with one ASCII byte of the same case, so that a byte offset
+// transliterateToASCII replaces each character with one ASCII byte of the same case, so that a byte offset
 // in the result is a character index in text.
-func transliterate(text string) string {
+func transliterateToASCII(text string) string {
 	return strings.Map(func(character rune) rune {
 		switch {
 		case character <= unicode.MaxASCII:

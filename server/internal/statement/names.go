@@ -37,7 +37,7 @@ func FoldName(name string) string {
 }
 
 func removeBankName(text string) string {
-	return string([]rune(text)[len(bankPrefixPattern.FindString(transliterate(text))):])
+	return string([]rune(text)[len(bankPrefixPattern.FindString(transliterateToASCII(text))):])
 }
 
 func isPlausibleName(name string) bool {
