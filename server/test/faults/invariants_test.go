@@ -129,9 +129,13 @@ func checkAuditChain(t *testing.T, s *shop) {
 }
 
 func checkLogFormat(t *testing.T, s *shop) {
+	var libraries []string
 	for _, server := range s.startedServers {
 		for line := range strings.Lines(server.ReadLog()) {
-			require.True(t, json.Valid([]byte(line)), "log line: %s", line)
+			var entry struct{ Library string }
+			require.NoError(t, json.Unmarshal([]byte(line), &entry), "log line: %s", line)
+			libraries = append(libraries, entry.Library)
 		}
 	}
+	assert.Subset(t, lo.Uniq(libraries), []string{"asynq", "go-redis"})
 }
