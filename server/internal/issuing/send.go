@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 
-
 	"miyar.app/server/internal/api"
 	"miyar.app/server/internal/documents"
 	"miyar.app/server/internal/integrator"
