@@ -74,12 +74,12 @@ func addClosing(page pdf.Document, record Record) {
 	addTotal(pdf.BodyStyle, "Toplam", totals.Amount)
 	addTotal(pdf.BodyStyle, "Gelir vergisi stopajı (%"+turkish.FormatDecimal(record.Lines[0].WithholdingRate.Shift(2), 2)+")", totals.WithholdingAmount)
 	addTotal(pdf.StrongStyle, "Ödenen net tutar", totals.PayableAmount)
-	page.Ln(4)
+	page.AddSpace(4)
 	if record.Note != nil {
 		page.AddField("Açıklama", *record.Note)
 	}
 	page.AddText(pdf.BodyStyle, "Yukarıda cinsi ve miktarı yazılı malların bedeli olan "+turkish.FormatMoney(totals.PayableAmount)+" tutarını aldım.")
-	page.Ln(8)
+	page.AddSpace(8)
 	page.AddRow(
 		pdf.Cell{Text: "Düzenleyen (kaşe ve imza)\n" + record.Issuer.Name, Width: pdf.ContentWidth / 2, Style: pdf.StrongStyle},
 		pdf.Cell{Text: "Malı satan (imza)\n" + record.Party.Name, Width: pdf.ContentWidth / 2, Style: pdf.StrongStyle},

@@ -112,9 +112,6 @@ func (d Document) AddRule() {
 // AddSpace moves the next content down by height.
 func (d Document) AddSpace(height float64) { d.top += height }
 
-// Ln is AddSpace.
-func (d Document) Ln(height float64) { d.AddSpace(height) }
-
 // ReserveHeight starts a new page unless height fits on the current one.
 func (d Document) ReserveHeight(height float64) {
 	if d.top+height > contentBottom {
