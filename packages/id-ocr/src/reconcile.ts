@@ -21,7 +21,7 @@ const UNCHECKED_CONFIDENCE = 0.9;
 /** For the sex and the country codes, which have few valid values. */
 const CODE_CONFIDENCE = 0.5;
 /** For the diacritics of a name whose letters the MRZ confirms. */
-const DIACRITIC_CONFIDENCE = 0.8;
+const DIACRITIC_CONFIDENCE = 0.9;
 /** From this confidence, a reading that differs from the other side counts as a contradiction. */
 const CONTRADICTION_CONFIDENCE = 0.7;
 

@@ -1,4 +1,4 @@
-import { getText } from '../src/recognition/ctc';
+import { getText, restoreDigits } from '../src/recognition/ctc';
 import { decodeTemplate, parseTemplate } from '../src/recognition/template';
 import { createLattice, type Frame } from './lattices';
 
@@ -28,4 +28,16 @@ test('continues after the template with the tail characters', () => {
 
 test('returns nothing when there are too few frames for the template', () => {
   expect(decodeFrames('12', '99999')).toBe('');
+});
+
+test('does not read one wide digit as both a digit and its lookalike letter', () => {
+  expect(decodeFrames('_66_E_S_', '9a', 'ES')).toBe('6ES');
+});
+
+test.each([
+  ['26O834', '260834'],
+  ['2G.04.1B51', '26.04.1851'],
+  ['SOYADI BOZ', 'SOYADI BOZ'],
+])('restores the digits of %s as %s', (text, expected) => {
+  expect(restoreDigits(text)).toBe(expected);
 });

@@ -18,7 +18,8 @@ export interface MrzZone {
   rows: TextBox[];
 }
 
-const MIN_ROW_ASPECT_RATIO = 15;
+/** A reflection can split a row, so half a row is a candidate too. */
+const MIN_ROW_ASPECT_RATIO = 12;
 const MAX_CANDIDATE_COUNT = 4;
 /** The date row has at least 15 digits, of which the quick reading may lose most. */
 const MIN_DIGIT_COUNT = 5;
@@ -31,7 +32,7 @@ function findAdjacentRow(boxes: TextBox[], row: TextBox, direction: -1 | 1): Tex
     const spacing = (direction * y) / row.width;
     return (
       spacing > 0.025 &&
-      spacing < 0.09 &&
+      spacing < 0.13 &&
       Math.abs(x) < 0.25 * row.width &&
       box.width > 0.25 * row.width
     );

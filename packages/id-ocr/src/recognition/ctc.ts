@@ -15,6 +15,8 @@ export interface Glyph {
   peak: Lattice;
 }
 
+const NEGLIGIBLE_PROBABILITY = 0.001;
+
 /** The characters that a recognized one may stand for, most likely first. */
 const LOOKALIKES: Partial<Record<string, string>> = {
   ...{ 0: 'O', 1: 'I', 2: 'Z', 5: 'S', 6: 'G', 8: 'B' },
@@ -22,6 +24,14 @@ const LOOKALIKES: Partial<Record<string, string>> = {
   ...{ o: 'O0', i: 'I1', ı: 'I1', l: 'I1', s: 'S5', z: 'Z2' },
   ...{ ' ': BLANK, '.': BLANK, '-': BLANK, '/': BLANK },
 };
+
+/** Replaces each letter beside a digit with the digit that it resembles, if there is one. */
+export function restoreDigits(text: string): string {
+  return text.replace(
+    /(?<=\d)\D|\D(?=\d|\.\d)/g,
+    (character) => LOOKALIKES[character]?.match(/\d/)?.[0] ?? character
+  );
+}
 
 export function getFrameCount({ alphabet, probabilities }: Lattice): number {
   return probabilities.length / alphabet.length;
@@ -57,19 +67,21 @@ function getClassMapping(source: string, target: string): number[] {
  */
 export function restrictLattice(lattice: Lattice, characters: string): Lattice {
   const alphabet = BLANK + characters;
-  const source = lattice.probabilities;
-  const sourceClassCount = lattice.alphabet.length;
-  const classCount = alphabet.length;
-  const length = getFrameCount(lattice) * classCount;
-  const probabilities = new Float32Array(length);
-  getClassMapping(lattice.alphabet, alphabet).forEach((targetClass, sourceClass) => {
-    if (targetClass < 0) return;
-    let sourceIndex = sourceClass;
-    for (let index = targetClass; index < length; index += classCount) {
-      probabilities[index] = (probabilities[index] ?? 0) + (source[sourceIndex] ?? 0);
-      sourceIndex += sourceClassCount;
+  const mapping = getClassMapping(lattice.alphabet, alphabet);
+  const frameCount = getFrameCount(lattice);
+  const probabilities = new Float32Array(frameCount * alphabet.length);
+  for (let frame = 0; frame < frameCount; frame++) {
+    // Most frames are certainly blank, which is the first class, so their loop ends at once.
+    let remainder = 1;
+    for (let source = 0; source < mapping.length && remainder > NEGLIGIBLE_PROBABILITY; source++) {
+      const probability = lattice.probabilities[frame * mapping.length + source] ?? 0;
+      const target = mapping[source] ?? -1;
+      remainder -= probability;
+      if (target < 0) continue;
+      const index = frame * alphabet.length + target;
+      probabilities[index] = (probabilities[index] ?? 0) + probability;
     }
-  });
+  }
   return { alphabet, probabilities };
 }
 

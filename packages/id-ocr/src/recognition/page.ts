@@ -2,6 +2,7 @@ import { getItem, sortBy } from '../arrays';
 import { getAspectRatio, sliceBox } from '../geometry';
 import type { Photo } from '../inference/photo';
 import type { TextBox } from '../types';
+import { restoreDigits } from './ctc';
 import { type Line, readLine } from './readLine';
 
 /** Bounds the time spent on a photo full of other text. */
@@ -51,7 +52,7 @@ export class Page {
  * its neighbour.
  */
 function locateMatch({ box, text, characters }: Line, pattern: RegExp): TextBox | undefined {
-  const match = pattern.exec(text);
+  const match = pattern.exec(restoreDigits(text));
   if (!match) return undefined;
   const endIndex = match.index + match[0].length;
   // A single character beside the match is more likely a misread part of the value than a

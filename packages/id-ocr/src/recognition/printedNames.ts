@@ -3,7 +3,7 @@
  * document recognizer, which alone knows them, decides for each letter whether it has one.
  */
 
-import { LETTERS } from '../inference/models';
+import { LETTERS, type RecognizerName } from '../inference/models';
 import type { Lattice, Photo } from '../inference/photo';
 import type { FieldReading, TextBox } from '../types';
 import { CLOSE_CROP, DISTANT_CROP, LATIN_CROP, NORMAL_CROP, recognizeBox } from './crops';
@@ -19,7 +19,6 @@ const CROP_ROUNDS = [
   [DISTANT_CROP, LATIN_CROP],
 ];
 const DECISIVE_CONFIDENCE = 0.9;
-const SPACED_VOTE_WEIGHT = 3;
 
 function decodeFoldedName(lattice: Lattice): Vote {
   const glyphs = decodeGreedily(restrictLattice(lattice, NAME_CHARACTERS));
@@ -32,23 +31,20 @@ function decodeFoldedName(lattice: Lattice): Vote {
   };
 }
 
-/**
- * Recognizers lose spaces far more often than they invent them, so letters and spacing are voted
- * separately.
- */
-function selectWinningName(votes: Vote[]): Vote | undefined {
+/** The Latin recognizer often loses spaces, so it votes only on the letters. */
+function selectWinningName(documentVotes: Vote[], latinVotes: Vote[]): Vote | undefined {
   const removeSpaces = (text: string) => text.replace(/ /g, '');
   const letters = selectWinningVote(
-    votes.map((vote) => ({ ...vote, text: removeSpaces(vote.text) }))
+    [...documentVotes, ...latinVotes].map((vote) => ({ ...vote, text: removeSpaces(vote.text) }))
   );
   if (!letters) return undefined;
-  const spacings = votes
-    .filter(({ text }) => removeSpaces(text) === letters.text)
-    .map(({ text }) => ({
-      text,
-      confidence: /^\S{2,}( \S{2,})+$/.test(text) ? SPACED_VOTE_WEIGHT : 1,
-    }));
-  return { ...letters, text: selectWinningVote(spacings)?.text ?? letters.text };
+  const spacing = selectWinningVote(
+    documentVotes
+      .filter(({ text }) => removeSpaces(text) === letters.text)
+      .map(({ text }) => ({ text, confidence: 1 }))
+  );
+  if (!spacing) return { ...letters, text: latinVotes[0]?.text ?? letters.text };
+  return { text: spacing.text, confidence: Math.min(letters.confidence, spacing.confidence) };
 }
 
 export async function readPrintedName(
@@ -56,18 +52,19 @@ export async function readPrintedName(
   box: TextBox,
   { isRepeatedInMrz = false }: Pick<ValueOptions, 'isRepeatedInMrz'> = {}
 ): Promise<FieldReading | undefined> {
-  const votes: Vote[] = [];
-  const latticesWithDiacritics: Lattice[] = [];
+  const lattices: Record<RecognizerName, Lattice[]> = {
+    documentRecognizer: [],
+    latinRecognizer: [],
+  };
   let reading: FieldReading | undefined;
   for (const crops of CROP_ROUNDS) {
-    for (const crop of crops) {
-      const lattice = await recognizeBox(photo, box, crop);
-      votes.push(decodeFoldedName(lattice));
-      if (crop.recognizer === 'documentRecognizer') latticesWithDiacritics.push(lattice);
-    }
-    const folded = selectWinningName(votes);
+    for (const crop of crops) lattices[crop.recognizer].push(await recognizeBox(photo, box, crop));
+    const folded = selectWinningName(
+      lattices.documentRecognizer.map(decodeFoldedName),
+      lattices.latinRecognizer.map(decodeFoldedName)
+    );
     if (!folded) return undefined;
-    const { text, confidence } = restoreDiacritics(folded.text, latticesWithDiacritics);
+    const { text, confidence } = restoreDiacritics(folded.text, lattices.documentRecognizer);
     reading = {
       value: text,
       confidence: Math.min(confidence, folded.confidence),

@@ -13,7 +13,7 @@ const DECISIVE_CONFIDENCE = 0.95;
 const MIN_CONFIDENCE = 0.05;
 
 /** These tolerate a lost or misread character, since they only locate a value. */
-export const NATIONAL_ID_PATTERN = /\d(?:[ .]?[\dOoIilSB]){7,10}[ .]?\d/;
+export const NATIONAL_ID_PATTERN = /\d(?:[ .]?[\dO]){7,10}[ .]?\d/;
 export const DATE_PATTERN =
   /\w?[\dO][./-] ?[\dO]\w{0,2}?[./ -]{0,2}\d{3,4}(?!\d)|\d{2} ?\d{2}[./-]\d{4}|^\d{4} ?\d{4}$/;
 

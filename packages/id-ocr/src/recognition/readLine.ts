@@ -26,7 +26,7 @@ const MAX_LETTER_DISTANCE = 1.3;
 const MAX_WORD_DISTANCE = 1.8;
 
 const MIN_CONTINUATION_CONFIDENCE = 0.4;
-const MAX_EXTENSION_COUNT = 4;
+const MAX_EXTENSION_COUNT = 6;
 
 async function recognizeCharacters(photo: Photo, box: TextBox, margin: number) {
   const widened = { ...box, width: box.width + 2 * margin * box.height };

@@ -1,14 +1,7 @@
 import { getItem } from '../arrays';
 import { DIGITS, LETTERS } from '../inference/models';
 import type { Lattice } from '../inference/photo';
-import {
-  createGlyph,
-  decodeGreedily,
-  getBestClasses,
-  getFrameCount,
-  type Glyph,
-  restrictLattice,
-} from './ctc';
+import { createGlyph, decodeGreedily, getBestClasses, type Glyph, restrictLattice } from './ctc';
 
 /** For each position of a text, the characters that it may hold. */
 export type Template = string[];
@@ -48,9 +41,10 @@ function createState(lattice: Lattice, firstClass: number): State {
 
 /**
  * Returns the Viterbi path: one index into `states` per frame. Odd states are characters, even ones
- * optional blanks.
+ * optional blanks. `recognizedClasses` is each frame's most probable class without the template.
  */
-function findBestPath(states: State[], frameCount: number): number[] {
+function findBestPath(states: State[], recognizedClasses: number[]): number[] {
+  const frameCount = recognizedClasses.length;
   const predecessors = new Uint16Array(frameCount * states.length);
   let scores = states.map((_, index): number => (index === 0 ? 0 : -Infinity));
   let characters = states.map(() => '');
@@ -59,6 +53,8 @@ function findBestPath(states: State[], frameCount: number): number[] {
     const previousScores = scores;
     const previousCharacters = characters;
     characters = [];
+    // Otherwise a 6 that spans two frames could fill both a digit's slot and, as G, a letter's.
+    const isSameGlyph = recognizedClasses[frame] === recognizedClasses[frame - 1];
     scores = states.map(({ lattice, emissions }, index) => {
       const { classIndex, score } = getItem(emissions, frame);
       const character = lattice.alphabet.charAt(classIndex);
@@ -67,7 +63,8 @@ function findBestPath(states: State[], frameCount: number): number[] {
       // CTC merges equal neighbours: a character continues only as itself, and repeats only
       // after a blank.
       const canStay = isBlank || previousCharacters[index] === character;
-      const canSkipBlank = !isBlank && index > 1 && previousCharacters[index - 2] !== character;
+      const canSkipBlank =
+        !isBlank && !isSameGlyph && index > 1 && previousCharacters[index - 2] !== character;
       const stayScore = canStay ? getItem(previousScores, index) : -Infinity;
       const stepScore = index > 0 ? getItem(previousScores, index - 1) : -Infinity;
       const skipScore = canSkipBlank ? getItem(previousScores, index - 2) : -Infinity;
@@ -91,7 +88,7 @@ function findBestPath(states: State[], frameCount: number): number[] {
  * `tailCharacters`. Returns no glyphs if the lattice has too few frames for the template.
  */
 export function decodeTemplate(lattice: Lattice, template: Template, tailCharacters = ''): Glyph[] {
-  const frameCount = getFrameCount(lattice);
+  const recognizedClasses = getBestClasses(lattice).map(({ classIndex }) => classIndex);
   const blank = createState(restrictLattice(lattice, ''), 0);
   const tail = createState(restrictLattice(lattice, tailCharacters), 0);
   const statesByCharacters = new Map<string, State>();
@@ -102,7 +99,7 @@ export function decodeTemplate(lattice: Lattice, template: Template, tailCharact
     return state;
   });
 
-  const path = findBestPath([...slots.flatMap((slot) => [blank, slot]), tail], frameCount);
+  const path = findBestPath([...slots.flatMap((slot) => [blank, slot]), tail], recognizedClasses);
   if (getItem(path, 0) > 1) return [];
   const glyphs = slots.map((slot, index) => {
     const startFrame = path.indexOf(2 * index + 1);
