@@ -14,6 +14,7 @@ jest.mock('react-native-nfc-manager', () => {
   const library = jest.requireActual<object>('react-native-nfc-manager');
   const methodNames = [
     'cancelTechnologyRequest',
+    'connect',
     'getMaxTransceiveLength',
     'invalidateSessionWithErrorIOS',
     'isEnabled',
@@ -38,6 +39,11 @@ jest.mock('react-native-nfc-manager', () => {
 });
 
 const manager = jest.mocked(NfcManager);
+
+function emitEvent(): void {
+  const [, listener] = manager.setEventListener.mock.lastCall as unknown as [string, () => void];
+  listener();
+}
 
 async function connectToCard() {
   const session = nfc.createSession();
@@ -70,6 +76,14 @@ describe('Android', () => {
   beforeAll(() => jest.replaceProperty(Platform, 'OS', 'android'));
   afterAll(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
+  // The card is already on the phone, so it is reported as soon as reader mode starts.
+  beforeEach(() => {
+    manager.registerTagEvent.mockImplementation(() => {
+      emitEvent();
+      return Promise.resolve();
+    });
+  });
+
   test('polls in reader mode for types A and B, without the NDEF check', async () => {
     await connectToCard();
 
@@ -96,11 +110,11 @@ describe('Android', () => {
   });
 
   test('keeps waiting after a tag that cannot be connected', async () => {
-    manager.requestTechnology.mockResolvedValueOnce(null);
+    manager.connect.mockRejectedValueOnce(new Error('unsupported tag api'));
 
     await connectToCard();
 
-    expect(manager.requestTechnology.mock.calls).toHaveLength(2);
+    expect(manager.connect.mock.calls).toHaveLength(2);
   });
 
   test('reports that NFC is switched off', async () => {
@@ -129,14 +143,14 @@ describe('Android', () => {
     expect(manager.unregisterTagEvent.mock.calls).toHaveLength(0);
   });
 
-  test('requests no tag for a session that is closed while it starts', async () => {
+  test('connects to no tag for a session that is closed while it starts', async () => {
     const session = nfc.createSession();
     const connection = session.waitForCard('');
 
     void session.close();
 
     await expect(connection).rejects.toMatchObject({ code: 'cancelled' });
-    expect(manager.requestTechnology.mock.calls).toHaveLength(0);
+    expect(manager.connect.mock.calls).toHaveLength(0);
   });
 });
 
@@ -178,13 +192,9 @@ describe('iOS', () => {
 
   test('reports Cancel during a read as cancelled', async () => {
     const { session } = await connectToCard();
-    const [, reportClosedSheet] = manager.setEventListener.mock.lastCall as unknown as [
-      string,
-      () => void,
-    ];
     manager.restartTechnologyRequestIOS.mockRejectedValueOnce(new Error('No active registration'));
 
-    reportClosedSheet();
+    emitEvent();
 
     await expect(session.waitForCard('')).rejects.toMatchObject({ code: 'cancelled' });
   });

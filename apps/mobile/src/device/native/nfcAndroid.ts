@@ -1,4 +1,4 @@
-import NfcManager, { NfcAdapter, NfcTech } from 'react-native-nfc-manager';
+import NfcManager, { NfcAdapter, NfcEvents, NfcTech } from 'react-native-nfc-manager';
 
 import { NfcSessionError, type NfcSession } from '../nfc';
 import { createTransport } from './nfcTransport';
@@ -34,9 +34,17 @@ export function createAndroidSession(): NfcSession {
     clearTimeout(releaseTimer);
     await NfcManager.cancelTechnologyRequest();
     await NfcManager.unregisterTagEvent();
+    // `requestTechnology` would miss a card that is reported before the request has been made.
+    const discovery = new Promise((resolve) =>
+      NfcManager.setEventListener(NfcEvents.DiscoverTag, resolve)
+    );
     await NfcManager.registerTagEvent(READER_MODE_OPTIONS);
+    await discovery;
     requireOpenSession();
-    return (await NfcManager.requestTechnology(NfcTech.IsoDep)) === NfcTech.IsoDep;
+    return NfcManager.connect([NfcTech.IsoDep]).then(
+      () => true,
+      () => false
+    );
   }
 
   return {
