@@ -25,10 +25,11 @@ jest.mock('expo-camera', () => ({
 }));
 
 jest.mock('expo-file-system', () => ({
-  File: jest.fn((uri: string) => ({ delete: () => void mockDeleteFile(uri) })),
+  File: jest.fn((uri: string) => ({ uri, delete: () => void mockDeleteFile(uri) })),
 }));
 
 jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
     manipulate: () => ({
       crop: mockCrop.mockReturnThis(),

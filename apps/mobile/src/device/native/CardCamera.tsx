@@ -1,14 +1,11 @@
-import { getReadingSize } from '@miyar/id-ocr';
 import { Camera, CameraView } from 'expo-camera';
-import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator } from 'expo-image-manipulator';
+import { File } from 'expo-file-system';
 import { useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { CameraPermission, CardCameraProps, TemporaryPhoto } from '../camera';
+import { saveScaledCopy, type Region } from './photoFiles';
 
-/** The cache directories in which expo-camera and expo-image-manipulator write. */
-const PHOTO_DIRECTORY_NAMES = ['Camera', 'ImageManipulator'];
 const PHOTO_ASPECT_RATIO = 4 / 3;
 const JPEG_QUALITY = 0.92;
 /** Android selects the closest supported size. Its default, the largest, is slow and aliases when scaled. */
@@ -25,19 +22,11 @@ export const cameraPermission: CameraPermission = {
   isGranted: isCameraGranted,
 };
 
-/** Deletes the unencrypted photos that remain when the app is killed during a scan. */
-export function deleteTemporaryPhotos(): void {
-  for (const name of PHOTO_DIRECTORY_NAMES) {
-    const directory = new Directory(Paths.cache, name);
-    if (directory.exists) directory.delete();
-  }
-}
-
 /**
  * Returns the band that the preview shows, which spans the photo's short side. A photo is rotated
  * by the phone's tilt although the screen is not, so the band can be horizontal or vertical.
  */
-function getPreviewBand(photoWidth: number, photoHeight: number) {
+function getPreviewBand(photoWidth: number, photoHeight: number): Region {
   const thickness = Math.floor(Math.min(photoWidth, photoHeight) / PHOTO_ASPECT_RATIO);
   const isPortrait = photoWidth < photoHeight;
   const width = isPortrait ? photoWidth : thickness;
@@ -50,17 +39,8 @@ function getPreviewBand(photoWidth: number, photoHeight: number) {
   };
 }
 
-async function cropToPreview(sourceUri: string): Promise<TemporaryPhoto> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  const source = await context.renderAsync();
-  const band = getPreviewBand(source.width, source.height);
-  const cropped = await context
-    .crop(band)
-    .resize(getReadingSize(band.width, band.height))
-    .renderAsync();
-  const { uri } = await cropped.saveAsync({ compress: JPEG_QUALITY });
-  for (const nativeObject of [cropped, source, context]) nativeObject.release();
-  return { uri, deleteFile: () => new File(uri).delete() };
+function toTemporaryPhoto(file: File): TemporaryPhoto {
+  return { uri: file.uri, deleteFile: () => file.delete() };
 }
 
 export function CardCamera({ ref, isTorchOn, onReady, onError }: CardCameraProps) {
@@ -73,9 +53,14 @@ export function CardCamera({ ref, isTorchOn, onReady, onError }: CardCameraProps
         quality: JPEG_QUALITY,
         shutterSound: false,
       });
-      const deleteFile = () => new File(uri).delete();
+      const original = new File(uri);
       // On iOS the library has already cropped the photo to the preview.
-      return Platform.OS === 'ios' ? { uri, deleteFile } : cropToPreview(uri).finally(deleteFile);
+      if (Platform.OS === 'ios') return toTemporaryPhoto(original);
+      try {
+        return toTemporaryPhoto(await saveScaledCopy(uri, JPEG_QUALITY, getPreviewBand));
+      } finally {
+        original.delete();
+      }
     },
   }));
 
