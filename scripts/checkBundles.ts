@@ -16,6 +16,7 @@ const REQUIRED_NATIVE_MODULES = [
   'onnxruntime-react-native',
   'react-native-mmkv',
   'react-native-nfc-manager',
+  'react-native-nitro-image',
   'react-native-nitro-modules',
 ];
 
