@@ -23,6 +23,8 @@ test.each([
 
 test.each([
   ['ismail hakkı özdoğan', 'İÖ'],
+  ['Altınbaşak Mücevherat Ltd. Şti.', 'AM'],
+  ['Marmara Kıymetli Madenler A.Ş.', 'MK'],
   ['Ayşe', 'A'],
   ['', ''],
 ])('the initials of "%s" are "%s"', (name, expected) => {

@@ -1,5 +1,8 @@
 import type { Language } from '@/api/schema.gen';
 
+/** Matches the end of a folded company name. */
+const LEGAL_FORM_PATTERN = / (a ?s|ltd|sti|sirketi)$/;
+
 /** Reduces text to lower-case words without diacritics, as the server does for search. */
 export function foldText(text: string): string {
   return text
@@ -24,8 +27,10 @@ export function toUpperCase(text: string, language: Language): string {
   return (language === 'tr' ? text.replaceAll('i', 'İ') : text).toUpperCase();
 }
 
-/** Returns the first letters of the first and last words of `name`. */
+/** Returns the first letters of a person's first and last names, or of a company's first two words. */
 export function getInitials(name: string): string {
   const [firstWord = '', ...otherWords] = name.match(/[\p{L}\p{N}]\S*/gu) ?? [];
-  return toUpperCase(firstWord.charAt(0) + (otherWords.at(-1)?.charAt(0) ?? ''), 'tr');
+  const isCompany = LEGAL_FORM_PATTERN.test(foldText(name));
+  const secondWord = otherWords.at(isCompany ? 0 : -1) ?? '';
+  return toUpperCase(firstWord.charAt(0) + secondWord.charAt(0), 'tr');
 }
