@@ -24,6 +24,14 @@ export class App {
     await this.page.getByRole('heading').first().waitFor();
   }
 
+  /** Opens `path` and waits until the app has received the response of each API path. */
+  async openAndPrefetch(path: string, ...apiPaths: string[]): Promise<void> {
+    const prefetches = apiPaths.map((apiPath) =>
+      this.page.waitForEvent('requestfinished', (request) => request.url() === apiUrl + apiPath)
+    );
+    await Promise.all([this.open(path), ...prefetches]);
+  }
+
   /** Sets a setting of the dev panel, before or after `open`. */
   async setDevSetting(name: string, value: string): Promise<void> {
     if (this.page.url() === 'about:blank') await this.openBlankPage();

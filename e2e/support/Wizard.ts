@@ -1,8 +1,12 @@
+import { randomInt } from 'node:crypto';
+
 import type { Locator, Page } from '@playwright/test';
 
 import { getTranslator, type TranslationKey } from '@/i18n/translator';
 
+import { getButton } from './buttons';
 import { getLatestCode } from './devServer';
+import { selectSheetOption } from './options';
 
 const TYPED_IDENTITY = {
   national_id: '10000000146',
@@ -15,7 +19,7 @@ const TYPED_IDENTITY = {
 
 /** A new number for each use, because the daily code limit counts per phone number. */
 export function generateCustomerPhone(): string {
-  return `0542${Math.random().toFixed(7).slice(2)}`;
+  return `0542${randomInt(1_000_000, 10_000_000)}`;
 }
 
 /** Performs the wizard's steps as a user would. */
@@ -26,7 +30,7 @@ export class Wizard {
   ) {}
 
   getButton(key: TranslationKey): Locator {
-    return this.page.getByRole('button', { name: this.t(key), exact: true });
+    return getButton(this.page, this.t(key));
   }
 
   getField(key: TranslationKey): Locator {
@@ -59,7 +63,7 @@ export class Wizard {
     await this.openCamera();
     await this.getButton('cardScan.typeInstead').click();
     await this.page.getByRole('button', { name: `${this.t('identity.documentType')}:` }).click();
-    await this.page.getByRole('radio', { name: this.t('identity.documentTypes.passport') }).click();
+    await selectSheetOption(this.page, this.t('identity.documentTypes.passport'));
     await this.getField('identity.fields.last_name').fill('Mustermann');
     await this.getField('identity.fields.first_name').fill('Erika');
     await this.getField('identity.fields.birthplace').fill('Berlin');
@@ -67,7 +71,7 @@ export class Wizard {
     await this.getField('identity.passportNumber').fill('C01X00T47');
     await this.getField('identity.fields.doc_expiry').fill('28022036');
     await this.page.getByRole('button', { name: this.t('identity.fields.nationality') }).click();
-    await this.page.getByRole('radio', { name: /Germany|Almanya/ }).click();
+    await selectSheetOption(this.page, /Germany|Almanya/);
   }
 
   async pressNext(): Promise<void> {
@@ -92,6 +96,12 @@ export class Wizard {
     await this.getButton('auth.sendCode').click();
     await this.getField('auth.codeLabel').waitFor();
     await this.getField('auth.codeLabel').fill(await getLatestCode(phone));
+  }
+
+  async skipPhone(): Promise<void> {
+    // The previous step has a Later button too.
+    await this.getField('auth.phoneLabel').waitFor();
+    await this.getButton('wizard.later').click();
   }
 
   async fillForm(): Promise<void> {

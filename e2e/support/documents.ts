@@ -2,14 +2,15 @@ import type { Page } from '@playwright/test';
 
 import type { Translate } from '@/i18n/translator';
 
+import { selectSheetOption } from './options';
+
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
 export async function selectOption(page: Page, fieldLabel: string, optionName: string) {
   await getButton(page, fieldLabel).click();
-  await page.getByRole('radio', { name: optionName }).click();
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await selectSheetOption(page, optionName);
 }
 
 export async function fillDocument(

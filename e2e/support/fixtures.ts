@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import type { ApiClient } from '@/api/createApiClient';
 
@@ -22,6 +22,12 @@ interface Fixtures {
   secondApp: App;
 }
 
+function collectUncaughtErrors(page: Page): Error[] {
+  const errors: Error[] = [];
+  page.on('pageerror', (error) => errors.push(error));
+  return errors;
+}
+
 export const test = baseTest.extend<Fixtures>({
   organisationOptions: [{}, { option: true }],
   organisation: async ({ organisationOptions }, use) => {
@@ -31,15 +37,17 @@ export const test = baseTest.extend<Fixtures>({
     await use(createSessionApi(organisation.manager));
   },
   app: async ({ page, organisation }, use) => {
-    const uncaughtErrors: Error[] = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    const uncaughtErrors = collectUncaughtErrors(page);
     await use(new App(page, organisation.manager));
     expect(uncaughtErrors).toEqual([]);
   },
   secondApp: async ({ browser, organisation }, use) => {
     const context = await browser.newContext();
-    await use(new App(await context.newPage(), organisation.staff));
+    const page = await context.newPage();
+    const uncaughtErrors = collectUncaughtErrors(page);
+    await use(new App(page, organisation.staff));
     await context.close();
+    expect(uncaughtErrors).toEqual([]);
   },
 });
 

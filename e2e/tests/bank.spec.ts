@@ -102,7 +102,11 @@ test.describe('with the sample shop', () => {
     await app.open('/bank');
     const row = page.getByRole('button', { name: 'Gülşah Çetinkaya' });
     await row.waitFor();
-    await page.waitForTimeout(CACHE_WRITE_TIMEOUT_MS);
+    // A timer in the page fires after the cache's shorter one, however busy the machine is.
+    await page.evaluate(
+      (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+      CACHE_WRITE_TIMEOUT_MS
+    );
 
     await app.goOffline();
     await page.reload();

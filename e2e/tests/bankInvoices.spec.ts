@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import type { ApiClient } from '@/api/createApiClient';
 
 import { expect, test } from '../support/fixtures';
@@ -14,21 +16,29 @@ async function findDocument(api: ApiClient, contactName: string) {
   return id === undefined ? undefined : api.get('/documents/{id}', { path: { id } });
 }
 
-test('the payment of a known customer is invoiced in three taps', async ({ api, page }) => {
-  const row = page.getByRole('button', { name: 'Gülşah Çetinkaya' });
-
-  await row.click();
+async function invoicePayment(page: Page, contactName: string): Promise<void> {
+  await page.getByRole('button', { name: contactName }).click();
   await page.getByRole('button', { name: 'Create invoice' }).click();
   await page.getByRole('button', { name: 'Issue invoice' }).click();
-
   await page.getByRole('button', { name: 'Share PDF' }).waitFor();
+}
+
+test('the payment of a known customer is invoiced in three taps', async ({ api, page }) => {
+  await invoicePayment(page, 'Gülşah Çetinkaya');
+
   expect(await findDocument(api, 'Gülşah Çetinkaya')).toMatchObject({
     status: 'issued',
     payment_method: 'transfer',
     lines: [{ amount: '48000', gram_mode: 'rate' }],
   });
+});
+
+test('the list marks an invoiced payment', async ({ page }) => {
+  await invoicePayment(page, 'Gülşah Çetinkaya');
+
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(row).toContainText('Invoiced');
+
+  await expect(page.getByRole('button', { name: 'Gülşah Çetinkaya' })).toContainText('Invoiced');
 });
 
 test('a payment to a person becomes an expense voucher', async ({ api, page }) => {

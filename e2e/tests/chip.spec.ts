@@ -6,9 +6,7 @@ import { Wizard } from '../support/Wizard';
 
 async function openWizard(app: App, scenario: string): Promise<Wizard> {
   await app.setDevSetting('chip', scenario);
-  const prefetch = app.page.waitForResponse('**/chip/challenges');
-  await app.open('/verifications/new');
-  await prefetch;
+  await app.openAndPrefetch('/verifications/new', '/chip/challenges', '/kyc-form');
   return new Wizard(app.page);
 }
 
@@ -85,7 +83,7 @@ test('a chip that was read offline is authentic once its record is sent', async 
   await startChipRead(wizard);
   await wizard.pressNext();
   await wizard.enterDetails();
-  await wizard.getButton('wizard.later').click();
+  await wizard.skipPhone();
   await wizard.signForm();
   await wizard.getButton('common.save').click();
 

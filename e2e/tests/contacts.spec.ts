@@ -1,12 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
+import { createContact } from '../support/contacts';
 import { expect, test } from '../support/fixtures';
 
-test('a new contact is found by a search without Turkish letters', async ({
-  app,
-  page,
-  organisation,
-}) => {
+test('a contact that staff add appears in the list', async ({ app, page, organisation }) => {
   await app.open('/contacts', organisation.staff);
 
   await page.getByRole('button', { name: 'New contact' }).first().click();
@@ -15,17 +10,22 @@ test('a new contact is found by a search without Turkish letters', async ({
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('heading', { name: 'Burak Işık' }).waitFor();
   await page.getByRole('button', { name: 'Back' }).click();
-  const searchResponse = page.waitForResponse(/search=isik/);
-  await page.getByRole('searchbox').fill('isik');
-  await searchResponse;
 
   await expect(page.getByRole('button', { name: 'Burak Işık' })).toBeVisible();
 });
 
+test('a contact is found by a search without Turkish letters', async ({ api, app, page }) => {
+  await createContact(api, 'Burak Işık');
+  await createContact(api, 'Ege Altın A.Ş.', '6271036106');
+  await app.open('/contacts');
+
+  await page.getByRole('searchbox').fill('isik');
+
+  await expect(page.getByRole('button', { name: /Burak|Ege/ })).toHaveText([/Burak Işık/]);
+});
+
 test('a collection appears in the account and its balance', async ({ app, api, page }) => {
-  const { id } = await api.post('/contacts', {
-    body: { id: randomUUID(), name: 'Burak Işık', tax_id: '10000000146' },
-  });
+  const { id } = await createContact(api, 'Burak Işık');
   await app.open(`/contacts/${id}`);
 
   await page.getByRole('button', { name: 'Collect' }).click();
@@ -73,9 +73,7 @@ test.describe('in the sample shop', () => {
   });
 
   test('the registration check reports a registered company', async ({ app, api, page }) => {
-    const { id } = await api.post('/contacts', {
-      body: { id: randomUUID(), name: 'Ege Altın A.Ş.', tax_id: '6271036106' },
-    });
+    const { id } = await createContact(api, 'Ege Altın A.Ş.', '6271036106');
     await app.open(`/contacts/${id}`);
 
     await page.getByRole('radio', { name: 'Details' }).click();

@@ -3,21 +3,20 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { App } from '../support/App';
-import { getLatestCode } from '../support/devServer';
+import { getButton } from '../support/buttons';
+import { createContact } from '../support/contacts';
 import { expect, test } from '../support/fixtures';
-import { Wizard } from '../support/Wizard';
+import { selectSheetOption } from '../support/options';
+import { verifyPhone } from '../support/sms';
+import { generateCustomerPhone, Wizard } from '../support/Wizard';
 
 const BUYER = 'Derya Aksoy';
 
 test.beforeEach(async ({ api }) => {
   await api.put('/integrations/einvoice', { body: { client_id: 'shop', client_secret: 'deneme' } });
   await api.post('/products/starter-catalogue');
-  await api.post('/contacts', { body: { id: randomUUID(), name: BUYER, tax_id: '10000000146' } });
+  await createContact(api, BUYER);
 });
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
@@ -26,9 +25,9 @@ function getVisibleText(page: Page, text: string | RegExp) {
 /** Enters 10 g of a 22-karat bracelet at 2,000, paid by card. */
 async function fillDocument(page: Page) {
   await page.getByRole('button', { name: /^(Buyer|Seller)$/ }).click();
-  await page.getByRole('radio', { name: BUYER }).click();
+  await selectSheetOption(page, BUYER);
   await getButton(page, 'Product').click();
-  await page.getByRole('radio', { name: '22 ayar bilezik' }).click();
+  await selectSheetOption(page, '22 ayar bilezik');
   await page.getByLabel('Quantity').fill('10');
   await page.getByLabel('Unit price').fill('2000');
   await page.getByLabel('Payment method').selectOption({ label: 'Card' });
@@ -39,7 +38,7 @@ async function issueInvoice(page: Page) {
   await getButton(page, 'Issue invoice').click();
 }
 
-test.describe("With the day's exchange price", () => {
+test.describe("with the day's exchange price", () => {
   test.beforeEach(async ({ api }) => {
     await api.put('/rates/reference', { body: { metal: 'gold', rate: '2100' } });
   });
@@ -132,7 +131,7 @@ test.describe("With the day's exchange price", () => {
     expect((await api.get('/documents')).items).toHaveLength(1);
   });
 
-  test('A saved draft is reopened from the list and issued', async ({ app, page }) => {
+  test('a saved draft is reopened from the list and issued', async ({ app, page }) => {
     await app.open('/documents');
     await getButton(page, 'New invoice').click();
     await fillDocument(page);
@@ -147,7 +146,7 @@ test.describe("With the day's exchange price", () => {
   });
 });
 
-test("The day's first invoice asks for the exchange price", async ({ app, organisation, page }) => {
+test("the day's first invoice asks for the exchange price", async ({ app, organisation, page }) => {
   await app.open('/documents/new', organisation.staff);
   await fillDocument(page);
   await issueInvoice(page);
@@ -159,26 +158,18 @@ test("The day's first invoice asks for the exchange price", async ({ app, organi
   await expect(getVisibleText(page, '₺127.33')).toBeVisible();
 });
 
-test("An e-expense voucher is issued with the seller's code", async ({
-  app,
-  organisation,
-  page,
-}) => {
-  const sellerPhone = `${organisation.manager.phone.slice(0, -1)}9`;
+test("an e-expense voucher is issued with the seller's code", async ({ app, page }) => {
   await app.open('/documents/new?doc_type=e_expense');
   await fillDocument(page);
   await getButton(page, 'Preview').click();
   await getButton(page, 'Confirm by SMS and issue').click();
 
-  await page.getByLabel('Mobile phone').fill(sellerPhone);
-  await getButton(page, 'Send code').click();
-  await page.getByLabel('6-digit code').waitFor();
-  await page.getByLabel('6-digit code').fill(await getLatestCode(sellerPhone));
+  await verifyPhone(page, generateCustomerPhone());
 
   await expect(getVisibleText(page, 'Issued')).toBeVisible();
 });
 
-test.describe('Compliance', () => {
+test.describe('legal limits', () => {
   test.beforeEach(async ({ api }) => {
     await api.put('/rates/reference', { body: { metal: 'gold', rate: '2100' } });
   });

@@ -40,6 +40,8 @@ test('a missing IP allow-list entry says what to do', async ({ page }) => {
 test('a new shop connects Mysoft without leaving its first invoice', async ({ app, page }) => {
   await app.open('/documents/new');
   await page.getByLabel('Quantity').fill('10');
+  const notice = page.getByText('Until Mysoft is connected');
+  await notice.waitFor();
 
   await page.getByRole('button', { name: 'Connect', exact: true }).click();
   await page.getByLabel('Client ID').fill('shop');
@@ -47,5 +49,5 @@ test('a new shop connects Mysoft without leaving its first invoice', async ({ ap
   await page.getByRole('button', { name: 'Check and connect' }).click();
 
   await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveValue('10.00');
-  await expect(page.getByText('Until Mysoft is connected')).toHaveCount(0);
+  await expect(notice).toHaveCount(0);
 });

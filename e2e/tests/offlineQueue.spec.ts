@@ -6,7 +6,7 @@ import { Wizard } from '../support/Wizard';
 
 async function saveOffline(app: App): Promise<void> {
   const wizard = new Wizard(app.page);
-  await app.open('/verifications');
+  await app.openAndPrefetch('/verifications', '/kyc-form');
   await app.page.getByText('No verifications yet').waitFor();
   await app.goOffline();
   await wizard.getButton('verifications.empty.action').click();
@@ -14,7 +14,7 @@ async function saveOffline(app: App): Promise<void> {
   await wizard.pressNext();
   await wizard.enterDetails();
   await expect(app.page.getByText('Needs connection')).toBeVisible();
-  await wizard.getButton('wizard.later').click();
+  await wizard.skipPhone();
   await wizard.signForm();
   await wizard.getButton('common.save').click();
   await expect(getLocks(app.page)).toHaveAccessibleName(/Waiting to be sent/);

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
+import { createContact } from '../support/contacts';
 import { expect, test } from '../support/fixtures';
+import { selectSheetOption } from '../support/options';
 
 test('a rule for a picked contact holds its tax ID', async ({ app, api, page }) => {
-  const contact = await api.post('/contacts', {
-    body: { id: randomUUID(), name: 'Burak Işık', tax_id: '10000000146' },
-  });
+  const contact = await createContact(api, 'Burak Işık');
   await app.open('/rules');
 
   await page.getByRole('button', { name: 'New rule' }).first().click();
   await page.getByLabel('Warning message').fill('Ask the manager.');
   await page.getByRole('button', { name: 'Select a contact' }).click();
-  await page.getByRole('radio', { name: contact.name }).click();
+  await selectSheetOption(page, contact.name);
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Ask the manager.' }).waitFor();
 

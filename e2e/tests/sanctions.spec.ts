@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
+import { selectSheetOption } from '../support/options';
 import { openRecord, sealOpenRecord } from '../support/verifications';
 import { Wizard } from '../support/Wizard';
 
@@ -31,7 +32,7 @@ test('a company is found by its registry number and country', async ({ app, page
   await app.open('/sanctions');
   await page.getByRole('radio', { name: 'Company' }).click();
   await page.getByRole('button', { name: 'Country' }).click();
-  await page.getByRole('radio', { name: /Türkiye|Turkey/ }).click();
+  await selectSheetOption(page, /Türkiye|Turkey/);
 
   await searchTerm(page, 'Registry or tax number', '999001');
 

@@ -37,12 +37,13 @@ test('keeps the selected branch over a restart', async ({ app, page }) => {
   await app.open();
   await page.getByRole('button', { name: /^Branch:/ }).click();
   const otherBranch = page.getByRole('dialog').getByRole('radio', { checked: false });
-  const branchName = await otherBranch.innerText();
-
+  const branchChip = page.getByRole('button', { name: `Branch: ${await otherBranch.innerText()}` });
   await otherBranch.click();
+  await branchChip.waitFor();
+
   await page.reload();
 
-  await expect(page.getByRole('button', { name: `Branch: ${branchName}` })).toBeVisible();
+  await expect(branchChip).toBeVisible();
 });
 
 test('a language choice applies to screens that are already open', async ({ app, page }) => {

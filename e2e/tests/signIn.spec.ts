@@ -1,13 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { getLatestCode } from '../support/devServer';
 import { expect, test } from '../support/fixtures';
+import { requestCode, verifyPhone } from '../support/sms';
 
-async function requestCode(page: Page, phone: string): Promise<void> {
-  await page.goto('/');
-  await page.getByLabel('Mobile phone').fill(phone);
-  await page.getByRole('button', { name: 'Send code' }).click();
-}
+test.beforeEach(({ page }) => page.goto('/'));
 
 test('acceptance check 1: five wrong codes lock the challenge', async ({ page, organisation }) => {
   const { phone } = organisation.staff;
@@ -34,10 +29,7 @@ test('moves the focus to the code field', async ({ page, organisation }) => {
 });
 
 test('a correct code starts a session that survives a restart', async ({ page, organisation }) => {
-  const { phone } = organisation.staff;
-  await requestCode(page, phone);
-  await page.getByLabel('6-digit code').waitFor();
-  await page.keyboard.type(await getLatestCode(phone));
+  await verifyPhone(page, organisation.staff.phone);
   await page.getByRole('heading', { name: 'Today' }).waitFor();
 
   await page.reload();

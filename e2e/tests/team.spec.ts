@@ -1,5 +1,5 @@
-import { getLatestCode } from '../support/devServer';
 import { expect, test } from '../support/fixtures';
+import { verifyPhone } from '../support/sms';
 
 test('a user whom the manager adds to a new branch signs in to that branch', async ({
   app,
@@ -22,10 +22,7 @@ test('a user whom the manager adds to a new branch signs in to that branch', asy
   await page.getByText('Deniz Koç can now sign in').waitFor();
 
   await secondApp.page.goto('/');
-  await secondApp.page.getByLabel('Mobile phone').fill(phone);
-  await secondApp.page.getByRole('button', { name: 'Send code' }).click();
-  await secondApp.page.getByLabel('6-digit code').waitFor();
-  await secondApp.page.getByLabel('6-digit code').fill(await getLatestCode(phone));
+  await verifyPhone(secondApp.page, phone);
   await secondApp.page.getByRole('button', { name: /^Branch:/ }).click();
   await expect(secondApp.page.getByRole('radio', { name: 'Bakırköy' })).toBeVisible();
 });
@@ -71,9 +68,11 @@ test.describe('a new business', () => {
 
   test('hides the set-up list', async ({ app, page }) => {
     await app.open();
+    const heading = page.getByRole('heading', { name: 'Set-up' });
+    await heading.waitFor();
 
     await page.getByRole('button', { name: 'Hide', exact: true }).click();
 
-    await expect(page.getByRole('heading', { name: 'Set-up' })).toBeHidden();
+    await expect(heading).toBeHidden();
   });
 });

@@ -11,7 +11,7 @@ async function saveWithoutPhone(wizard: Wizard): Promise<void> {
   await wizard.typeIdentity();
   await wizard.pressNext();
   await wizard.enterDetails();
-  await wizard.getButton('wizard.later').click();
+  await wizard.skipPhone();
   await wizard.signForm();
   await wizard.getButton('common.save').click();
 }
@@ -109,8 +109,9 @@ test('an altered stored signature is reported as invalid', async ({ app, page })
 
   // A typed record has no photos, so its only object is the signature.
   const recordDirectory = path.join(OBJECT_DIRECTORY, path.basename(page.url()));
-  for (const name of readdirSync(recordDirectory))
+  for (const name of readdirSync(recordDirectory)) {
     appendFileSync(path.join(recordDirectory, name), '0');
+  }
   await wizard.getButton('common.back').click();
   await getLocks(page).click();
 
