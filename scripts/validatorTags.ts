@@ -67,8 +67,9 @@ function buildTag(document: OpenApiDocument, reference: Schema, isRequired: bool
   const schema = resolveSchema(document, reference);
   const rules = listValueRules(document, schema);
   // `required` rejects zero values, and 0 and false are valid numbers and booleans.
-  if (isRequired && (schema.type === 'string' || schema.type === 'array'))
+  if (isRequired && (schema.type === 'string' || schema.type === 'array')) {
     rules.unshift('required');
+  }
   if (rules.length === 0) return {};
   if (!isRequired) rules.unshift('omitempty');
   return { 'x-oapi-codegen-extra-tags': { validate: rules.join(',') } };

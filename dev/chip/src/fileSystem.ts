@@ -1,10 +1,13 @@
 import {
   APPLICATION_ID,
   decodeInteger,
+  DISCRETIONARY_DATA_HEADER_LENGTH,
+  DISCRETIONARY_DATA_TAG,
   encodeElement,
   FileId,
   FileTag,
   Instruction,
+  OFFSET_TAG,
   type Response,
   Status,
   unwrapElement,
@@ -22,10 +25,6 @@ export interface ServedBlock {
   readonly offset: number;
   readonly length: number;
 }
-
-const OFFSET_TAG = 0x54;
-const DISCRETIONARY_DATA_TAG = 0x53;
-const DISCRETIONARY_DATA_HEADER_LENGTH = 4;
 
 export class FileSystem {
   readonly servedBlocks: ServedBlock[] = [];
@@ -46,8 +45,9 @@ export class FileSystem {
       this.isApplicationSelected = isApplication;
       return createSuccess();
     }
-    if (this.isApplicationSelected && !isAuthenticated)
+    if (this.isApplicationSelected && !isAuthenticated) {
       return createFailure(Status.securityStatusNotSatisfied);
+    }
     this.selectedFileName = (Object.keys(this.files) as CardFileName[]).find((name) => {
       const isApplicationFile = name in FileTag;
       return (
@@ -63,14 +63,18 @@ export class FileSystem {
     const fileName = this.selectedFileName;
     const file = fileName && this.files[fileName];
     if (!file) return createFailure(Status.conditionsNotSatisfied);
-    const isOdd = instruction === Instruction.readBinaryWithOffsetObject;
-    const offset = decodeInteger(isOdd ? unwrapElement(data, OFFSET_TAG) : Uint8Array.of(p1, p2));
+    const hasOffsetObject = instruction === Instruction.readBinaryWithOffsetObject;
+    const offset = decodeInteger(
+      hasOffsetObject ? unwrapElement(data, OFFSET_TAG) : Uint8Array.of(p1, p2)
+    );
     if (offset >= file.length) return createFailure(Status.offsetOutsideFile);
-    const length = isOdd ? responseLength - DISCRETIONARY_DATA_HEADER_LENGTH : responseLength;
+    const length = hasOffsetObject
+      ? responseLength - DISCRETIONARY_DATA_HEADER_LENGTH
+      : responseLength;
     const block = file.subarray(offset, offset + length);
     this.servedBlocks.push({ fileName, offset, length: block.length });
     return {
-      data: isOdd ? encodeElement(DISCRETIONARY_DATA_TAG, block) : block,
+      data: hasOffsetObject ? encodeElement(DISCRETIONARY_DATA_TAG, block) : block,
       status: block.length < length ? Status.endOfFile : Status.success,
     };
   }

@@ -78,8 +78,9 @@ export class SimulatedChip {
       transceive: (bytes) => {
         const command = decodeCommand(bytes);
         const isTooLong = command.responseLength > MAX_SHORT_LENGTH && !supportsExtendedLength;
-        if (isTooLong || this.commandCount >= lastCommandCount)
+        if (isTooLong || this.commandCount >= lastCommandCount) {
           return Promise.reject(new Error('transceive fail'));
+        }
         this.commandCount += 1;
         const { data, status } = this.respondToCommand(command);
         return Promise.resolve(concatBytes(data, encodeInteger(status, 2)));
@@ -94,8 +95,9 @@ export class SimulatedChip {
 
   private respondToCommand(command: ReceivedCommand): Response {
     const isProtected = (command.header[0] & SECURE_MESSAGING_CLASS) !== 0;
-    if (this.messaging && isProtected)
+    if (this.messaging && isProtected) {
       return this.respondToProtectedCommand(this.messaging, command);
+    }
     if (!this.messaging && !isProtected) return this.executeCommand(command);
     this.endSession();
     return createFailure(

@@ -48,8 +48,9 @@ export function decryptBacMessage(
   const expectedMac = cipher.computeMac(addPadding(cryptogram, cipher.blockSize));
   if (!equalBytes(encoded.subarray(CRYPTOGRAM_LENGTH), expectedMac)) return undefined;
   const plaintext = cipher.decryptBlocks(cryptogram);
-  if (!equalBytes(plaintext.subarray(BAC_NONCE_LENGTH, 2 * BAC_NONCE_LENGTH), receiverNonce))
+  if (!equalBytes(plaintext.subarray(BAC_NONCE_LENGTH, 2 * BAC_NONCE_LENGTH), receiverNonce)) {
     return undefined;
+  }
   return {
     senderNonce: plaintext.subarray(0, BAC_NONCE_LENGTH),
     receiverNonce,

@@ -5,10 +5,12 @@ import { encodeElement } from './tlv';
 
 const Selection = { masterFile: 0x00, elementaryFile: 0x02, application: 0x04 } as const;
 const NO_RESPONSE_DATA = 0x0c;
-const OFFSET_TAG = 0x54;
 
 /** P1 and P2 hold a 15-bit offset. A larger one needs the odd instruction, whose data is TLV. */
 export const MAX_HEADER_OFFSET = 0x7fff;
+export const OFFSET_TAG = 0x54;
+export const DISCRETIONARY_DATA_TAG = 0x53;
+export const DISCRETIONARY_DATA_HEADER_LENGTH = 4;
 
 function createSelectCommand(selection: number, data: Uint8Array): Command {
   return { header: [0, Instruction.select, selection, NO_RESPONSE_DATA], data };

@@ -3,7 +3,12 @@ import { concatBytes } from '@noble/hashes/utils.js';
 
 import { createStatusError, MAX_SHORT_LENGTH, type Response, Status } from './apdu';
 import { NO_BYTES } from './bytes';
-import { createReadCommand, MAX_HEADER_OFFSET } from './commands';
+import {
+  createReadCommand,
+  DISCRETIONARY_DATA_HEADER_LENGTH,
+  DISCRETIONARY_DATA_TAG,
+  MAX_HEADER_OFFSET,
+} from './commands';
 import { ChipError } from './errors';
 import { FileId, type FileName, FileTag } from './files';
 import type { ChipSession } from './session';
@@ -15,8 +20,6 @@ const PREFERRED_RESPONSE_LENGTH = 2048;
 /** A one-byte tag and the longest length field. */
 const FILE_HEADER_LENGTH = 5;
 const FINGERPRINT_LENGTH = 96;
-const DISCRETIONARY_DATA_TAG = 0x53;
-const DISCRETIONARY_DATA_HEADER_LENGTH = 4;
 
 const ABSENT_FILE_STATUSES: readonly number[] = [
   Status.fileNotFound,
@@ -113,8 +116,9 @@ export class FileReader {
   /** Asks for a whole first block, which saves the usual separate command for the header. */
   private async startFile(session: ChipSession, name: FileName): Promise<PartialFile> {
     let response = await this.sendRead(session, name, 0, this.computeBlockLength(session));
-    if (isLengthRejected(response))
+    if (isLengthRejected(response)) {
       response = await this.sendRead(session, name, 0, FILE_HEADER_LENGTH);
+    }
     if (ABSENT_FILE_STATUSES.includes(response.status)) return { length: 0, bytes: NO_BYTES };
     const firstBlock = extractBlock(response, 0);
     const length = parseFileLength(name, firstBlock);
@@ -135,8 +139,9 @@ export class FileReader {
       return this.readBlock(session, name, offset, remainingLength);
     }
     const block = extractBlock(response, offset).subarray(0, remainingLength);
-    if (block.length === 0)
+    if (block.length === 0) {
       throw new ChipError('malformed_data', `${name} ends early, at offset ${offset}`);
+    }
     return block;
   }
 

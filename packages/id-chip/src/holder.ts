@@ -77,8 +77,9 @@ export function parseHolder(dg1: Uint8Array, dg11: Uint8Array | undefined, now: 
     parseFullDate(findValue(details, Tag.fullBirthDate) ?? NO_BYTES) ??
     parseMrzBirthDate(mrzBirthDate, now);
   const expiryDate = parseDate(`20${mrzExpiryDate}`);
-  if (!name || !birthDate || !expiryDate)
+  if (!name || !birthDate || !expiryDate) {
     throw new ChipError('malformed_data', 'MRZ has an invalid name or date');
+  }
   return {
     nationalId: replaceFillers(optionalData),
     ...name,

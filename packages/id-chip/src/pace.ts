@@ -58,8 +58,9 @@ async function exchangeValue(
     PaceTag.container,
     responseTag
   );
-  if (!value)
+  if (!value) {
     throw new ChipError('malformed_data', `PACE response lacks tag ${responseTag.toString(16)}`);
+  }
   return value;
 }
 
@@ -72,8 +73,9 @@ export async function performPace(
 ): Promise<SecureMessaging> {
   const offers = parseCardAccess(cardAccess);
   const parameters = offers.find((offer) => offer !== undefined);
-  if (!parameters)
+  if (!parameters) {
     throw new ChipError('command_failed', 'EF.CardAccess offers no supported PACE variant');
+  }
 
   const agreeOnKey = async (generator: Point, terminalTag: number, chipTag: number) => {
     const privateKey = generatePrivateKey(parameters, getRandomBytes);
@@ -81,8 +83,9 @@ export async function performPace(
     const request = encodeElement(terminalTag, terminalKey.toBytes(false));
     // fromBytes rejects a point that is not on the curve.
     const chipKey = parameters.curve.fromBytes(await exchangeValue(channel, request, chipTag));
-    if (chipKey.equals(terminalKey))
+    if (chipKey.equals(terminalKey)) {
       throw new ChipError('command_failed', 'chip repeated the public key of the terminal');
+    }
     return { terminalKey, chipKey, sharedPoint: chipKey.multiply(privateKey) };
   };
 

@@ -3,6 +3,7 @@ export * from './apdu';
 export * from './bac';
 export * from './bytes';
 export * from './ciphers';
+export * from './commands';
 export * from './files';
 export * from './keys';
 export * from './paceParameters';

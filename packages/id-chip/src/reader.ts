@@ -103,8 +103,9 @@ export class ChipReader {
     onProgress?: (fraction: number) => void
   ): Promise<Uint8Array> {
     const file = await this.fileReader.readFile(session, name, onProgress);
-    if (!file)
+    if (!file) {
       throw new ChipError('command_failed', `required file ${name} is absent or not readable`);
+    }
     return file;
   }
 }

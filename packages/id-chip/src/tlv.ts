@@ -7,8 +7,8 @@ import { ChipError } from './errors';
 export interface Element {
   readonly tag: number;
   readonly value: Uint8Array;
-  /** Tag, length and value as they were received. */
-  readonly encoded: Uint8Array;
+  /** The byte count of tag, length and value. */
+  readonly totalLength: number;
 }
 
 interface Header {
@@ -51,8 +51,7 @@ export function parseHeader(bytes: Uint8Array): Header {
 
 function parseFirstElement(bytes: Uint8Array): Element {
   const { tag, valueOffset, totalLength } = parseHeader(bytes);
-  const encoded = sliceExactly(bytes, 0, totalLength);
-  return { tag, value: encoded.subarray(valueOffset), encoded };
+  return { tag, value: sliceExactly(bytes, 0, totalLength).subarray(valueOffset), totalLength };
 }
 
 export function parseElements(bytes: Uint8Array): Element[] {
@@ -61,7 +60,7 @@ export function parseElements(bytes: Uint8Array): Element[] {
   while (offset < bytes.length) {
     const element = parseFirstElement(bytes.subarray(offset));
     elements.push(element);
-    offset += element.encoded.length;
+    offset += element.totalLength;
   }
   return elements;
 }

@@ -7,8 +7,9 @@ const ZERO_IV = [0, 0];
 
 function processBlocks(mode: BlockCipherMode, blocks: Uint8Array): number[] {
   const { words } = new WordArray(blocks);
-  for (let offset = 0; offset < words.length; offset += WORDS_PER_BLOCK)
+  for (let offset = 0; offset < words.length; offset += WORDS_PER_BLOCK) {
     mode.processBlock(words, offset);
+  }
   return words;
 }
 

@@ -33,7 +33,7 @@ test('the MRZ alone gives the holder without Turkish letters', () => {
 test.each([
   ['270108', '2027-01-08'],
   ['270109', '1927-01-09'],
-])('the MRZ birth date %s is never in the future', (digits, expected) => {
+])('on 2027-01-08, the MRZ birth date %s is %s', (digits, expected) => {
   expect(parseEditedMrz('840208', digits).birthDate).toBe(expected);
 });
 

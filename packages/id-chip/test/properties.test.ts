@@ -127,7 +127,8 @@ test('a chip with a corrupt file gives data or a ChipError', async () => {
   );
 });
 
-test('a corrupt response gives data or a ChipError', async () => {
+test('a corrupt response gives the unchanged files or a ChipError', async () => {
+  const expectedFiles = (await readCard(smallCard)).files;
   await fc.assert(
     fc.asyncProperty(fc.nat(26), byteEdits, async (corruptIndex, edits) => {
       const transport = interceptResponses(
@@ -136,7 +137,11 @@ test('a corrupt response gives data or a ChipError', async () => {
           commandIndex === corruptIndex ? applyEdits(response, edits) : response
       );
 
-      expect(await findUntypedError(() => createReader().readCard(transport))).toBeUndefined();
+      const error = await findUntypedError(async () => {
+        expect((await createReader().readCard(transport)).files).toEqual(expectedFiles);
+      });
+
+      expect(error).toBeUndefined();
     }),
     { numRuns: 150 }
   );

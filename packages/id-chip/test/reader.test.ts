@@ -57,8 +57,9 @@ describe('files', () => {
 
     await readCard(card, {
       overrideResponse: ({ header: [cla, instruction], data }, response) => {
-        if (cla !== 0 && instruction === Instruction.select)
+        if (cla !== 0 && instruction === Instruction.select) {
           selectedFileIds.push(decodeInteger(data));
+        }
         return response;
       },
     });

@@ -21,8 +21,9 @@ async function collectChipResponses(
   const transport = new SimulatedChip(card, { getRandomBytes }).connect();
   await transport.transceive(encodeCommand(SELECT_APPLICATION));
   const responses: string[] = [];
-  for (const command of vector.commands)
+  for (const command of vector.commands) {
     responses.push(formatHex(await transport.transceive(hexToBytes(command))));
+  }
   return responses;
 }
 

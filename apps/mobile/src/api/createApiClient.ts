@@ -68,7 +68,6 @@ export function createApiClient(httpClient: AxiosInstance): ApiClient {
     get: createSender('get'),
     post: createSender('post'),
     put: createSender('put'),
-    patch: createSender('patch'),
     delete: createSender('delete'),
     download: createSender('get', 'arraybuffer'),
   } as ApiClient;

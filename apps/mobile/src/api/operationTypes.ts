@@ -1,6 +1,6 @@
 import type { paths } from './schema.gen';
 
-export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+export type Method = 'get' | 'post' | 'put' | 'delete';
 
 /** The path templates that have an operation for `M`. */
 export type PathFor<M extends Method> = {

@@ -81,8 +81,9 @@ function runRoute({
 async function answerRequest(config: InternalAxiosRequestConfig<unknown>): Promise<AxiosResponse> {
   const reply = await runRoute(config);
   const response = { config, statusText: '', headers: {} };
-  if (!(reply instanceof ApiError))
+  if (!(reply instanceof ApiError)) {
     return { ...response, status: reply === undefined ? 204 : 200, data: reply };
+  }
 
   const { code, fieldErrors: errors, params, message } = reply;
   if (code === 'network_error') throw new AxiosError(message, AxiosError.ERR_NETWORK, config);

@@ -16,8 +16,9 @@ export const cameraPermission: CameraPermission = { request: isGranted, isGrante
 function drawEmptyScene(): string {
   const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 240 });
   const context = canvas.getContext('2d');
-  if (context)
-    Object.assign(context, { fillStyle: 'gray' }).fillRect(0, 0, canvas.width, canvas.height);
+  if (!context) throw new Error('canvas has no 2d context');
+  context.fillStyle = 'gray';
+  context.fillRect(0, 0, canvas.width, canvas.height);
   return canvas.toDataURL('image/jpeg');
 }
 

@@ -36,9 +36,10 @@ export async function loadOnnxRuntime(): Promise<OnnxRuntime> {
         async run(inputs) {
           const startTime = performance.now();
           const outputs = await session.run(inputs);
-          // WebAssembly runs on the UI thread, which gets a turn after each slow model.
-          if (performance.now() - startTime > FRAME_DURATION_MS)
+          // WebAssembly runs on the UI thread, so a slow model yields to the event loop.
+          if (performance.now() - startTime > FRAME_DURATION_MS) {
             await new Promise((resolve) => setTimeout(resolve));
+          }
           return outputs;
         },
       };

@@ -30,7 +30,7 @@ async function downloadFile({
     byteCount: bytes.length,
     readLastBytes: (byteCount) => bytes.slice(-byteCount),
     share: () => saveFile({ ...file, bytes }),
-    delete: () => void bytes.fill(0),
+    delete: () => undefined,
   };
 }
 
