@@ -2,11 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { Translate } from '@/i18n/translator';
 
+import { getButton } from './buttons';
 import { selectSheetOption } from './options';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export async function selectOption(page: Page, fieldLabel: string, optionName: string) {
   await getButton(page, fieldLabel).click();
