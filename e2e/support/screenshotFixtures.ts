@@ -52,6 +52,7 @@ export const test = baseTest.extend<ScreenshotFixtures>({
       for (const colorScheme of colorSchemes) {
         await setColorScheme(page, colorScheme);
         await page.screenshot({
+          animations: 'disabled',
           path: path.join(OUTPUT_DIRECTORY, `${colorScheme}-${project.name}`, `${name}.png`),
         });
       }

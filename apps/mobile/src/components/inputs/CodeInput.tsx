@@ -15,7 +15,7 @@ function extractCode(text: string): string {
   return /\b\d{6}\b/.exec(text)?.[0] ?? text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
-export interface CodeInputProps
+interface CodeInputProps
   extends FieldFrameProps, Pick<BareInputProps, 'ref' | 'autoFocus' | 'readOnly'> {
   readonly value: string;
   readonly onChange: (code: string) => void;

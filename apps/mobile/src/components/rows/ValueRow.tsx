@@ -25,20 +25,24 @@ export function ValueRow({
   trailing,
   onPress,
 }: ValueRowProps) {
-  const className = 'min-h-[46px] flex-row items-center gap-2 px-4 py-3';
+  const className = 'min-h-[46px] flex-row flex-wrap items-center gap-x-4 px-4 py-3';
+  // An identifier that does not fit moves to its own line. Other text wraps beside the label.
+  const valueClassName = isMonospaced ? 'max-w-full grow' : 'flex-1';
   const content = (
     <>
-      <Text color="textSecondary" className="mr-2 max-w-[50%] self-start">
+      <Text color="textSecondary" className="max-w-[50%] self-start">
         {label}
       </Text>
-      <Text
-        weight="medium"
-        color={value === '' ? 'textTertiary' : valueColor}
-        isMonospaced={isMonospaced}
-        className="min-w-0 flex-1 text-right">
-        {value === '' ? '—' : value}
-      </Text>
-      {trailing}
+      <View className={`flex-row items-center justify-end gap-2 ${valueClassName}`}>
+        <Text
+          weight="medium"
+          color={value === '' ? 'textTertiary' : valueColor}
+          isMonospaced={isMonospaced}
+          className="min-w-0 shrink text-right">
+          {value === '' ? '—' : value}
+        </Text>
+        {trailing}
+      </View>
     </>
   );
   return onPress ? (

@@ -23,7 +23,10 @@ export function SignInFrame({ submitButton, children }: SignInFrameProps) {
         <>
           {submitButton}
           {!isKeyboardVisible && (
-            <Text variant="caption" color="textSecondary" className="mt-2 text-center">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              className="mt-2 max-w-64 self-center text-center">
               {t('auth.disclaimer')}
             </Text>
           )}

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileUser from 'lucide-react-native/icons/file-user';
 import Shredder from 'lucide-react-native/icons/shredder';
@@ -20,9 +21,12 @@ export function PrivacySection({ verification }: { readonly verification: Verifi
   const { id, fields } = verification;
   const query = useRetention(id);
   const leaveScreen = useLeaveScreen();
+  const erasure = useMutation({
+    mutationFn: () => confirmErasure(id, formatFullName(fields.identity)),
+  });
 
   async function eraseRecord() {
-    if (await confirmErasure(id, formatFullName(fields.identity))) leaveScreen();
+    if (await erasure.mutateAsync()) leaveScreen();
   }
 
   function renderRetention({ retain_until, year_count, is_erasable }: Retention) {
@@ -54,6 +58,7 @@ export function PrivacySection({ verification }: { readonly verification: Verifi
             icon={Shredder}
             variant="destructive"
             onPress={eraseRecord}
+            isLoading={erasure.isPending}
             requiresConnection
           />
         )}

@@ -10,8 +10,8 @@ export const en = {
     scan: 'Scan the back of the card',
     scanHint: 'Fills in all three',
     submit: 'Start reading',
-    nationalIdEntered: 'This is the national ID. Enter the 9-character document no.',
-    wrongLength: 'The document no has 9 characters, such as A12B34567.',
+    nationalIdEntered: 'This is the national ID. Enter the 9-character document number.',
+    wrongLength: 'The document number has 9 characters, such as A12B34567.',
     unusualPattern: 'Usually only the 1st and 4th characters are letters. Check O and 0, I and 1.',
     scanFailed: 'The details could not be read. Scan again or type them.',
     otherDocument: 'This document is read by camera. Start with its front.',
@@ -54,7 +54,7 @@ export const en = {
   failures: {
     access_denied: {
       title: 'The details do not match the card',
-      message: 'The chip did not open. Check the document no, birth date and expiry date.',
+      message: 'The chip did not open. Check the document number, birth date and expiry date.',
     },
     connection_lost: {
       title: 'The card moved away',

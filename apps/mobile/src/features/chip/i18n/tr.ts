@@ -84,7 +84,7 @@ export const tr: typeof en = {
     },
     timeout: {
       title: 'Kart bulunamadı',
-      message: 'Kılıfı çıkarın ve kartı telefonun arkasına tam dayayın.',
+      message: 'Kılıfı çıkarın ve kartı telefonun arka yüzüne iyice dayayın.',
     },
     unreadable: { title: 'Çip okunamadı', message: 'Kartı uzaklaştırıp yeniden telefona dayayın.' },
   },

@@ -1,7 +1,7 @@
 export const en = {
   title: 'Evidence',
   share: 'Share evidence file',
-  shareHint: 'A PDF for inspectors, not for the customer',
+  shareHint: 'A PDF for inspectors only',
   inspection: {
     title: 'Inspection file',
     personHint: 'All records of this customer',

@@ -15,7 +15,7 @@ export const tr: typeof en = {
     title: 'Hakkında',
     version: 'Sürüm {{version}}',
     privacy: 'Gizlilik',
-    noticeDescription: 'Müşterilerinizin okuduğu KVKK metni',
+    noticeDescription: 'Müşteriler için KVKK metni',
     encryption: {
       title: 'Şifreli saklama',
       message: 'Kimlik görüntüleri ve imzalar şifreli saklanır; telefonun galerisine kaydedilmez.',
@@ -27,7 +27,7 @@ export const tr: typeof en = {
     },
   },
   errors: {
-    password_wrong: 'Şifre bu numarayla eşleşmiyor. Kalan deneme hakkı: {{attempts_left}}.',
+    password_wrong: 'Şifre hatalı. Kalan deneme hakkı: {{attempts_left}}.',
     password_locked: 'Çok fazla hatalı şifre girildi. SMS ile girin veya 15 dakika sonra deneyin.',
   },
 };
