@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { BankMovement } from '@/api';
 import { startBulkInvoice, startFromMovement } from '@/features/documents';
-import { mockApi, renderScreen, staffProfile } from '@/testing';
+import { advanceTime, mockApi, renderScreen, staffProfile } from '@/testing';
 import { bankAccount, incomingPayment } from '@/testing/bank';
 
 import { MovementsScreen } from './MovementsScreen';
@@ -121,6 +121,26 @@ test('a bulk invoice starts with the uninvoiced incoming payments', async () => 
   await user.press(screen.getByRole('button', { name: 'Invoice 1 payment' }));
 
   expect(startBulkInvoice).toHaveBeenCalledWith([expect.objectContaining({ id: 'movement-1' })]);
+});
+
+test('"Select uninvoiced" includes the payments of later pages', async () => {
+  const { user } = await renderMovements([incomingPayment]);
+  mockApi('get', '/bank-movements', ({ query }) => {
+    const pageIndex = Number(query.cursor ?? 0);
+    return {
+      items: Array.from({ length: 40 }, (_, index) => ({
+        ...incomingPayment,
+        id: `${pageIndex}-${index}`,
+      })),
+      next_cursor: pageIndex < 2 ? String(pageIndex + 1) : null,
+    };
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Select movements' }));
+  await user.press(screen.getByRole('button', { name: 'Select uninvoiced' }));
+  await advanceTime(1000);
+
+  expect(await screen.findByText('Invoice 120 payments')).toBeOnTheScreen();
 });
 
 test('a movement can be marked as needing no document', async () => {

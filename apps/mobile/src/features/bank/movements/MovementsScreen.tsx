@@ -52,7 +52,7 @@ function BranchMovements({ accounts }: { readonly accounts: readonly BankAccount
   const { formatDay } = useFormatter();
   const filters = useMovementFilters(accounts);
   const movements = useMovements(filters);
-  const selection = useMovementSelection(movements.data);
+  const selection = useMovementSelection(movements);
   const emptyState = useNoMovementsState(accounts, filters);
   const [openMovementId, setOpenMovementId] = useState<string>();
   useAndroidBack(selection.isActive, selection.endSelection);
@@ -86,7 +86,13 @@ function BranchMovements({ accounts }: { readonly accounts: readonly BankAccount
         />
       </>
     ),
-    footer: <SelectionFooter movements={selection.selected} onDone={selection.endSelection} />,
+    footer: (
+      <SelectionFooter
+        movements={selection.selected}
+        isLoading={selection.isLoading}
+        onDone={selection.endSelection}
+      />
+    ),
   };
 
   return (

@@ -12,10 +12,12 @@ import { useExemption } from './queries';
 
 interface SelectionFooterProps {
   readonly movements: readonly BankMovement[];
+  /** Whether more pages of `movements` are still loading. */
+  readonly isLoading: boolean;
   readonly onDone: () => void;
 }
 
-export function SelectionFooter({ movements, onDone }: SelectionFooterProps) {
+export function SelectionFooter({ movements, isLoading, onDone }: SelectionFooterProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const isOnline = useIsOnline();
@@ -30,7 +32,7 @@ export function SelectionFooter({ movements, onDone }: SelectionFooterProps) {
         </Text>
         <TextButton
           label={t('bank.movements.exempt')}
-          isDisabled={movements.length === 0 || !isOnline}
+          isDisabled={movements.length === 0 || isLoading || !isOnline}
           isLoading={exemption.isPending}
           onPress={() =>
             exemption.mutate({ movement_ids: movements.map(({ id }) => id), is_exempt: true })
@@ -44,6 +46,7 @@ export function SelectionFooter({ movements, onDone }: SelectionFooterProps) {
             : t('bank.selection.invoice', { count: payments.length })
         }
         isDisabled={payments.length === 0}
+        isLoading={isLoading && isOnline}
         requiresConnection
         onPress={() => {
           onDone();
