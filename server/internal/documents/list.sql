@@ -14,29 +14,38 @@ ORDER BY page.edited_at DESC, page.id DESC
 LIMIT @row_limit::integer;
 
 -- name: SearchDocumentIDs :many
--- The rarest prefix of a group is the one whose sample has the fewest rows, or else spans the longest time.
+-- Reads the first prefix of each group that has at most 32 rows, or else its rarest, which is the one
+-- whose newest 32 rows span the longest time.
 SELECT page.id
 FROM branches b, unnest(@doc_types::text[]) AS listed_type, unnest(@statuses::text[]) AS listed_status,
     unnest(@prefix_groups::text[]) AS prefix_group, LATERAL (
-    SELECT listed_prefix AS prefix, sample.row_count FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix, LATERAL (
-        SELECT count(*) AS row_count, max(newest.edited_at) - min(newest.edited_at) AS time_span FROM (
-            SELECT p.edited_at FROM document_search_prefixes p
-            WHERE p.branch_id = b.id AND p.doc_type = listed_type AND p.status = listed_status AND p.prefix = listed_prefix
-            ORDER BY p.edited_at DESC
+    SELECT p.document_id AS id, p.edited_at FROM document_search_prefixes p
+    WHERE p.branch_id = b.id AND p.doc_type = listed_type AND p.status = listed_status AND p.prefix = coalesce((
+        SELECT listed_prefix FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix
+        WHERE NOT EXISTS (
+            SELECT FROM document_search_prefixes s
+            WHERE s.branch_id = b.id AND s.doc_type = listed_type AND s.status = listed_status AND s.prefix = listed_prefix
+            ORDER BY s.edited_at DESC
+            OFFSET 32
+        )
+        LIMIT 1
+    ), (
+        SELECT listed_prefix FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix, LATERAL (
+            SELECT s.edited_at FROM document_search_prefixes s
+            WHERE s.branch_id = b.id AND s.doc_type = listed_type AND s.status = listed_status AND s.prefix = listed_prefix
+            ORDER BY s.edited_at DESC
             LIMIT 32
         ) newest
-    ) sample
-    ORDER BY sample.row_count, sample.time_span DESC
-    LIMIT 1
-) rarest, LATERAL (
-    SELECT p.document_id AS id, p.edited_at FROM document_search_prefixes p
-    WHERE p.branch_id = b.id AND p.doc_type = listed_type AND p.status = listed_status AND p.prefix = rarest.prefix
+        GROUP BY listed_prefix
+        ORDER BY max(newest.edited_at) - min(newest.edited_at) DESC
+        LIMIT 1
+    ))
         AND ' ' || p.search_text LIKE ALL(@patterns::text[])
         AND (p.edited_at, p.document_id) < (@after_time::timestamptz, @after_id::uuid)
     ORDER BY p.edited_at DESC, p.document_id DESC
     LIMIT @row_limit::integer
 ) page
-WHERE b.id = ANY(@branch_ids::uuid[]) AND rarest.row_count > 0
+WHERE b.id = ANY(@branch_ids::uuid[])
 ORDER BY page.edited_at DESC, page.id DESC
 LIMIT @row_limit::integer;
 

@@ -35,7 +35,7 @@ var pairedPrefixLengths = []struct{ first, second int }{{1, 1}, {3, 1}, {2, 2}, 
 // Query is a parsed search text. It is the zero value when the text has no word.
 type Query struct {
 	// PrefixGroups has one element for short names and one for long names. Each lists, separated by
-	// commas, index terms that every match of its kind has.
+	// commas, index terms that every match of its kind has. Pairs come first, as they are usually the rarest.
 	PrefixGroups []string
 	// Patterns select the matches. In SQL: ' ' || folded_name LIKE ALL(@patterns).
 	Patterns []string

@@ -15,29 +15,37 @@ ORDER BY page.created_at DESC, page.id DESC
 LIMIT @row_limit::integer;
 
 -- name: SearchVerificationKeys :many
--- The rarest prefix of a group is the one whose sample has the fewest rows, or else spans the longest time.
+-- Reads the first prefix of each group that has at most 32 rows, or else its rarest, which is the one
+-- whose newest 32 rows span the longest time.
 SELECT page.id, page.created_at
-FROM branches b, unnest(@statuses::text[]) AS listed_status,
-    unnest(@prefix_groups::text[]) AS prefix_group, LATERAL (
-    SELECT listed_prefix AS prefix, sample.row_count FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix, LATERAL (
-        SELECT count(*) AS row_count, max(newest.created_at) - min(newest.created_at) AS time_span FROM (
-            SELECT p.created_at FROM verification_name_prefixes p
-            WHERE p.branch_id = b.id AND p.prefix = listed_prefix AND p.status = listed_status
-            ORDER BY p.created_at DESC
+FROM branches b, unnest(@statuses::text[]) AS listed_status, unnest(@prefix_groups::text[]) AS prefix_group, LATERAL (
+    SELECT p.verification_id AS id, p.created_at FROM verification_name_prefixes p
+    WHERE p.branch_id = b.id AND p.status = listed_status AND p.prefix = coalesce((
+        SELECT listed_prefix FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix
+        WHERE NOT EXISTS (
+            SELECT FROM verification_name_prefixes s
+            WHERE s.branch_id = b.id AND s.status = listed_status AND s.prefix = listed_prefix
+            ORDER BY s.created_at DESC
+            OFFSET 32
+        )
+        LIMIT 1
+    ), (
+        SELECT listed_prefix FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix, LATERAL (
+            SELECT s.created_at FROM verification_name_prefixes s
+            WHERE s.branch_id = b.id AND s.status = listed_status AND s.prefix = listed_prefix
+            ORDER BY s.created_at DESC
             LIMIT 32
         ) newest
-    ) sample
-    ORDER BY sample.row_count, sample.time_span DESC
-    LIMIT 1
-) rarest, LATERAL (
-    SELECT p.verification_id AS id, p.created_at FROM verification_name_prefixes p
-    WHERE p.branch_id = b.id AND p.prefix = rarest.prefix AND p.status = listed_status
+        GROUP BY listed_prefix
+        ORDER BY max(newest.created_at) - min(newest.created_at) DESC
+        LIMIT 1
+    ))
         AND ' ' || p.folded_name LIKE ALL(@patterns::text[])
         AND (p.created_at, p.verification_id) < (@after_time::timestamptz, @after_id::uuid)
     ORDER BY p.created_at DESC, p.verification_id DESC
     LIMIT @row_limit::integer
 ) page
-WHERE b.id = ANY(@branch_ids::uuid[]) AND rarest.row_count > 0
+WHERE b.id = ANY(@branch_ids::uuid[])
 ORDER BY page.created_at DESC, page.id DESC
 LIMIT @row_limit::integer;
 

@@ -2,7 +2,6 @@ package xlsx
 
 import (
 	"encoding/xml"
-	"fmt"
 	"strconv"
 	"strings"
 	"time"
@@ -52,16 +51,17 @@ func NewDate(date time.Time) Cell {
 	return Cell{value: strconv.FormatInt(date.Unix()/(24*60*60)+unixEpochSerial, 10), style: dateStyle}
 }
 
-func (c Cell) appendXML(row []byte, reference string) []byte {
+func (c Cell) formatXML(reference string) string {
+	styleIndex := strconv.Itoa(int(c.style))
 	switch {
 	case c.value == "":
-		return row
+		return ""
 	case c.style == textStyle || c.style == headerStyle:
 		// Readers decode "_x0041_" as a character code unless its underscore is itself encoded.
 		text := escapeText(strings.ReplaceAll(c.value, "_x", "_x005F_x"))
-		return fmt.Appendf(row, `<c r="%s" s="%d" t="inlineStr"><is><t xml:space="preserve">%s</t></is></c>`, reference, c.style, text)
+		return `<c r="` + reference + `" s="` + styleIndex + `" t="inlineStr"><is><t xml:space="preserve">` + text + `</t></is></c>`
 	default:
-		return fmt.Appendf(row, `<c r="%s" s="%d"><v>%s</v></c>`, reference, c.style, c.value)
+		return `<c r="` + reference + `" s="` + styleIndex + `"><v>` + c.value + `</v></c>`
 	}
 }
 

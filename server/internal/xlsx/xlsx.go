@@ -5,11 +5,14 @@
 package xlsx
 
 import (
-	"archive/zip"
+	"bytes"
 	_ "embed"
 	"fmt"
 	"io"
+	"strconv"
 	"text/template"
+
+	"github.com/klauspost/compress/zip"
 )
 
 //go:embed parts.tmpl
@@ -22,6 +25,8 @@ var parts = template.Must(template.New("").Funcs(template.FuncMap{
 
 // ContentType is the media type of a workbook.
 const ContentType = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+
+const columnLetters = "ABCDEFGHIJKLMNOPQRSTUVWXYZ"
 
 // Column has a title and a width in characters. A sheet has at most 26 columns.
 type Column struct {
@@ -40,7 +45,9 @@ type Writer struct {
 	part     io.Writer
 	sheets   []sheet
 	rowCount int
-	err      error
+	// row is reused for the XML of each row.
+	row bytes.Buffer
+	err error
 }
 
 func NewWriter(output io.Writer) *Writer { return &Writer{archive: zip.NewWriter(output)} }
@@ -63,12 +70,15 @@ func (w *Writer) AddSheet(name string, columns []Column) {
 // AddRow appends a row to the current sheet.
 func (w *Writer) AddRow(cells ...Cell) {
 	w.rowCount++
-	row := fmt.Appendf(nil, `<row r="%d">`, w.rowCount)
+	rowNumber := strconv.Itoa(w.rowCount)
+	w.row.Reset()
+	w.row.WriteString(`<row r="` + rowNumber + `">`)
 	for index, cell := range cells {
-		row = cell.appendXML(row, fmt.Sprintf("%c%d", 'A'+index, w.rowCount))
+		w.row.WriteString(cell.formatXML(columnLetters[index:index+1] + rowNumber))
 	}
+	w.row.WriteString("</row>")
 	if w.err == nil {
-		_, w.err = w.part.Write(append(row, "</row>"...))
+		_, w.err = w.row.WriteTo(w.part)
 	}
 }
 
