@@ -24,6 +24,8 @@ module.exports = {
     ...otherPatterns,
   ],
   clearMocks: true,
+  // A worker's heap grows with each test file, and a large one cannot exit within Jest's 500 ms.
+  workerIdleMemoryLimit: '300MB',
   // The first test of a file also pays for transforming lazily loaded modules.
   testTimeout: 120_000,
 };
