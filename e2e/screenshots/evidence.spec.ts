@@ -39,6 +39,20 @@ test('Audit log', async ({ app, page, t, saveScreenshot }) => {
   await saveScreenshot('audit-period');
 });
 
+test('A long audit log that was altered', async ({ app, page, t, saveScreenshot }) => {
+  const lastPage = { is_intact: false, event_count: 100_000 };
+  const progress = { verified_event_count: 40_000, next_cursor: 'next' };
+  const checkUrl = `${apiUrl}/audit-events/check*`;
+  await page.route(checkUrl, (route) => route.fulfill({ json: { ...lastPage, progress } }));
+  await app.open('/audit-log');
+  await pressButton(page, t('audit.check.action'));
+  await page.getByText(t('audit.check.running.title')).waitFor();
+  await saveScreenshot('audit-check-running');
+  await page.route(checkUrl, (route) => route.fulfill({ json: lastPage }));
+  await page.getByText(t('audit.check.altered.title')).waitFor();
+  await saveScreenshot('audit-check-altered');
+});
+
 test('Monthly report', async ({ app, page, t, saveScreenshot }) => {
   await app.open('/monthly-report');
   await page.getByText(t('reports.sales')).waitFor();

@@ -18,7 +18,7 @@ export const en = {
   problems: {
     no_card: 'No card in the frame',
     wrong_side: 'Wrong side. Turn the card over',
-    illegible: 'Unreadable. Keep the card uncovered',
+    illegible: 'Unreadable. Uncover the card',
     glare: 'Glare. Tilt the card a little',
     blur: 'Blurry. Move back and hold still',
     darkness: 'Too dark. Turn on the torch',

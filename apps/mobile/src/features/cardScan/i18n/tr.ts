@@ -17,7 +17,7 @@ export const tr: typeof en = {
   problems: {
     no_card: 'Çerçevede kart yok',
     wrong_side: 'Yanlış yüz. Kartı çevirin',
-    illegible: 'Okunamıyor. Kartın üzerini kapatmayın',
+    illegible: 'Okunamıyor. Kartın üzerini açın',
     glare: 'Parlama var. Kartı biraz eğin',
     blur: 'Bulanık. Uzaklaşıp sabit tutun',
     darkness: 'Çok karanlık. Feneri açın',
