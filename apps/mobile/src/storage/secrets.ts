@@ -27,6 +27,7 @@ export async function loadSecrets(secureStorage: SecureStorage): Promise<void> {
   secrets = {
     secureStorage,
     storeKey: await loadKey(secureStorage, 'store-key'),
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- The library's factory returns the native base class, which its AES functions take.
     fileKey: await AESEncryptionKey.import(await loadKey(secureStorage, 'file-key')),
   };
 }
