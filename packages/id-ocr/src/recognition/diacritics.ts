@@ -1,6 +1,7 @@
 import { findMaxBy, getItem, sumBy } from '../arrays';
+import { LETTERS } from '../inference/models';
 import type { Lattice } from '../inference/photo';
-import { getConfidence, getText, type Glyph } from './ctc';
+import { decodeGreedily, getConfidence, getText, type Glyph, restrictLattice } from './ctc';
 import { decodeTemplate } from './template';
 import type { Vote } from './voting';
 
@@ -31,10 +32,18 @@ function sumProbabilities(
   return sum;
 }
 
+/** Returns a glyph for each character of `foldedName`. Greedy decoding is faster and usually fits. */
+function alignName(lattice: Lattice, foldedName: string): Glyph[] {
+  const glyphs = decodeGreedily(restrictLattice(lattice, `${LETTERS} `));
+  return getText(glyphs).trimEnd() === foldedName
+    ? glyphs
+    : decodeTemplate(lattice, Array.from(foldedName));
+}
+
 /** Decides which letters of `foldedName` have a diacritic, from the `lattices` of its line. */
 export function restoreDiacritics(foldedName: string, lattices: Lattice[]): Vote {
   const alignments = lattices
-    .map((lattice) => ({ lattice, glyphs: decodeTemplate(lattice, Array.from(foldedName)) }))
+    .map((lattice) => ({ lattice, glyphs: alignName(lattice, foldedName) }))
     .filter(({ glyphs }) => glyphs.length > 0);
 
   const letters = Array.from(foldedName, (character, index) => {

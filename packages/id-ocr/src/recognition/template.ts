@@ -20,7 +20,10 @@ export function parseTemplate(pattern: string): Template {
   return Array.from(pattern, (character) => PLACEHOLDERS[character] ?? character);
 }
 
+const UNREACHABLE_SCORE = -Infinity;
+
 interface Emission {
+  character: string;
   classIndex: number;
   score: number;
 }
@@ -33,6 +36,7 @@ interface State {
 
 function createState(lattice: Lattice, firstClass: number): State {
   const emissions = getBestClasses(lattice, firstClass).map(({ classIndex, probability }) => ({
+    character: lattice.alphabet.charAt(classIndex),
     classIndex,
     score: Math.log(probability + 1e-9),
   }));
@@ -46,34 +50,32 @@ function createState(lattice: Lattice, firstClass: number): State {
 function findBestPath(states: State[], recognizedClasses: number[]): number[] {
   const frameCount = recognizedClasses.length;
   const predecessors = new Uint16Array(frameCount * states.length);
-  let scores = states.map((_, index): number => (index === 0 ? 0 : -Infinity));
-  let characters = states.map(() => '');
+  const scores = states.map((_, index): number => (index === 0 ? 0 : UNREACHABLE_SCORE));
+  const characters = states.map(() => '');
 
   for (let frame = 0; frame < frameCount; frame++) {
-    const previousScores = scores;
-    const previousCharacters = characters;
-    characters = [];
     // Otherwise a 6 that spans two frames could fill both a digit's slot and, as G, a letter's.
     const isSameGlyph = recognizedClasses[frame] === recognizedClasses[frame - 1];
-    scores = states.map(({ lattice, emissions }, index) => {
-      const { classIndex, score } = getItem(emissions, frame);
-      const character = lattice.alphabet.charAt(classIndex);
-      characters.push(character);
+    // Going backwards, each state reads its predecessors before they are overwritten.
+    for (let index = states.length - 1; index >= 0; index--) {
+      const emission = states[index]?.emissions[frame];
+      if (!emission) throw new RangeError(`state ${index} has no emission in frame ${frame}`);
       const isBlank = index % 2 === 0;
       // CTC merges equal neighbours: a character continues only as itself, and repeats only
       // after a blank.
-      const canStay = isBlank || previousCharacters[index] === character;
+      const canStay = isBlank || characters[index] === emission.character;
       const canSkipBlank =
-        !isBlank && !isSameGlyph && index > 1 && previousCharacters[index - 2] !== character;
-      const stayScore = canStay ? getItem(previousScores, index) : -Infinity;
-      const stepScore = index > 0 ? getItem(previousScores, index - 1) : -Infinity;
-      const skipScore = canSkipBlank ? getItem(previousScores, index - 2) : -Infinity;
+        !isBlank && !isSameGlyph && index > 1 && characters[index - 2] !== emission.character;
+      const stayScore = canStay ? (scores[index] ?? UNREACHABLE_SCORE) : UNREACHABLE_SCORE;
+      const stepScore = index > 0 ? (scores[index - 1] ?? UNREACHABLE_SCORE) : UNREACHABLE_SCORE;
+      const skipScore = canSkipBlank ? (scores[index - 2] ?? UNREACHABLE_SCORE) : UNREACHABLE_SCORE;
       const bestScore = Math.max(stayScore, stepScore, skipScore);
       let predecessor = index;
       if (bestScore > stayScore) predecessor = bestScore === stepScore ? index - 1 : index - 2;
       predecessors[frame * states.length + index] = predecessor;
-      return bestScore + score;
-    });
+      scores[index] = bestScore + emission.score;
+      characters[index] = emission.character;
+    }
   }
 
   const path = [states.length - 1];
