@@ -5,7 +5,7 @@ ORDER BY sort_key, id
 LIMIT @row_limit::integer;
 
 -- name: SearchContacts :many
--- Reads the first prefix of each group that has at most 200 rows, or else its first, which is a pair if it has any.
+-- Reads the first prefix of each group that has at most 200 rows, or else its first, which is a compound if it has any.
 SELECT c.* FROM contacts c
 WHERE c.id IN (
     SELECT page.contact_id FROM unnest(@prefix_groups::text[]) AS prefix_group, LATERAL (

@@ -1,10 +1,10 @@
 // Package namesearch builds the index terms and query values of a search by word prefix.
 //
 // A table holds one row per index term of each record, in list order. A term is a prefix of one word,
-// such as "mehm", or a pair of prefixes of two words, such as "meh yil". A search reads the rows of
-// its rarest term and filters them with LIKE patterns until the page is full.
+// such as "mehm", or a compound of prefixes of two or three words, such as "meh yil". A search reads
+// the rows of its rarest term and filters them with LIKE patterns until the page is full.
 //
-// A long name, such as a company's, would have hundreds of pairs. It has only word prefixes, marked
+// A long name, such as a company's, would have hundreds of compounds. It has only word prefixes, marked
 // as in "*kuyum", so a search reads one term for short names and one for long names.
 package namesearch
 
@@ -29,13 +29,16 @@ const (
 	maxQueryWordCount = 4
 )
 
-// pairedPrefixLengths is in ascending order of selectivity.
-var pairedPrefixLengths = []struct{ first, second int }{{1, 1}, {3, 1}, {2, 2}, {3, 3}, {4, 4}}
+// compoundPrefixLengths lists, by word count, the prefix lengths of each compound, in ascending order of selectivity.
+var compoundPrefixLengths = map[int][][]int{
+	2: {{1, 1}, {3, 1}, {2, 2}, {3, 3}, {4, 4}},
+	3: {{1, 1, 1}, {3, 3, 1}, {3, 3, 3}},
+}
 
 // Query is a parsed search text. It is the zero value when the text has no word.
 type Query struct {
 	// PrefixGroups has one element for short names and one for long names. Each lists, separated by
-	// commas, index terms that every match of its kind has. Pairs come first, as they are usually the rarest.
+	// commas, index terms that every match of its kind has. Terms of more words come first, as they are usually rarer.
 	PrefixGroups []string
 	// Patterns select the matches. In SQL: ' ' || folded_name LIKE ALL(@patterns).
 	Patterns []string
@@ -47,17 +50,13 @@ func ParseQuery(text string) Query {
 	if len(words) == 0 {
 		return Query{}
 	}
-	var prefixes, pairs []string
-	for index, word := range lo.Slice(words, 0, maxQueryWordCount) {
-		prefixes = append(prefixes, lo.LastOrEmpty(listWordPrefixes(word)))
-		for _, longerWord := range words[:index] {
-			if pair, exists := lo.Last(listPrefixPairs(longerWord, word)); exists {
-				pairs = append(pairs, pair)
-			}
-		}
-	}
+	termWords := lo.Slice(words, 0, maxQueryWordCount)
+	prefixes := lo.Map(termWords, func(word string, _ int) string { return lo.LastOrEmpty(listWordPrefixes(word)) })
+	compounds := lo.FilterMap(listWordCombinations(termWords), func(combination []string, _ int) (string, bool) {
+		return lo.Last(listCompounds(combination))
+	})
 	return Query{
-		PrefixGroups: []string{strings.Join(slices.Concat(pairs, prefixes), ","), strings.Join(markAsLongName(prefixes), ",")},
+		PrefixGroups: []string{strings.Join(slices.Concat(compounds, prefixes), ","), strings.Join(markAsLongName(prefixes), ",")},
 		Patterns:     lo.Map(words, func(word string, _ int) string { return "% " + word + "%" }),
 	}
 }
@@ -69,10 +68,10 @@ func ListPrefixes(foldedName string) []string {
 	if lo.CountBy(words, hasLetter) > maxShortNameWordCount {
 		return lo.Uniq(markAsLongName(prefixes))
 	}
-	for index, word := range words {
-		for _, earlierWord := range words[:index] {
-			prefixes = append(prefixes, listPrefixPairs(earlierWord, word)...)
-			prefixes = append(prefixes, listPrefixPairs(word, earlierWord)...)
+	for _, combination := range listWordCombinations(words) {
+		// Only the last prefix of a compound can be shorter than the others, so each word is last once.
+		for index := range combination {
+			prefixes = append(prefixes, listCompounds(slices.Concat(combination[index:], combination[:index]))...)
 		}
 	}
 	return lo.Uniq(prefixes)
@@ -85,7 +84,7 @@ func markAsLongName(prefixes []string) []string {
 }
 
 // removeImpliedWords returns, longest first, the words that are not a prefix of another. No two of
-// them can match the same word of a record, so a match always has their pair of prefixes.
+// them can match the same word of a record, so a match always has their compounds.
 func removeImpliedWords(words []string) []string {
 	slices.SortStableFunc(words, func(first, second string) int { return len(second) - len(first) })
 	return lo.Reject(words, func(word string, index int) bool {
@@ -100,16 +99,39 @@ func listWordPrefixes(word string) []string {
 	return lo.Times(min(len(characters), maxLength), func(index int) string { return string(characters[:index+1]) })
 }
 
-// listPrefixPairs returns terms such as "meh y" and "meh yil", which select few rows even when both
-// words are common. A number is selective by itself, so no pair has a digit.
-func listPrefixPairs(firstWord, secondWord string) []string {
-	firstCharacters, secondCharacters := []rune(firstWord), []rune(secondWord)
-	var pairs []string
-	for _, lengths := range pairedPrefixLengths {
-		if lengths.first <= len(firstCharacters) && lengths.second <= len(secondCharacters) {
-			first, second := string(firstCharacters[:lengths.first]), string(secondCharacters[:lengths.second])
-			pairs = append(pairs, min(first, second)+" "+max(first, second))
+// listWordCombinations returns the triples of words and then their pairs, each in the order of words.
+// A number is selective by itself, so it is in none.
+func listWordCombinations(words []string) [][]string {
+	words = lo.Filter(words, func(word string, _ int) bool { return hasLetter(word) })
+	var triples, pairs [][]string
+	for index, word := range words {
+		for _, earlierPair := range pairs {
+			triples = append(triples, []string{earlierPair[0], earlierPair[1], word})
+		}
+		for _, earlierWord := range words[:index] {
+			pairs = append(pairs, []string{earlierWord, word})
 		}
 	}
-	return lo.Reject(pairs, func(pair string, _ int) bool { return strings.ContainsFunc(pair, unicode.IsDigit) })
+	return slices.Concat(triples, pairs)
+}
+
+// listCompounds returns terms such as "meh y" and "c meh yil", which select few rows even when every word is common.
+func listCompounds(words []string) []string {
+	return lo.FilterMap(compoundPrefixLengths[len(words)], func(lengths []int, _ int) (string, bool) {
+		return buildCompound(words, lengths)
+	})
+}
+
+// buildCompound returns false if a word is shorter than its prefix length, or if a prefix has a digit.
+func buildCompound(words []string, prefixLengths []int) (string, bool) {
+	prefixes := make([]string, len(words))
+	for index, length := range prefixLengths {
+		characters := []rune(words[index])
+		if len(characters) < length || slices.ContainsFunc(characters[:length], unicode.IsDigit) {
+			return "", false
+		}
+		prefixes[index] = string(characters[:length])
+	}
+	slices.Sort(prefixes)
+	return strings.Join(prefixes, " "), true
 }

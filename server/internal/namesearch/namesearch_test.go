@@ -12,14 +12,15 @@ import (
 
 const longName = "marmara altin kuyumculukmucevherat sanayi ve ticaret limited sirketi"
 
-func TestQueryHasTheLongestTermOfEachWordAndPair(t *testing.T) {
+func TestQueryHasTheLongestTermOfEachWordCombination(t *testing.T) {
 	for text, expected := range map[string][]string{
-		"%,*":             nil,
-		"Mehmut":          {"mehmut", "*mehmut"},
-		"Meh Mehmet":      {"mehmet", "*mehmet"},
-		"Mehmet Y":        {"meh y,mehmet,y", "*mehmet,*y"},
-		"Yılmaz Abdullah": {"abdu yilm,abdullah,yilmaz", "*abdullah,*yilmaz"},
-		"Ali 05321234567": {"05321234,ali", "*05321234,*ali"},
+		"%,*":               nil,
+		"Mehmut":            {"mehmut", "*mehmut"},
+		"Meh Mehmet":        {"mehmet", "*mehmet"},
+		"Mehmet Y":          {"meh y,mehmet,y", "*mehmet,*y"},
+		"Yılmaz Abdullah":   {"abdu yilm,abdullah,yilmaz", "*abdullah,*yilmaz"},
+		"Mehmet Yıldırım C": {"c meh yil,mehm yild,c yil,c meh,yildirim,mehmet,c", "*yildirim,*mehmet,*c"},
+		"Ali 05321234567":   {"05321234,ali", "*05321234,*ali"},
 	} {
 		assert.Equal(t, expected, namesearch.ParseQuery(text).PrefixGroups, text)
 	}
@@ -37,7 +38,7 @@ func TestRecordHasEveryTermOfOneGroupOfAMatchingQuery(t *testing.T) {
 		indexedTerms := namesearch.ListPrefixes(foldedName)
 		isIndexed := func(group string) bool { return lo.Every(indexedTerms, strings.Split(group, ",")) }
 
-		for _, text := range listTwoWordSearches(foldedName) {
+		for _, text := range listSearches(foldedName) {
 			assert.Equal(t, 1, lo.CountBy(namesearch.ParseQuery(text).PrefixGroups, isIndexed), text)
 		}
 	}
@@ -47,9 +48,12 @@ func TestLongNameHasFewerTermsThanCharacters(t *testing.T) {
 	assert.Less(t, len(namesearch.ListPrefixes(longName)), len(longName))
 }
 
-func listTwoWordSearches(foldedName string) []string {
-	typedWords := lo.FlatMap(strings.Fields(foldedName), func(word string, _ int) []string {
-		return lo.Times(len(word), func(index int) string { return word[:index+1] })
+// listSearches returns texts of three word prefixes. A repeated prefix makes it a search of one or two words.
+func listSearches(foldedName string) []string {
+	typedWords := lo.Uniq(lo.CrossJoinBy2(strings.Fields(foldedName), []uint{1, 2, 3, 4, 30}, func(word string, length uint) string {
+		return lo.Substring(word, 0, length)
+	}))
+	return lo.CrossJoinBy3(typedWords, typedWords, typedWords, func(first, second, third string) string {
+		return first + " " + second + " " + third
 	})
-	return lo.CrossJoinBy2(typedWords, typedWords, func(first, second string) string { return first + " " + second })
 }
