@@ -69,7 +69,8 @@ func describeLine(line Line) api.DocumentLine {
 	}
 }
 
-func describeListItem(row store.Document) api.DocumentListItem {
+func describeListItem(row store.ListDocumentsByIDRow) api.DocumentListItem {
+	retryColumns := store.Document{DocType: row.DocType, IssuedAt: row.IssuedAt, RequestedAt: row.RequestedAt, NextRetryAt: row.NextRetryAt}
 	return api.DocumentListItem{
 		ID:             row.ID,
 		Version:        row.Version,
@@ -77,13 +78,13 @@ func describeListItem(row store.Document) api.DocumentListItem {
 		Status:         row.Status,
 		SendState:      row.SendState,
 		BranchID:       row.BranchID,
-		PartyName:      row.Party.Name,
+		PartyName:      row.PartyName,
 		SeriesKind:     row.SeriesKind,
 		Number:         row.Number,
 		TotalAmount:    row.TotalAmount,
 		DeliveryStatus: row.DeliveryStatus,
 		FailureCode:    row.FailureCode,
-		RetryDeadline:  describeRetryDeadline(row),
+		RetryDeadline:  describeRetryDeadline(retryColumns),
 		EditedAt:       row.EditedAt,
 	}
 }

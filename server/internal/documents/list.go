@@ -60,7 +60,7 @@ func (s *Service) ListItemsByID(ctx context.Context, ids []uuid.UUID) ([]api.Doc
 	if err != nil {
 		return nil, fmt.Errorf("list %d documents by ID: %w", len(ids), err)
 	}
-	return lo.Map(rows, func(row store.Document, _ int) api.DocumentListItem { return describeListItem(row) }), nil
+	return lo.Map(rows, func(row store.ListDocumentsByIDRow, _ int) api.DocumentListItem { return describeListItem(row) }), nil
 }
 
 func (s *Service) listIDs(ctx context.Context, actor access.Actor, filter api.ListDocumentsParams, after paging.TimeKey, rowLimit int) ([]uuid.UUID, error) {

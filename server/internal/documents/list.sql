@@ -50,7 +50,11 @@ ORDER BY page.edited_at DESC, page.id DESC
 LIMIT @row_limit::integer;
 
 -- name: ListDocumentsByID :many
-SELECT * FROM documents WHERE id = ANY(@ids::uuid[]) ORDER BY array_position(@ids::uuid[], id);
+SELECT id, version, doc_type, status, send_state, branch_id, (party ->> 'name')::text AS party_name, series_kind, number,
+    total_amount, delivery_status, failure_code, issued_at, requested_at, next_retry_at, edited_at
+FROM documents
+WHERE id = ANY(@ids::uuid[])
+ORDER BY array_position(@ids::uuid[], id);
 
 -- name: DeleteSearchPrefixes :exec
 DELETE FROM document_search_prefixes WHERE document_id = @document_id;
