@@ -31,7 +31,7 @@ CREATE UNIQUE INDEX contacts_tax_id ON contacts (org_id, tax_id) WHERE tax_id <>
 CREATE INDEX ON contacts (org_id, sort_key, id);
 CREATE INDEX ON contacts (org_id, folded_name);
 
--- One row per word prefix of search_text, in list order, so that a search reads only matching rows.
+-- One row per search term of search_text, in list order, so that a search reads only matching rows.
 CREATE TABLE contact_search_prefixes (
     org_id      uuid NOT NULL,
     prefix      text COLLATE "C" NOT NULL,
@@ -70,7 +70,7 @@ CREATE TABLE account_balances (
     contact_id uuid NOT NULL REFERENCES contacts,
     branch_id  uuid NOT NULL REFERENCES branches,
     balance    numeric(24, 2) NOT NULL,
-    PRIMARY KEY (contact_id, branch_id)
+    PRIMARY KEY (contact_id, branch_id) INCLUDE (balance)
 );
 
 CREATE TABLE products (
