@@ -97,24 +97,25 @@ CREATE TABLE audit_events (
 );
 
 CREATE TABLE verifications (
-    id                   uuid PRIMARY KEY,
-    org_id               uuid NOT NULL REFERENCES organisations,
-    branch_id            uuid NOT NULL REFERENCES branches,
-    created_by           uuid NOT NULL REFERENCES users,
+    id                    uuid PRIMARY KEY,
+    org_id                uuid NOT NULL REFERENCES organisations,
+    branch_id             uuid NOT NULL REFERENCES branches,
+    created_by            uuid NOT NULL REFERENCES users,
     -- The capture time on the phone; received_at is the server's time.
-    created_at           timestamptz NOT NULL,
-    received_at          timestamptz NOT NULL,
-    version              integer NOT NULL DEFAULT 1,
-    request_digest       bytea NOT NULL,
-    method               text NOT NULL CHECK (method IN ('nfc', 'ocr')),
-    status               text NOT NULL CHECK (status IN ('draft', 'pending_seal', 'sealed')),
-    missing              text[] NOT NULL,
-    encrypted_content    bytea NOT NULL,
-    sealed_by            uuid REFERENCES users,
-    sealed_at            timestamptz,
-    seal_signature_valid boolean,
-    encrypted_manifest   bytea,
-    manifest_signature   bytea,
+    created_at            timestamptz NOT NULL,
+    received_at           timestamptz NOT NULL,
+    version               integer NOT NULL DEFAULT 1,
+    request_digest        bytea NOT NULL,
+    method                text NOT NULL CHECK (method IN ('nfc', 'ocr')),
+    status                text NOT NULL CHECK (status IN ('draft', 'pending_seal', 'sealed')),
+    missing               text[] NOT NULL,
+    encrypted_content     bytea NOT NULL,
+    encrypted_list_fields bytea NOT NULL,
+    sealed_by             uuid REFERENCES users,
+    sealed_at             timestamptz,
+    seal_signature_valid  boolean,
+    encrypted_manifest    bytea,
+    manifest_signature    bytea,
     CHECK (num_nonnulls(sealed_by, sealed_at, seal_signature_valid, encrypted_manifest, manifest_signature)
         = CASE status WHEN 'sealed' THEN 5 ELSE 0 END)
 );
@@ -131,7 +132,7 @@ $$;
 CREATE TRIGGER protect_sealed BEFORE UPDATE OR DELETE ON verifications
     FOR EACH ROW WHEN (OLD.status = 'sealed') EXECUTE FUNCTION reject_change();
 
--- One row per word prefix of the name, in list order, so that a search reads only matching rows.
+-- One row per search term of the name, in list order, so that a search reads only matching rows.
 CREATE TABLE verification_name_prefixes (
     branch_id       uuid NOT NULL,
     prefix          text COLLATE "C" NOT NULL,

@@ -88,17 +88,18 @@ func (s *Service) insertRecord(ctx context.Context, tx pgx.Tx, actor access.Acto
 		return err
 	}
 	err = store.New(tx).InsertVerification(ctx, store.InsertVerificationParams{
-		ID:               request.ID,
-		OrgID:            actor.OrgID,
-		BranchID:         request.BranchID,
-		CreatedBy:        actor.UserID,
-		CreatedAt:        capturedAt,
-		ReceivedAt:       now,
-		RequestDigest:    computeRequestDigest(key, request),
-		Method:           string(content.DeriveMethod()),
-		Status:           string(content.DeriveStatus()),
-		Missing:          convertStrings[string](content.ListMissingItems()),
-		EncryptedContent: encryptContent(key, content),
+		ID:                  request.ID,
+		OrgID:               actor.OrgID,
+		BranchID:            request.BranchID,
+		CreatedBy:           actor.UserID,
+		CreatedAt:           capturedAt,
+		ReceivedAt:          now,
+		RequestDigest:       computeRequestDigest(key, request),
+		Method:              string(content.DeriveMethod()),
+		Status:              string(content.DeriveStatus()),
+		Missing:             convertStrings[string](content.ListMissingItems()),
+		EncryptedContent:    encryptContent(key, content),
+		EncryptedListFields: EncryptListFields(key, content),
 	})
 	if err != nil {
 		return fmt.Errorf("insert verification %s: %w", request.ID, err)

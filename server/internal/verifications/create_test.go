@@ -83,9 +83,10 @@ func TestPersonalDataIsEncryptedAtRest(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.SealVerification(server.CreateVerification())
 
-	stored := apitest.QueryColumn[[]byte](server, "SELECT encrypted_content || encrypted_manifest FROM verifications")[0]
+	stored := apitest.QueryColumn[[]byte](server, "SELECT encrypted_content || encrypted_list_fields || encrypted_manifest FROM verifications")[0]
 
 	assert.NotContains(t, string(stored), *fixture.NewIdentity().NationalID)
+	assert.NotContains(t, string(stored), fixture.NewIdentity().LastName)
 }
 
 func TestParallelReplaysStoreOneRecord(t *testing.T) {

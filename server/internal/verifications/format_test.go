@@ -58,6 +58,13 @@ func TestFormat1RecordKeepsEveryField(t *testing.T) {
 	assert.Subset(t, apitest.DecodeBody[map[string]any](manager.Get(path)), expected)
 }
 
+func TestFormat1RecordIsListedWithItsName(t *testing.T) {
+	t.Parallel()
+	manager, _ := restoreFormat1Record(t)
+
+	assert.Equal(t, []string{fixture.NewIdentity().LastName}, getLastNames(listVerifications(manager, "")))
+}
+
 func TestFormat1SealIsValid(t *testing.T) {
 	t.Parallel()
 	manager, path := restoreFormat1Record(t)

@@ -78,7 +78,7 @@ func (s *Service) ListItemsByID(ctx context.Context, ids []uuid.UUID) ([]api.Ver
 			return nil, err
 		}
 		// An altered record is listed without its name, so that it hides neither itself nor its page.
-		content, _, err := decryptContent(key, row.EncryptedContent)
+		fields, err := decryptListFields(key, row.EncryptedListFields)
 		if err != nil && !errors.Is(err, keys.ErrCorrupt) {
 			return nil, fmt.Errorf("verification %s: %w", row.ID, err)
 		}
@@ -86,13 +86,13 @@ func (s *Service) ListItemsByID(ctx context.Context, ids []uuid.UUID) ([]api.Ver
 			ID:          row.ID,
 			BranchID:    row.BranchID,
 			CreatedAt:   row.CreatedAt,
-			FirstName:   content.Fields.Identity.FirstName,
-			LastName:    content.Fields.Identity.LastName,
-			Nationality: content.Fields.Identity.Nationality,
+			FirstName:   fields.FirstName,
+			LastName:    fields.LastName,
+			Nationality: fields.Nationality,
 			Method:      api.VerificationMethod(row.Method),
 			Status:      api.VerificationStatus(row.Status),
 			Missing:     convertStrings[api.MissingItem](row.Missing),
-			ChipOutcome: lo.EmptyableToPtr(lo.FromPtr(content.Chip).Check.Outcome),
+			ChipOutcome: fields.ChipOutcome,
 		})
 	}
 	return items, nil

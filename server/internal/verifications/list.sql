@@ -50,7 +50,7 @@ ORDER BY page.created_at DESC, page.id DESC
 LIMIT @row_limit::integer;
 
 -- name: ListVerificationsByID :many
-SELECT v.id, v.org_id, v.branch_id, v.created_at, v.method, v.status, v.missing, v.encrypted_content,
+SELECT v.id, v.org_id, v.branch_id, v.created_at, v.method, v.status, v.missing, v.encrypted_list_fields,
     k.master_key_id, k.wrapped_key
 FROM verifications v
 JOIN data_keys k ON k.owner_id = v.id AND k.purpose = 'verification'

@@ -124,7 +124,7 @@ func TestCorruptRecordDoesNotHideItsPage(t *testing.T) {
 	corrupt := createNamedVerification(server, "ALİ", "KAYA")
 	createNamedVerification(server, "ALİ", "DEMİR")
 
-	server.ExecuteSQL("UPDATE verifications SET encrypted_content = '' WHERE id = $1", corrupt.ID)
+	server.ExecuteSQL("UPDATE verifications SET encrypted_list_fields = '' WHERE id = $1", corrupt.ID)
 
 	assert.Equal(t, []string{"DEMİR", ""}, getLastNames(listVerifications(server.Staff, "")))
 }

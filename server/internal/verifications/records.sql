@@ -1,10 +1,10 @@
 -- name: InsertVerification :exec
 INSERT INTO verifications (
     id, org_id, branch_id, created_by, created_at, received_at, request_digest, method, status,
-    missing, encrypted_content
+    missing, encrypted_content, encrypted_list_fields
 ) VALUES (
     @id, @org_id, @branch_id, @created_by, @created_at, @received_at, @request_digest, @method, @status,
-    @missing, @encrypted_content
+    @missing, @encrypted_content, @encrypted_list_fields
 );
 
 -- name: GetVerification :one
@@ -19,7 +19,8 @@ WHERE v.id = @id;
 
 -- name: UpdateVerification :exec
 UPDATE verifications
-SET version = version + 1, status = @status, missing = @missing, encrypted_content = @encrypted_content
+SET version = version + 1, status = @status, missing = @missing,
+    encrypted_content = @encrypted_content, encrypted_list_fields = @encrypted_list_fields
 WHERE id = @id;
 
 -- name: SealVerification :exec

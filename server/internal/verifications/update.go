@@ -35,10 +35,11 @@ func (s *Service) UpdateVerification(ctx context.Context, actor access.Actor, id
 			return api.Verification{}, err
 		}
 		err = store.New(tx).UpdateVerification(ctx, store.UpdateVerificationParams{
-			ID:               id,
-			Status:           string(content.DeriveStatus()),
-			Missing:          convertStrings[string](content.ListMissingItems()),
-			EncryptedContent: encryptContent(record.key, content),
+			ID:                  id,
+			Status:              string(content.DeriveStatus()),
+			Missing:             convertStrings[string](content.ListMissingItems()),
+			EncryptedContent:    encryptContent(record.key, content),
+			EncryptedListFields: EncryptListFields(record.key, content),
 		})
 		if err != nil {
 			return api.Verification{}, fmt.Errorf("update verification %s: %w", id, err)
