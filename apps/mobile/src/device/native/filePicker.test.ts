@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { pickFile } from './filePicker';
 
@@ -7,8 +8,8 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const bytes = Uint8Array.of(1, 2, 3);
 
-function prepareCachedCopy(): File {
-  const file = new File(Paths.cache, 'copy.xls');
+function preparePickedFile(): File {
+  const file = new File(Paths.cache, 'picked.xls');
   file.create({ overwrite: true });
   file.write(bytes);
   const assets = [{ uri: file.uri, name: 'ekstre.xls', lastModified: 0 }];
@@ -17,23 +18,41 @@ function prepareCachedCopy(): File {
 }
 
 test('returns the name and bytes of the chosen file', async () => {
-  prepareCachedCopy();
+  preparePickedFile();
 
   await expect(pickFile(3)).resolves.toEqual({ status: 'picked', name: 'ekstre.xls', bytes });
 });
 
 test('refuses a file over the limit', async () => {
-  prepareCachedCopy();
+  preparePickedFile();
 
   await expect(pickFile(2)).resolves.toEqual({ status: 'too_large' });
 });
 
-test('deletes the cached copy', async () => {
-  const cachedCopy = prepareCachedCopy();
+test('requests no copy in the cache directory', async () => {
+  preparePickedFile();
 
   await pickFile(3);
 
-  expect(cachedCopy.exists).toBe(false);
+  expect(getDocumentAsync).toHaveBeenCalledWith({ copyToCacheDirectory: false });
+});
+
+test('deletes the temporary copy on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const temporaryCopy = preparePickedFile();
+
+  await pickFile(3);
+
+  expect(temporaryCopy.exists).toBe(false);
+});
+
+test("keeps the user's original on Android", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const original = preparePickedFile();
+
+  await pickFile(3);
+
+  expect(original.exists).toBe(true);
 });
 
 test('reports a cancelled picker', async () => {
