@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
 
 import { network } from './network';
 
@@ -24,4 +25,17 @@ test('ignores an initial state that arrives after a change', async () => {
   await getNetworkStateAsync();
 
   expect(listener.mock.calls).toEqual([[true]]);
+});
+
+test('reads the state again when the app returns to the foreground', async () => {
+  const addAppStateListener = jest.spyOn(AppState, 'addEventListener');
+  const listener = jest.fn();
+  network.subscribe(listener);
+  jest.mocked(addNetworkStateListener).mock.lastCall?.[0]({ isConnected: false });
+  jest.mocked(getNetworkStateAsync).mockResolvedValueOnce({ isConnected: true });
+
+  addAppStateListener.mock.lastCall?.[1]('active');
+  await getNetworkStateAsync();
+
+  expect(listener).toHaveBeenLastCalledWith(true);
 });
