@@ -2,6 +2,8 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
+import { applyLanguagePreference } from '@/i18n';
+
 import { security } from './security';
 
 jest.mock('expo-local-authentication', () => ({
@@ -16,6 +18,14 @@ jest.mock('expo-screen-capture', () => ({
 
 test('accepts the user of a phone that has only a passcode', async () => {
   expect(await security.authenticateUser('Unlock')).toBe('accepted');
+});
+
+test("labels the prompt's cancel button in the app's language", async () => {
+  applyLanguagePreference('tr', null);
+
+  await security.authenticateUser('Kilidi aç');
+
+  expect(jest.mocked(authenticateAsync).mock.lastCall?.[0]?.cancelLabel).toBe('Vazgeç');
 });
 
 test('rejects a cancelled prompt', async () => {

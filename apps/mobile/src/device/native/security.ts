@@ -7,6 +7,8 @@ import {
 } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
+import { getTranslator } from '@/i18n';
+
 import type { DeviceSecurity } from '../security';
 
 const MAX_BLUR_INTENSITY = 1;
@@ -14,7 +16,12 @@ const MAX_BLUR_INTENSITY = 1;
 export const security: DeviceSecurity = {
   async authenticateUser(promptMessage) {
     if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'no_screen_lock';
-    const { success } = await authenticateAsync({ promptMessage, requireConfirmation: false });
+    const { success } = await authenticateAsync({
+      promptMessage,
+      // The library's default is "Cancel" in every language.
+      cancelLabel: getTranslator().t('common.cancel'),
+      requireConfirmation: false,
+    });
     return success ? 'accepted' : 'rejected';
   },
 
