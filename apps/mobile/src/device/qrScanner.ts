@@ -5,9 +5,12 @@ export interface QrCameraProps {
   readonly onScan: (payload: string) => void;
 }
 
+/** `unsupported` means that the phone reads codes only with the camera. */
+export type GalleryScanResult = readonly string[] | 'cancelled' | 'unsupported';
+
 export interface QrScanner {
   /** The camera preview. It fills its parent and needs the camera permission. */
   readonly Camera: ComponentType<QrCameraProps>;
-  /** Returns the payloads in an image that the user chooses, or undefined if they cancel. */
-  readonly scanGalleryImage: () => Promise<readonly string[] | undefined>;
+  /** Returns the payloads in an image that the user chooses. */
+  readonly scanGalleryImage: () => Promise<GalleryScanResult>;
 }

@@ -31,7 +31,7 @@ export function createTestAdapters(): Adapters {
     nfc: createTestNfc(),
     privateFiles: createMemoryFiles(),
     pickFile: () => Promise.resolve({ status: 'cancelled' }),
-    qrScanner: { Camera: () => null, scanGalleryImage: () => Promise.resolve(undefined) },
+    qrScanner: { Camera: () => null, scanGalleryImage: () => Promise.resolve('cancelled') },
     secureStorage: createMemorySecureStorage(),
     security: {
       authenticateUser: () => Promise.resolve('accepted'),

@@ -2,7 +2,7 @@ import decodeQr from 'jsqr';
 import { View } from 'react-native';
 
 import { Chip } from '@/components';
-import type { QrCameraProps, QrScanner } from '@/device/qrScanner';
+import type { GalleryScanResult, QrCameraProps, QrScanner } from '@/device/qrScanner';
 
 import { chooseFile } from './filePicker';
 
@@ -24,9 +24,9 @@ function QrCamera({ onScan }: QrCameraProps) {
   );
 }
 
-async function scanGalleryImage(): Promise<string[] | undefined> {
+async function scanGalleryImage(): Promise<GalleryScanResult> {
   const file = await chooseFile('image/*');
-  if (!file) return undefined;
+  if (!file) return 'cancelled';
   const bitmap = await createImageBitmap(file);
   const { width, height } = bitmap;
   const context = new OffscreenCanvas(width, height).getContext('2d');

@@ -42,3 +42,16 @@ test('deletes the copy of a gallery image', async () => {
 
   expect(cachedCopy.exists).toBe(false);
 });
+
+test('reports a cancelled gallery picker', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  await expect(qrScanner.scanGalleryImage()).resolves.toBe('cancelled');
+});
+
+test('reports gallery images as unsupported on Android without Google Play', async () => {
+  prepareGalleryImage([]);
+  jest.mocked(scanFromURLAsync).mockRejectedValue({ code: 'ERR_M_LKIT_UNAVAILABLE' });
+
+  await expect(qrScanner.scanGalleryImage()).resolves.toBe('unsupported');
+});

@@ -8,11 +8,15 @@ export function useGalleryScan(onScan: (payload: string) => void): () => Promise
   const { qrScanner } = useAdapters();
 
   return async () => {
-    const payloads = await qrScanner.scanGalleryImage();
-    if (payloads === undefined) return;
-    const [payload] = payloads;
+    const result = await qrScanner.scanGalleryImage();
+    if (result === 'cancelled') return;
+    if (result === 'unsupported') {
+      showToast(t('qr.galleryUnsupported'), 'error');
+      return;
+    }
+    const [payload] = result;
     if (payload === undefined) showToast(t('qr.noCode'), 'error');
-    else if (new Set(payloads).size > 1) showToast(t('qr.severalCodes'), 'error');
+    else if (new Set(result).size > 1) showToast(t('qr.severalCodes'), 'error');
     else onScan(payload);
   };
 }

@@ -2,6 +2,7 @@ import type { en } from './en';
 
 export const tr: typeof en = {
   gallery: 'Galeriden',
+  galleryUnsupported: 'Fotoğraftan karekod okumak için Google Play gerekir. Kamerayla okutun.',
   noCode: 'Bu görselde karekod bulunamadı.',
   severalCodes: 'Bu görselde birden fazla karekod var. Tek karekod kalacak şekilde kırpın.',
   denied: {
