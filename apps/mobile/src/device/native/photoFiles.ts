@@ -4,8 +4,8 @@ import { ImageManipulator, SaveFormat, type ActionCrop } from 'expo-image-manipu
 
 export type Region = ActionCrop['crop'];
 
-/** The cache directories in which expo-camera and expo-image-manipulator write. */
-const PHOTO_DIRECTORY_NAMES = ['Camera', 'ImageManipulator'];
+/** The cache directories of expo-camera, expo-image-manipulator and expo-image-picker. */
+const PHOTO_DIRECTORY_NAMES = ['Camera', 'ImageManipulator', 'ImagePicker'];
 
 /**
  * Saves an upright JPEG of the photo at `uri`, or of the region that `selectRegion` returns, in the
