@@ -1,3 +1,4 @@
+export * from './base64';
 export * from './date';
 export * from './decimal';
 export * from './formatter';

@@ -4,6 +4,8 @@ import { base64 } from '@scure/base';
 import { getRandomValues } from 'expo-crypto';
 import { createMMKV } from 'react-native-mmkv';
 
+import { encodeBase64 } from '@/format/base64';
+
 import { getSecrets } from './secrets';
 
 const NONCE_LENGTH = 24;
@@ -23,7 +25,7 @@ export const encryptedDatabase = createMMKV({ id: 'encrypted' });
 function encryptValue(value: string): string {
   const nonce = getRandomValues(new Uint8Array(NONCE_LENGTH));
   const cipher = xchacha20poly1305(getSecrets().storeKey, nonce);
-  return base64.encode(concatBytes(nonce, cipher.encrypt(new TextEncoder().encode(value))));
+  return encodeBase64(concatBytes(nonce, cipher.encrypt(new TextEncoder().encode(value))));
 }
 
 function decryptValue(encryptedValue: string): string {

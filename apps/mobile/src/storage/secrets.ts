@@ -2,6 +2,7 @@ import { base64 } from '@scure/base';
 import { AESEncryptionKey, getRandomValues } from 'expo-crypto';
 
 import type { SecureStorage } from '@/device/secureStorage';
+import { encodeBase64 } from '@/format/base64';
 
 const KEY_LENGTH = 32;
 
@@ -18,7 +19,7 @@ async function loadKey(secureStorage: SecureStorage, name: string): Promise<Uint
   const encodedKey = await secureStorage.getItem(name);
   if (encodedKey !== null) return base64.decode(encodedKey);
   const key = getRandomValues(new Uint8Array(KEY_LENGTH));
-  await secureStorage.setItem(name, base64.encode(key));
+  await secureStorage.setItem(name, encodeBase64(key));
   return key;
 }
 

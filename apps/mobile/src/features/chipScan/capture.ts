@@ -1,9 +1,8 @@
 import { ChipError, type ChipData, type Holder } from '@miyar/id-chip';
-import { base64 } from '@scure/base';
 import { onlineManager } from '@tanstack/react-query';
 
 import { api, hasErrorCode, type ChipCheck, type ChipEvidence, type Identity } from '@/api';
-import { isValidNationalId } from '@/format';
+import { encodeBase64, isValidNationalId } from '@/format';
 
 const CHECK_TIMEOUT_MS = 5000;
 
@@ -35,15 +34,15 @@ function convertHolder(holder: Holder): Identity {
 }
 
 function encodeEvidence({ files, challenge, signature }: ChipData): ChipEvidence {
-  const encodeOptional = (bytes: Uint8Array | undefined) => bytes && base64.encode(bytes);
+  const encodeOptional = (bytes: Uint8Array | undefined) => bytes && encodeBase64(bytes);
   return {
-    sod: base64.encode(files.sod),
-    dg1: base64.encode(files.dg1),
+    sod: encodeBase64(files.sod),
+    dg1: encodeBase64(files.dg1),
     dg2: encodeOptional(files.dg2),
     dg11: encodeOptional(files.dg11),
     dg12: encodeOptional(files.dg12),
     dg15: encodeOptional(files.dg15),
-    challenge: base64.encode(challenge),
+    challenge: encodeBase64(challenge),
     signature: encodeOptional(signature),
   };
 }

@@ -1,15 +1,16 @@
-import { base64 } from '@scure/base';
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
+import { encodeBase64 } from '@/format';
+
 const PNG_FIRST_BYTE = 0x89;
 
-/** Several field crops show one photo, and encoding it blocks the JavaScript thread. */
+/** Several field crops show one photo, which is encoded once. */
 const dataUrlCache = new WeakMap<Uint8Array, string>();
 
 function getDataUrl(bytes: Uint8Array): string {
   const mediaType = bytes[0] === PNG_FIRST_BYTE ? 'image/png' : 'image/jpeg';
-  const dataUrl = dataUrlCache.get(bytes) ?? `data:${mediaType};base64,${base64.encode(bytes)}`;
+  const dataUrl = dataUrlCache.get(bytes) ?? `data:${mediaType};base64,${encodeBase64(bytes)}`;
   dataUrlCache.set(bytes, dataUrl);
   return dataUrl;
 }
