@@ -51,6 +51,9 @@ export function createApiClient(httpClient: AxiosInstance): ApiClient {
           // axios sends a view's whole underlying buffer, so the bytes are copied into their own.
           data: isUpload ? new Uint8Array(body).buffer : body,
           headers: isUpload ? { 'Content-Type': 'application/octet-stream' } : {},
+          // React Native's XMLHttpRequest converts bytes to Base64 on the JavaScript thread. Other
+          // requests keep it, because on Android Expo's fetch returns a truncated body as complete.
+          adapter: isUpload ? 'fetch' : 'xhr',
           responseType,
           signal,
           timeout: timeoutMs ?? (isUpload || isDownload ? FILE_TIMEOUT_MS : JSON_TIMEOUT_MS),

@@ -97,7 +97,7 @@ async function answerRequest(config: InternalAxiosRequestConfig<unknown>): Promi
   });
 }
 
-httpClient.defaults.adapter = answerRequest;
+httpClient.interceptors.request.use((config) => ({ ...config, adapter: answerRequest }));
 
 afterEach(() => {
   routes = [];
