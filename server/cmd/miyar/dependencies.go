@@ -66,8 +66,7 @@ func configureObjectStore(dependencies *app.Dependencies) error {
 	if err != nil {
 		return err
 	}
-	client, err := objectstore.NewS3Client(settings)
-	dependencies.Objects = objectstore.S3Store{Client: client, Bucket: settings.Bucket}
+	dependencies.Objects, err = objectstore.NewS3Store(settings)
 	return err
 }
 

@@ -18,6 +18,7 @@ func newRootCommand() *cobra.Command {
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
 	root.AddCommand(
+		newCheckCommand(),
 		newCreateOrganisationCommand(),
 		newKeysCommand(),
 		newMigrateCommand(),

@@ -2,18 +2,18 @@ package main
 
 import (
 	"context"
-	"crypto/rand"
-	"errors"
-	"fmt"
+	"time"
 
 	"github.com/spf13/cobra"
 	"golang.org/x/sync/errgroup"
 
 	"miyar.app/server/internal/app"
 	"miyar.app/server/internal/httpserver"
-	"miyar.app/server/internal/jobs"
 	"miyar.app/server/internal/objectstore"
 )
+
+// startupCheckTimeout is how long the checks of Redis and the bucket can delay the listener.
+const startupCheckTimeout = 5 * time.Second
 
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
@@ -24,22 +24,43 @@ func newServeCommand() *cobra.Command {
 	}
 }
 
+// runServer also serves during an outage of Redis or the bucket. Their checks then continue, and a
+// misconfiguration that they find later stops the server.
 func runServer(ctx context.Context) error {
 	dependencies, err := loadDependencies(ctx)
 	if err != nil {
 		return err
 	}
 	defer dependencies.Pool.Close()
-	instance := app.New(dependencies)
-	defer instance.Close()
-	err = errors.Join(
-		dependencies.Keyring.CheckMasterKeys(ctx, dependencies.Pool),
-		checkBucket(ctx, dependencies.Objects),
-		checkRedis(instance.Jobs),
-	)
-	if err != nil {
+	if err := dependencies.Keyring.CheckMasterKeys(ctx, dependencies.Pool); err != nil {
 		return err
 	}
+	bucket := &objectstore.CheckedStore{Store: dependencies.Objects}
+	dependencies.Objects = bucket
+
+	group, ctx := errgroup.WithContext(ctx)
+	checksPassed := make(chan struct{})
+	group.Go(func() error {
+		err := waitForServices(ctx, dependencies.Logger, bucket.CheckAccess, newRedisCheck(dependencies.Redis))
+		if err == nil {
+			close(checksPassed)
+		}
+		return err
+	})
+	select {
+	case <-checksPassed:
+	case <-time.After(startupCheckTimeout):
+	case <-ctx.Done():
+	}
+	if ctx.Err() == nil {
+		group.Go(func() error { return runInstance(ctx, dependencies) })
+	}
+	return group.Wait()
+}
+
+func runInstance(ctx context.Context, dependencies app.Dependencies) error {
+	instance := app.New(dependencies)
+	defer instance.Close()
 	listener, err := httpserver.OpenListener(dependencies.Settings.HTTP)
 	if err != nil {
 		return err
@@ -49,27 +70,4 @@ func runServer(ctx context.Context) error {
 	group.Go(func() error { return instance.Run(ctx) })
 	group.Go(func() error { return httpserver.ServeRequests(ctx, listener, instance.Handler, dependencies.Logger) })
 	return group.Wait()
-}
-
-// checkBucket proves each permission that the server needs. S3 reports an absent object as such
-// only to an account that may list the bucket.
-func checkBucket(ctx context.Context, objects objectstore.Store) error {
-	key := "startup-check-" + rand.Text()
-	if err := objects.PutObject(ctx, key, []byte(key)); err != nil {
-		return fmt.Errorf("write to S3_BUCKET: %w", err)
-	}
-	if err := objects.DeleteObject(ctx, key); err != nil {
-		return fmt.Errorf("delete from S3_BUCKET: %w", err)
-	}
-	if _, err := objects.GetObject(ctx, key); err != nil && !errors.Is(err, objectstore.ErrNotFound) {
-		return fmt.Errorf("read from S3_BUCKET: %w", err)
-	}
-	return nil
-}
-
-func checkRedis(runner *jobs.Runner) error {
-	if err := runner.PingRedis(); err != nil {
-		return fmt.Errorf("connect to REDIS_URL: %w", err)
-	}
-	return nil
 }

@@ -119,8 +119,5 @@ func (r *Runner) Run(ctx context.Context) error {
 	return nil
 }
 
-// PingRedis returns an error unless Redis answers.
-func (r *Runner) PingRedis() error { return r.client.Ping() }
-
 // Close releases the Redis connections.
 func (r *Runner) Close() error { return r.client.Close() }

@@ -6,11 +6,13 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"net/http"
 	"net/url"
 	"time"
 
 	"github.com/minio/minio-go/v7"
 	"github.com/minio/minio-go/v7/pkg/credentials"
+	"github.com/minio/minio-go/v7/pkg/s3utils"
 )
 
 const (
@@ -27,11 +29,20 @@ type S3Settings struct {
 	SecretKey string `env:"S3_SECRET_KEY,notEmpty"`
 }
 
-// NewS3Client returns a client of the server. It opens no connection.
-func NewS3Client(settings S3Settings) (*minio.Client, error) {
+// S3Store keeps objects in one bucket.
+type S3Store struct {
+	Client *minio.Client
+	Bucket string
+}
+
+// NewS3Store validates the settings. It opens no connection.
+func NewS3Store(settings S3Settings) (S3Store, error) {
 	endpoint, err := url.Parse(settings.URL)
 	if err != nil || (endpoint.Scheme != "https" && endpoint.Scheme != "http") {
-		return nil, errors.New("S3_URL is not an https or http URL")
+		return S3Store{}, errors.New("S3_URL is not an https or http URL")
+	}
+	if err := s3utils.CheckValidBucketName(settings.Bucket); err != nil {
+		return S3Store{}, fmt.Errorf("S3_BUCKET is %q: %w", settings.Bucket, err)
 	}
 	client, err := minio.New(endpoint.Host, &minio.Options{
 		Creds:      credentials.NewStaticV4(settings.AccessKey, settings.SecretKey, ""),
@@ -40,15 +51,9 @@ func NewS3Client(settings S3Settings) (*minio.Client, error) {
 		MaxRetries: maxAttemptCount,
 	})
 	if err != nil {
-		return nil, fmt.Errorf("create client for S3_URL: %w", err)
+		return S3Store{}, fmt.Errorf("create client for S3_URL: %w", err)
 	}
-	return client, nil
-}
-
-// S3Store keeps objects in one bucket.
-type S3Store struct {
-	Client *minio.Client
-	Bucket string
+	return S3Store{Client: client, Bucket: settings.Bucket}, nil
 }
 
 // PutObject implements Store.
@@ -73,7 +78,7 @@ func (s S3Store) GetObject(ctx context.Context, key string) ([]byte, error) {
 	defer object.Close()
 	// The client sends the request on the first read.
 	content, err := io.ReadAll(object)
-	if minio.ToErrorResponse(err).Code == minio.NoSuchKey {
+	if response, ok := findErrorDocument(err); ok && response.Code == minio.NoSuchKey {
 		return nil, ErrNotFound
 	}
 	if err != nil {
@@ -90,4 +95,19 @@ func (s S3Store) DeleteObject(ctx context.Context, key string) error {
 		return fmt.Errorf("delete object %s: %w", key, err)
 	}
 	return nil
+}
+
+// IsRejection reports whether the S3 server refused a request for a reason that a retry does not
+// remove, such as wrong credentials or a missing bucket.
+func IsRejection(err error) bool {
+	response, ok := findErrorDocument(err)
+	return ok && response.StatusCode < http.StatusInternalServerError &&
+		response.StatusCode != http.StatusTooManyRequests && response.Code != "RequestTimeout"
+}
+
+// findErrorDocument returns the S3 error that was a response's body. For any other body, such as a
+// proxy's 404 page during an outage, the client derives a code like NoSuchKey from the status.
+func findErrorDocument(err error) (minio.ErrorResponse, bool) {
+	response, ok := errors.AsType[minio.ErrorResponse](err)
+	return response, ok && response.XMLName.Local != ""
 }

@@ -125,12 +125,12 @@ func (d *Deployment) buildCommand(path string, arguments ...string) *exec.Cmd {
 func (d *Deployment) createBucket(config settings) {
 	d.t.Helper()
 	bucket := "miyar-" + strings.ToLower(rand.Text())
-	client, err := objectstore.NewS3Client(objectstore.S3Settings{
-		URL: config.S3URL, AccessKey: config.S3AccessKey, SecretKey: config.S3SecretKey,
+	store, err := objectstore.NewS3Store(objectstore.S3Settings{
+		URL: config.S3URL, Bucket: bucket, AccessKey: config.S3AccessKey, SecretKey: config.S3SecretKey,
 	})
 	require.NoError(d.t, err)
-	require.NoError(d.t, client.MakeBucket(d.t.Context(), bucket, minio.MakeBucketOptions{}))
-	d.Objects = objectstore.S3Store{Client: client, Bucket: bucket}
+	require.NoError(d.t, store.Client.MakeBucket(d.t.Context(), bucket, minio.MakeBucketOptions{}))
+	d.Objects = store
 	maps.Copy(d.Environment, map[string]string{
 		"S3_URL": config.S3URL, "S3_BUCKET": bucket, "S3_ACCESS_KEY": config.S3AccessKey, "S3_SECRET_KEY": config.S3SecretKey,
 	})

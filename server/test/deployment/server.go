@@ -42,7 +42,7 @@ func (d *Deployment) StartServer() *Server {
 	require.NoError(d.t, server.command.Start())
 	go func() {
 		defer close(server.exited)
-		_ = server.command.Wait() // SendSignal returns the exit code.
+		_ = server.command.Wait() // WaitForExit returns the exit code.
 	}()
 	d.t.Cleanup(func() {
 		<-server.exited
@@ -58,10 +58,16 @@ func (d *Deployment) StartServer() *Server {
 	return server
 }
 
-// SendSignal waits for the process to end and returns its exit code, or -1 if the signal killed it.
+// SendSignal sends a signal that ends the process and returns the result of WaitForExit.
 func (s *Server) SendSignal(signal os.Signal) int {
 	s.deployment.t.Helper()
 	require.NoError(s.deployment.t, s.command.Process.Signal(signal))
+	return s.WaitForExit()
+}
+
+// WaitForExit returns the exit code of the process, or -1 if a signal killed it.
+func (s *Server) WaitForExit() int {
+	s.deployment.t.Helper()
 	apitest.WaitUntil(s.deployment.t, s.hasExited)
 	return s.command.ProcessState.ExitCode()
 }

@@ -58,6 +58,8 @@ func listFaults(p *providers) []fault {
 		{"Redis is emptied", flushRedis},
 		{"Redis is killed", killRedis},
 		{"Redis hangs", suspendRedis},
+		{"both servers start while Redis is down", restartWithoutRedis},
+		{"both servers start while the bucket is down", restartWithoutBucket},
 		{"the integrator rejects invoices", rejectInvoices},
 		{"the integrator limits its request rate", p.integrator.newFailure(http.StatusTooManyRequests)},
 		{"the invoice send limits its request rate", p.invoiceSends.newFailure(http.StatusTooManyRequests)},
@@ -144,6 +146,35 @@ func suspendRedis(t *testing.T, s *system, load *load) {
 	s.redis.sendSignal(syscall.SIGSTOP)
 	defer s.redis.sendSignal(syscall.SIGCONT)
 	load.waitForProgress(t)
+}
+
+func restartWithoutRedis(t *testing.T, s *system, load *load) {
+	s.redis.stopProcess(syscall.SIGKILL)
+	restartEachServer(t, s)
+	load.waitForProgress(t)
+	// Only a background task issues a bulk row.
+	const issuedBulkRows = "bulk_invoice_rows JOIN documents ON id = document_id WHERE status = 'issued'"
+	previousRowCount := countRows(t, s, issuedBulkRows)
+
+	s.redis.startProcess()
+
+	apitest.WaitWithTimeout(t, recoveryTimeout, "a background task", func() bool { return countRows(t, s, issuedBulkRows) > previousRowCount })
+}
+
+func restartWithoutBucket(t *testing.T, s *system, load *load) {
+	s.providers.bucket.failureStatus.Store(http.StatusServiceUnavailable)
+	defer s.providers.bucket.failureStatus.Store(0)
+	restartEachServer(t, s)
+	load.waitForProgress(t, verificationWorkload)
+}
+
+func restartEachServer(t *testing.T, s *system) {
+	t.Helper()
+	for index, server := range s.servers {
+		assert.Zero(t, server.SendSignal(syscall.SIGTERM), "exit code")
+		s.startServer(index)
+		s.client.setTargets(s.servers[:]...)
+	}
 }
 
 func rejectInvoices(t *testing.T, s *system, _ *load) {

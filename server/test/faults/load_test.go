@@ -62,11 +62,14 @@ func (l *load) stopWorkloads() {
 	l.workers.Wait()
 }
 
-// waitForProgress returns once every workload has started and completed a new iteration.
-func (l *load) waitForProgress(t *testing.T) time.Duration {
+// waitForProgress returns once every workload not in excludedNames has started and completed a new iteration.
+func (l *load) waitForProgress(t *testing.T, excludedNames ...string) time.Duration {
 	t.Helper()
 	startedAt := time.Now()
 	for _, current := range l.workloads {
+		if slices.Contains(excludedNames, current.name) {
+			continue
+		}
 		apitest.WaitWithTimeout(t, recoveryTimeout-time.Since(startedAt), "workload "+current.name, func() bool {
 			lastSuccess, ok := l.lastSuccesses.Load(current.name)
 			return ok && lastSuccess.(time.Time).After(startedAt)

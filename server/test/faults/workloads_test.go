@@ -24,6 +24,9 @@ import (
 
 const liveEventTimeout = 5 * time.Second
 
+// verificationWorkload names the only workload that needs the bucket.
+const verificationWorkload = "verifications"
+
 // Every invoice sells one gram, and every stock batch adds one.
 var (
 	oneGram   = decimal.NewFromInt(1)
@@ -46,7 +49,7 @@ func newShop(s *system) *shop {
 
 func (s *shop) listWorkloads() []workload {
 	return []workload{
-		{"verifications", 200 * time.Millisecond, s.saveAndSealVerification},
+		{verificationWorkload, 200 * time.Millisecond, s.saveAndSealVerification},
 		{"invoices", 100 * time.Millisecond, s.issueInvoice},
 		{"bulk invoices", time.Second, func() error { return s.queueInvoices(3) }},
 		{"stock batches", 20 * time.Millisecond, s.addStock},
