@@ -147,13 +147,17 @@ func (l *entryList) compareHashes(expectedHashes map[string]string, getKey func(
 	return findings
 }
 
-// readEntry returns as much as can be read. Damage shows as a mismatch of the hash or signature.
+// readEntry returns nil for a damaged entry, which then does not match its hash or signature. The
+// bytes before an error could be the signed content, with more behind them that other tools extract.
 func readEntry(entry *zip.File) []byte {
 	reader, err := entry.Open()
 	if err != nil {
 		return nil
 	}
 	defer reader.Close()
-	content, _ := io.ReadAll(io.LimitReader(reader, maxEntryBytes))
+	content, err := io.ReadAll(io.LimitReader(reader, maxEntryBytes))
+	if err != nil {
+		return nil
+	}
 	return content
 }

@@ -3,7 +3,9 @@ package archive_test
 import (
 	"archive/zip"
 	"bytes"
+	"compress/flate"
 	"encoding/json"
+	"hash/crc32"
 	"io/fs"
 	"slices"
 	"testing"
@@ -61,12 +63,15 @@ func unpackZIP(content []byte) []entry {
 
 func packZIP(entries []entry) []byte {
 	var content bytes.Buffer
-	writer := zip.NewWriter(&content)
+	finishZIP(zip.NewWriter(&content), entries)
+	return content.Bytes()
+}
+
+func finishZIP(writer *zip.Writer, entries []entry) {
 	for _, item := range entries {
 		lo.Must(lo.Must(writer.CreateHeader(&zip.FileHeader{Name: item.name})).Write(item.content))
 	}
 	lo.Must0(writer.Close())
-	return content.Bytes()
 }
 
 // flipBit returns a copy of entries in which one byte of one entry differs.
@@ -120,6 +125,31 @@ func TestChangeToAnyByteOfASealedFieldOrImageNamesThatFile(t *testing.T) {
 			require.Contains(t, listReportedItems(entries), originalName+"/"+getReportedName(item.name), "offset %d", offset)
 		}
 	}
+}
+
+// unzip extracts the whole deflate stream, whatever size the header states.
+func TestContentBeyondTheDeclaredSizeOfAnEntryIsDetected(t *testing.T) {
+	entries := unpackZIP(buildExport())
+	signedContent, appendedContent := entries[0].content, []byte("an incremental update")
+	var stream bytes.Buffer
+	compressor := lo.Must(flate.NewWriter(&stream, flate.DefaultCompression))
+	for _, part := range [][]byte{signedContent, appendedContent} {
+		lo.Must(compressor.Write(part))
+		require.NoError(t, compressor.Flush())
+	}
+	require.NoError(t, compressor.Close())
+	header := &zip.FileHeader{
+		Name: pdfName, Method: zip.Deflate, CRC32: crc32.ChecksumIEEE(slices.Concat(signedContent, appendedContent)),
+		CompressedSize64: uint64(len(stream.Bytes())), UncompressedSize64: uint64(len(signedContent)),
+	}
+	var content bytes.Buffer
+	writer := zip.NewWriter(&content)
+	lo.Must(stream.WriteTo(lo.Must(writer.CreateRaw(header))))
+	finishZIP(writer, entries[1:])
+
+	_, findings := lo.Must2(archive.VerifyExport(bytes.NewReader(content.Bytes()), int64(content.Len()), signer.PublicKeys))
+
+	assert.Equal(t, []archive.Finding{{Item: pdfName, Defect: archive.Altered}}, findings)
 }
 
 func TestRemovedEntryIsNamed(t *testing.T) {
