@@ -142,6 +142,17 @@ func TestPersonalDataListsTheContactAndItsTransactions(t *testing.T) {
 	}
 }
 
+func TestPersonalDataOmitsTheBankMovementOfAnotherPayer(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewInvoicingServer(t)
+	verification := server.CreateVerification()
+	movement := server.CreateBankMovement("Cemal Numune bilezik bedeli", "134000")
+	server.ExecuteSQL("UPDATE bank_movements SET counterparty_tax_id = $1", fixture.GenerateNationalID(7))
+	server.InvoiceCustomer(verification, func(request *api.NewDocument) { request.BankMovementID = &movement.ID })
+
+	assert.NotContains(t, readPersonalData(server.Manager, verification), "Cemal Numune")
+}
+
 func TestPersonalDataNamesTheCompaniesThatThePersonOwns(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
