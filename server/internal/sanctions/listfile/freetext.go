@@ -22,7 +22,7 @@ var (
 	)
 
 	// A number starts with a word that has a digit, or with a series of up to three capitals.
-	numberPattern      = regexp.MustCompile(`\b(?:[A-Z]{1,3} )?[A-Z./-]*\d[\w./-]*(?: [A-Z./-]*\d[\w./-]*)*`)
+	numberPattern      = regexp.MustCompile(`\b(?:[A-Z]{1,3} )?(?:[A-Z./-]*|[A-Za-z]{1,3})\d[\w./-]*(?: [A-Z./-]*\d[\w./-]*)*`)
 	numberPartPattern  = regexp.MustCompile(`\b[A-Z]*\d{7,}\b`)
 	parenthesesPattern = regexp.MustCompile(`\(([^()]*)\)`)
 )

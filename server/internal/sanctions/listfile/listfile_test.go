@@ -87,6 +87,55 @@ func TestUNEntryIsRead(t *testing.T) {
 	assert.Equal(t, newExpectedPerson("XXi.001", "IVAN PRIMEROV"), actual)
 }
 
+func parseUNPerson(t *testing.T, elements string) api.SanctionsEntity {
+	t.Helper()
+	content := "<CONSOLIDATED_LIST><INDIVIDUALS><INDIVIDUAL><FIRST_NAME>IVAN</FIRST_NAME>" + elements + "</INDIVIDUAL></INDIVIDUALS></CONSOLIDATED_LIST>"
+	return parseOnlyEntity(t, api.SanctionsListUn, listfile.Files{listfile.UNFileName: []byte(content)})
+}
+
+func TestUNAliasesInOneElementAreSplit(t *testing.T) {
+	actual := parseUNPerson(t, "<INDIVIDUAL_ALIAS><ALIAS_NAME>John Sample; Jon Sampel</ALIAS_NAME></INDIVIDUAL_ALIAS>")
+
+	assert.Equal(t, []string{"John Sample", "Jon Sampel"}, actual.Aliases)
+}
+
+func TestUNBirthDateOfAnAliasOrNoteIsRead(t *testing.T) {
+	for elements, expected := range map[string][]string{
+		"<INDIVIDUAL_ALIAS><DATE_OF_BIRTH>1958-02-22</DATE_OF_BIRTH></INDIVIDUAL_ALIAS>":               {"1958-02-22"},
+		"<INDIVIDUAL_ALIAS><NOTE>born in 1955, passport issued 20 Dec. 2003</NOTE></INDIVIDUAL_ALIAS>": {"1955"},
+		"<INDIVIDUAL_ALIAS><NOTE>(DPOB - 1977) - Passport expires in 2005</NOTE></INDIVIDUAL_ALIAS>":   {"1977"},
+		"<INDIVIDUAL_ALIAS><NOTE>born in Omsk, passport issued in 2003</NOTE></INDIVIDUAL_ALIAS>":      {},
+		"<INDIVIDUAL_DATE_OF_BIRTH><NOTE>Between Aug. and Sep. 1977</NOTE></INDIVIDUAL_DATE_OF_BIRTH>": {"1977"},
+	} {
+		assert.Equal(t, expected, parseUNPerson(t, elements).BirthDates, elements)
+	}
+}
+
+func TestUNPassportOfAnAliasIsRead(t *testing.T) {
+	actual := parseUNPerson(t, "<INDIVIDUAL_ALIAS><NOTE>born in 1955, passport number N001234 issued 20 Dec. 2003</NOTE></INDIVIDUAL_ALIAS>")
+
+	assert.Equal(t, []api.SanctionsIdentifier{{Value: "N001234"}}, actual.Identifiers)
+}
+
+func TestNumberAfterALowerCaseSeriesIsRead(t *testing.T) {
+	actual := parseUNPerson(t, "<INDIVIDUAL_DOCUMENT><NUMBER>x500123</NUMBER></INDIVIDUAL_DOCUMENT>")
+
+	assert.Equal(t, []api.SanctionsIdentifier{{Value: "x500123"}}, actual.Identifiers)
+}
+
+func TestOFACRegistryNumberIsReadUnderEachLabel(t *testing.T) {
+	for _, label := range []string{
+		"Registration Number", "United Social Credit Code Certificate (USCCC)", "Romanian Tax Registration", "tax identification number",
+	} {
+		files := newOFACFiles()
+		files["sdn_comments.csv"] = []byte(`7,"; ` + label + ` 500123 (Russia)."` + "\r\n\x1a")
+
+		actual := parseOnlyEntity(t, api.SanctionsListOfac, files)
+
+		assert.Equal(t, []api.SanctionsIdentifier{{Value: "500123", Country: "RU"}}, actual.Identifiers, label)
+	}
+}
+
 func TestEURowsAreGroupedIntoOneEntry(t *testing.T) {
 	expected := newExpectedPerson("13", "Ivan Primerov")
 	expected.Aliases, expected.WeakAliases = []string{"Иван Примеров", "Iwan Primerow"}, []string{}

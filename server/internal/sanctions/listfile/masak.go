@@ -36,7 +36,7 @@ var (
 var (
 	masakValueSeparator = regexp.MustCompile(`(?:^|\s)[a-zçğıöşü]\)|;`)
 	// A spreadsheet has turned some numbers into scientific notation, which loses their digits.
-	masakIdentifierNoise = regexp.MustCompile(`\d,\d+E\+\d+|\b(?:TCKN|[VYG]KN|NO|P\.N)\b`)
+	masakIdentifierNoise = regexp.MustCompile(`\d[,.]\d+E\+\d+|\b(?:TCKN|[VYG]KN|NO\b|P\.N\b)`)
 )
 
 var masakReaders = map[string]func(content []byte) ([][]string, error){
@@ -78,7 +78,20 @@ func readMASAKWorkbook(content []byte) ([][]string, error) {
 		return nil, err
 	}
 	defer workbook.Close()
-	return workbook.GetRows(workbook.GetSheetName(0))
+	rows, err := workbook.GetRows(workbook.GetSheetName(0))
+	rawRows, rawErr := workbook.GetRows(workbook.GetSheetName(0), excelize.Options{RawCellValue: true})
+	if err := errors.Join(err, rawErr); err != nil {
+		return nil, err
+	}
+	// A date needs its cell's format, but that format rounds a number of 12 digits or more.
+	for rowIndex, cells := range rows {
+		for columnIndex, cell := range cells {
+			if strings.Contains(cell, "E+") {
+				cells[columnIndex] = rawRows[rowIndex][columnIndex]
+			}
+		}
+	}
+	return rows, nil
 }
 
 func readMASAKJSON(content []byte) ([][]string, error) {

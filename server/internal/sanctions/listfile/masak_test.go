@@ -1,6 +1,7 @@
 package listfile_test
 
 import (
+	"strconv"
 	"testing"
 
 	"github.com/samber/lo"
@@ -41,7 +42,7 @@ func TestMASAKBlankRowIsSkipped(t *testing.T) {
 func TestMASAKNationalIDIsFoundInFreeText(t *testing.T) {
 	for _, cell := range []string{
 		"19999999936", "19999999936-VKN: 5990000011", "5990000011/19999999936", "TCKN:19999999936   VKN:5990000011",
-		"A1234567 (19999999936-VKN: 5990000011)", "19999999936\n5990000011", "19999999936-",
+		"A1234567 (19999999936-VKN: 5990000011)", "19999999936\n5990000011", "19999999936-", "TCKN19999999936", "T.C.19999999936",
 	} {
 		entity := parseMASAKRow(t, `1;CEMAL NUMUNE;;"`+cell+`";;;`)
 
@@ -105,4 +106,16 @@ func TestMASAKWorkbookHeaderMayFollowATitle(t *testing.T) {
 	files := listfile.Files{"a.xlsx": lo.Must(workbook.WriteToBuffer()).Bytes()}
 
 	assert.Equal(t, "CEMAL NUMUNE", parseOnlyEntity(t, api.SanctionsListMasak, files).Name)
+}
+
+func TestMASAKWorkbookKeepsTheDigitsOfANumericCell(t *testing.T) {
+	for _, number := range []int{19999999936, 202000000123} {
+		workbook := excelize.NewFile()
+		require.NoError(t, workbook.SetSheetRow("Sheet1", "A1", &[]any{"AD-SOYAD/ÜNVANI", "TCKN", "DOĞUM TARİHİ"}))
+		require.NoError(t, workbook.SetSheetRow("Sheet1", "A2", &[]any{"CEMAL NUMUNE", number}))
+		require.NoError(t, workbook.SetCellStyle("Sheet1", "B2", "B2", lo.Must(workbook.NewStyle(&excelize.Style{Font: &excelize.Font{Bold: true}}))))
+		files := listfile.Files{"a.xlsx": lo.Must(workbook.WriteToBuffer()).Bytes()}
+
+		assert.Equal(t, []api.SanctionsIdentifier{{Value: strconv.Itoa(number)}}, parseOnlyEntity(t, api.SanctionsListMasak, files).Identifiers)
+	}
 }

@@ -53,8 +53,8 @@ var ofacTypes = map[string]api.SanctionsEntityType{
 }
 
 var (
-	ofacNumberLabel = regexp.MustCompile(
-		`^[^:\d]*(?:Number|No\.?|#|ID|Passport|Code|Card|License|Identification|Identidad|RFC|SSN|FEIN|MMSI|(?:[A-Z]\.){3,})(?: \([A-Za-z]+\))? `)
+	ofacNumberLabel = regexp.MustCompile(`^[^:\d]*(?:[Nn]umber|No\.?|#|ID|Passport|Code|Card|License|Certificate|Registration|Pattern|` +
+		`Identification|Identidad|electoral|Nacional|Tributaria|RFC|RTN|SSN|FEIN|MMSI|(?:[A-Z]\.){3,})(?: \([A-Za-z]+\))? `)
 	ofacOtherLabel   = regexp.MustCompile(`^(?:Phone|Telephone|Fax|Chinese Commercial)`)
 	ofacNumberSuffix = regexp.MustCompile(` (?:\(|issued|expires).*`)
 )

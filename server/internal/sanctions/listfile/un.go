@@ -3,12 +3,19 @@ package listfile
 import (
 	"encoding/xml"
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 
 	"github.com/samber/lo"
 
 	"miyar.app/server/internal/api"
+)
+
+// The list has the birth year and passport of some aliases, and every registry number, only in notes.
+var (
+	unNoteBirthYear = regexp.MustCompile(`(?:born in|DP?OB)[\s:-]+(\d{4})\b`)
+	unNoteNumber    = regexp.MustCompile(`(?i:passport|registration|IMO)\s+(?i:number|no\.):?\s+((?:[A-Z]{1,3} )?\S+)`)
 )
 
 type unList struct {
@@ -36,8 +43,11 @@ type unEntry struct {
 }
 
 type unAlias struct {
-	Name    string `xml:"ALIAS_NAME"`
-	Quality string `xml:"QUALITY"`
+	// Names holds one name, or several separated by semicolons.
+	Names     string `xml:"ALIAS_NAME"`
+	Quality   string `xml:"QUALITY"`
+	BirthDate string `xml:"DATE_OF_BIRTH"`
+	Note      string `xml:"NOTE"`
 }
 
 type unAddress struct {
@@ -52,6 +62,7 @@ type unBirthDate struct {
 	Year     string `xml:"YEAR"`
 	FromYear string `xml:"FROM_YEAR"`
 	ToYear   string `xml:"TO_YEAR"`
+	Note     string `xml:"NOTE"`
 }
 
 type unDocument struct {
@@ -88,22 +99,36 @@ func (e unEntry) buildEntity(entityType api.SanctionsEntityType) *api.SanctionsE
 		Programs:      []string{e.Program},
 		Remarks:       e.Comments,
 	}
-	for _, alias := range slices.Concat(e.IndividualAliases, e.EntityAliases) {
-		if alias.Quality == "Low" {
-			entity.WeakAliases = append(entity.WeakAliases, alias.Name)
-		} else {
-			entity.Aliases = append(entity.Aliases, alias.Name)
-		}
-	}
 	for _, address := range slices.Concat(e.IndividualAddresses, e.EntityAddresses) {
 		entity.Addresses = append(entity.Addresses, newAddress(address.Country, address.Street, address.City, address.Province))
 	}
 	for _, birth := range e.BirthDates {
 		text := lo.CoalesceOrEmpty(birth.Date, birth.Year, birth.FromYear+"-"+birth.ToYear)
-		entity.BirthDates = append(entity.BirthDates, extractBirthDates(text)...)
+		entity.BirthDates = append(entity.BirthDates, extractBirthDates(joinParts(text, birth.Note))...)
 	}
 	for _, document := range e.Documents {
 		entity.Identifiers = append(entity.Identifiers, extractIdentifiers(document.Number, document.Country)...)
 	}
+	entity.Identifiers = append(entity.Identifiers, extractIdentifiers(joinSubmatches(unNoteNumber, e.Comments), "")...)
+	for _, alias := range slices.Concat(e.IndividualAliases, e.EntityAliases) {
+		applyUNAlias(entity, alias)
+	}
 	return entity
+}
+
+// applyUNAlias adds the alias's own birth date too. Without it, screening would rule out a customer
+// who shows that false identity, as born in another year.
+func applyUNAlias(entity *api.SanctionsEntity, alias unAlias) {
+	if names := strings.Split(alias.Names, ";"); alias.Quality == "Low" {
+		entity.WeakAliases = append(entity.WeakAliases, names...)
+	} else {
+		entity.Aliases = append(entity.Aliases, names...)
+	}
+	entity.BirthDates = append(entity.BirthDates, extractBirthDates(joinParts(alias.BirthDate, joinSubmatches(unNoteBirthYear, alias.Note)))...)
+	entity.Identifiers = append(entity.Identifiers, extractIdentifiers(joinSubmatches(unNoteNumber, alias.Note), "")...)
+}
+
+// joinSubmatches joins the first group of each match of pattern with commas.
+func joinSubmatches(pattern *regexp.Regexp, text string) string {
+	return joinParts(lo.Map(pattern.FindAllStringSubmatch(text, -1), func(groups []string, _ int) string { return groups[1] })...)
 }
