@@ -53,7 +53,7 @@ export function createApiClient(httpClient: AxiosInstance): ApiClient {
           headers: isUpload ? { 'Content-Type': 'application/octet-stream' } : {},
           // React Native's XMLHttpRequest converts bytes to Base64 on the JavaScript thread. Other
           // requests keep it, because on Android Expo's fetch returns a truncated body as complete.
-          adapter: isUpload ? 'fetch' : 'xhr',
+          adapter: isUpload ? 'fetch' : undefined,
           responseType,
           signal,
           timeout: timeoutMs ?? (isUpload || isDownload ? FILE_TIMEOUT_MS : JSON_TIMEOUT_MS),
