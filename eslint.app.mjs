@@ -35,6 +35,16 @@ const features = {
   message: 'Shared code must not depend on a feature.',
 };
 
+const missingHermesBuiltins = [
+  { property: 'toSorted' },
+  { property: 'toBase64' },
+  { object: 'Uint8Array', property: 'fromBase64' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((builtin) => ({ ...builtin, message: 'Hermes does not implement it.' }));
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -72,6 +82,12 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    // Node and Chromium have these built-ins, so no test would fail.
+    files: [`${SOURCE}/**/*.{ts,tsx}`, 'packages/*/src/**/*.ts'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: { 'no-restricted-properties': ['error', ...missingHermesBuiltins] },
   },
   restrictImports(['dev/mobile/**/*.{ts,tsx}'], [nativeAdapters]),
   restrictImports([`${SOURCE}/**/*.{ts,tsx}`], [...productPatterns, features]),
