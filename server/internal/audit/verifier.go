@@ -8,7 +8,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"github.com/sourcegraph/conc/iter"
 
 	"miyar.app/server/internal/audit/store"
 	"miyar.app/server/internal/database"
@@ -58,9 +57,6 @@ func (v chainVerifier) verifyPage(ctx context.Context, start chainPosition) (cha
 	if len(batches) == 0 && !v.isAtHead(start) {
 		return start, fmt.Errorf("%w: no batch continues batch %d", ErrAltered, start.BatchNumber)
 	}
-	if err := v.verifySignatures(batches); err != nil {
-		return start, err
-	}
 	events, err := v.queries.ListEventsByID(ctx, lo.FlatMap(batches, func(batch store.AuditBatch, _ int) []int64 { return batch.EventIds }))
 	if err != nil {
 		return start, err
@@ -69,24 +65,18 @@ func (v chainVerifier) verifyPage(ctx context.Context, start chainPosition) (cha
 
 	end := start
 	for _, batch := range batches {
-		if end, err = verifyDigest(end, batch, eventsByID); err != nil {
+		if end, err = v.verifyBatch(end, batch, eventsByID); err != nil {
 			return start, err
 		}
 	}
 	return end, v.verifyNoEventWasAdded(ctx, start, end)
 }
 
-// verifySignatures uses every core, because signatures are most of the work when batches are small.
-func (v chainVerifier) verifySignatures(batches []store.AuditBatch) error {
-	areAuthentic := iter.Map(batches, func(batch *store.AuditBatch) bool { return convertBatch(*batch).IsAuthentic(v.publicKeys) })
-	if index := slices.Index(areAuthentic, false); index >= 0 {
-		return fmt.Errorf("%w: batch %d has an invalid signature", ErrAltered, batches[index].BatchNumber)
+// verifyBatch returns the position after a batch that follows start.
+func (v chainVerifier) verifyBatch(start chainPosition, batch store.AuditBatch, eventsByID map[int64]store.AuditEvent) (chainPosition, error) {
+	if !convertBatch(batch).IsAuthentic(v.publicKeys) {
+		return start, fmt.Errorf("%w: batch %d has an invalid signature", ErrAltered, batch.BatchNumber)
 	}
-	return nil
-}
-
-// verifyDigest returns the position after a batch that follows start.
-func verifyDigest(start chainPosition, batch store.AuditBatch, eventsByID map[int64]store.AuditEvent) (chainPosition, error) {
 	events := lo.FilterMap(slices.Sorted(slices.Values(batch.EventIds)), func(id int64, _ int) (store.AuditEvent, bool) {
 		event, exists := eventsByID[id]
 		return event, exists
