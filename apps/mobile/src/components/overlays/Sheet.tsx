@@ -18,6 +18,12 @@ import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { IsInSheetContext } from '../inputs/BareInput';
 import { useBottomPadding } from '../screens/useBottomPadding';
+import { useScrollDivider } from '../screens/useScrollDivider';
+
+const HANDLE_HEIGHT = 20;
+
+// The header does not scroll, so a long name must leave room for the body.
+const MAX_HEADER_TEXT_LINES = 3;
 
 const animationConfigs = { duration: durationsMs.regular };
 
@@ -26,6 +32,7 @@ export interface SheetProps {
   /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
   readonly onClose: () => void;
   readonly title: string;
+  /** A line that stays fixed with the title. A longer explanation belongs in the body. */
   readonly subtitle?: string;
   /** A large `IconTile` before the title. */
   readonly leading?: ReactNode;
@@ -34,8 +41,8 @@ export interface SheetProps {
 }
 
 /**
- * A bottom sheet that is as tall as its content and scrolls beyond the screen's height. The content
- * is rendered in a portal, so a context that the screen provides does not reach it.
+ * A bottom sheet that is as tall as its content. Beyond the screen's height, its body scrolls below
+ * a fixed header. It is rendered in a portal, so a context that the screen provides does not reach it.
  */
 export function Sheet(props: PropsWithChildren<SheetProps>) {
   const { isOpen, onClose, isContentDraggable = true } = props;
@@ -46,6 +53,12 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
   // The last open content stays during the closing animation, when its data may already be gone.
   const [contentProps, setContentProps] = useState(props);
   if (isOpen && contentProps !== props) setContentProps(props);
+
+  // The library's dynamic sizing measures only the scroll view, so it is used until the first layout.
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [bodyHeight, setBodyHeight] = useState<number>();
+  const snapPoints =
+    bodyHeight === undefined ? undefined : [Math.ceil(HANDLE_HEIGHT + headerHeight + bodyHeight)];
 
   useAndroidBack(isOpen, onClose);
 
@@ -58,6 +71,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
   }, [isOpen]);
 
   function handleDismiss() {
+    setBodyHeight(undefined);
     // The library also reports a dismissal that `isOpen` requested.
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -77,14 +91,23 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       enableContentPanningGesture={isContentDraggable}
+      enableDynamicSizing={snapPoints === undefined}
+      snapPoints={snapPoints}
       keyboardBlurBehavior="restore"
       stackBehavior="push"
       topInset={insets.top + 16}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SheetContent {...contentProps} />
-      </BottomSheetScrollView>
+      <SheetContent
+        {...contentProps}
+        onHeaderHeightChange={setHeaderHeight}
+        onBodyHeightChange={setBodyHeight}
+      />
     </BottomSheetModal>
   );
+}
+
+interface SheetContentProps extends PropsWithChildren<SheetProps> {
+  readonly onHeaderHeightChange: (height: number) => void;
+  readonly onBodyHeightChange: (height: number) => void;
 }
 
 function SheetContent({
@@ -92,25 +115,33 @@ function SheetContent({
   subtitle,
   leading,
   onClose,
+  onHeaderHeightChange,
+  onBodyHeightChange,
   children,
-}: PropsWithChildren<SheetProps>) {
+}: SheetContentProps) {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
+  const { divider, handleScroll } = useScrollDivider();
   return (
     <View
       role="dialog"
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onClose}
-      className="gap-4 px-4 pt-1"
-      style={{ paddingBottom }}>
-      <View className="flex-row items-center gap-3">
+      className="shrink">
+      <View
+        className="flex-row items-center gap-3 px-4 pb-2 pt-1"
+        onLayout={({ nativeEvent }) => onHeaderHeightChange(nativeEvent.layout.height)}>
         {leading}
         <View className="flex-1">
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" numberOfLines={MAX_HEADER_TEXT_LINES}>
             {title}
           </Text>
-          {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
+          {subtitle !== undefined && (
+            <Text color="textSecondary" numberOfLines={MAX_HEADER_TEXT_LINES}>
+              {subtitle}
+            </Text>
+          )}
         </View>
         <IconButton
           icon={X}
@@ -120,7 +151,17 @@ function SheetContent({
           className="-mr-2 self-start"
         />
       </View>
-      <IsInSheetContext value>{children}</IsInSheetContext>
+      <View className="shrink">
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={(_width, height) => onBodyHeightChange(height)}
+          onScroll={handleScroll}>
+          <View className="gap-4 px-4 pt-2" style={{ paddingBottom }}>
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </View>
+        </BottomSheetScrollView>
+        {divider}
+      </View>
     </View>
   );
 }
@@ -147,7 +188,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
 
 function SheetHandle() {
   return (
-    <View className="items-center py-2">
+    <View className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}>
       <View className="h-1 w-9 rounded-full bg-border" />
     </View>
   );

@@ -75,11 +75,8 @@ export function BeneficialOwnersSection({ contactId, owners }: BeneficialOwnersS
         variant="dashed"
         onPress={sheet.open}
       />
-      <Sheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={t('compliance.owners.add')}
-        subtitle={t('compliance.owners.definition')}>
+      <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={t('compliance.owners.add')}>
+        <Text color="textSecondary">{t('compliance.owners.definition')}</Text>
         <TextField
           control={control}
           name="name"

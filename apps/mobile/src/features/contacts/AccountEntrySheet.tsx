@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { router } from 'expo-router';
 
 import { api, invalidateResources, type AccountEntry } from '@/api';
-import { Button, RowGroup, Sheet, ValueRow } from '@/components';
+import { Button, RowGroup, Sheet, Text, ValueRow } from '@/components';
 import { requestConfirmation, showToast } from '@/feedback';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
@@ -23,8 +23,7 @@ export function AccountEntrySheet({ entry, onClose }: AccountEntrySheetProps) {
     <Sheet
       isOpen={entry !== undefined}
       onClose={onClose}
-      title={entry ? getEntryTitle(entry, t) : ''}
-      subtitle={entry?.note}>
+      title={entry ? getEntryTitle(entry, t) : ''}>
       {entry && <EntryDetails entry={entry} onClose={onClose} />}
     </Sheet>
   );
@@ -58,6 +57,7 @@ function EntryDetails({ entry, onClose }: Required<AccountEntrySheetProps>) {
 
   return (
     <>
+      {entry.note !== undefined && <Text color="textSecondary">{entry.note}</Text>}
       <RowGroup>
         <ValueRow
           label={t('contacts.transaction.amount')}

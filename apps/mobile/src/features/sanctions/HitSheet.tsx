@@ -56,6 +56,7 @@ function EntityDetails({ entity }: { readonly entity: SanctionsEntity }) {
     { name: 'programs', values: entity.programs },
   ] as const;
   const longFields = [
+    { name: 'name', values: [entity.name] },
     { name: 'aliases', values: [...entity.aliases, ...entity.weak_aliases] },
     {
       name: 'addresses',

@@ -74,6 +74,7 @@ export const en = {
     nationalities: 'Nationality',
     identifiers: 'Numbers',
     programs: 'Sanction',
+    name: 'Listed name',
     aliases: 'Other names',
     addresses: 'Addresses',
     remarks: 'Remarks',

@@ -76,6 +76,7 @@ export const tr: typeof en = {
     nationalities: 'Uyruk',
     identifiers: 'Numaralar',
     programs: 'Yaptırım',
+    name: 'Listedeki adı',
     aliases: 'Diğer adları',
     addresses: 'Adresler',
     remarks: 'Açıklama',
