@@ -26,6 +26,10 @@ interface RowContentProps {
 
 interface RowProps extends RowContentProps, Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   readonly trailing?: ReactNode;
+  /** Ends the title's line. Unlike `trailing`, it leaves the subtitle its full width. */
+  readonly titleTrailing?: ReactNode;
+  /** Ends the subtitle's line, or moves below a subtitle that needs the width. */
+  readonly subtitleTrailing?: ReactNode;
   /** A control with its own press handler. It is rendered outside the row's touch target. */
   readonly action?: ReactNode;
   readonly onPress?: PressHandler;
@@ -41,6 +45,8 @@ export function Row({
   tone,
   leading,
   trailing,
+  titleTrailing,
+  subtitleTrailing,
   action,
   onPress,
   isDisabled,
@@ -51,14 +57,20 @@ export function Row({
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View className="flex-1">
-        <Text weight="medium" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+        <View className="flex-row items-start gap-2">
+          <Text weight="medium" color={titleColor} className="flex-1">
+            {title}
           </Text>
-        ) : null}
+          {titleTrailing}
+        </View>
+        <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary" className="max-w-full grow">
+              {subtitle}
+            </Text>
+          ) : null}
+          {subtitleTrailing}
+        </View>
       </View>
       {trailing}
     </>

@@ -1,5 +1,4 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { View } from 'react-native';
 
 import type { AccountEntry } from '@/api';
 import { IconTile, Row, Tag, Text } from '@/components';
@@ -32,17 +31,15 @@ export function AccountEntryRow({ entry, onPress }: AccountEntryRowProps) {
       }
       title={getEntryTitle(entry, t)}
       subtitle={[method ?? entry.document_number, entry.note].filter(Boolean).join(' · ')}
-      trailing={
-        <View className="items-end">
-          <Text weight="medium">{formatMoney(amount)}</Text>
-          {entry.is_reversed ? (
-            <Tag label={t('contacts.account.reversed')} />
-          ) : (
-            <Text variant="caption" color="textSecondary">
-              {t(side === 'debtor' ? 'contacts.account.debit' : 'contacts.account.credit')}
-            </Text>
-          )}
-        </View>
+      titleTrailing={<Text weight="medium">{formatMoney(amount)}</Text>}
+      subtitleTrailing={
+        entry.is_reversed ? (
+          <Tag label={t('contacts.account.reversed')} />
+        ) : (
+          <Text variant="caption" color="textSecondary">
+            {t(side === 'debtor' ? 'contacts.account.debit' : 'contacts.account.credit')}
+          </Text>
+        )
       }
       onPress={onPress}
     />

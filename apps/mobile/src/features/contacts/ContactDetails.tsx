@@ -24,6 +24,9 @@ import { useIsManager } from '@/session';
 
 import { RegistrationCheck } from './RegistrationCheck';
 
+// Makes an e-mail address that does not fit wrap before its domain.
+const ZERO_WIDTH_SPACE = '\u200B';
+
 export function ContactDetails({ contact }: { readonly contact: Contact }) {
   const { t } = useTranslation();
   const isManager = useIsManager();
@@ -77,7 +80,7 @@ export function ContactDetails({ contact }: { readonly contact: Contact }) {
         {email !== undefined && (
           <ActionableValue
             label={t('contacts.fields.email')}
-            value={email}
+            value={email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
             icon={Mail}
             onPress={() => Linking.openURL(`mailto:${email}`)}
           />

@@ -91,3 +91,12 @@ test('needs a connection for the registration check', async () => {
   expect(screen.getByRole('button', { name: 'Query e-invoice registration' })).toBeDisabled();
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
 });
+
+test('an e-mail address can wrap before its domain', async () => {
+  mockApi('get', '/contacts/{id}', { ...contact, email: 'muhasebe@altinbasak.example' });
+  const { user } = await renderScreen(<ContactScreen />, { params });
+
+  await user.press(await screen.findByRole('radio', { name: 'Details' }));
+
+  expect(screen.getByText('muhasebe\u200B@altinbasak.example')).toBeOnTheScreen();
+});

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { Contact } from '@/api';
 import { Avatar, IconButton, PagedList, Row, SearchInput, StackScreen, Text } from '@/components';
@@ -56,14 +55,12 @@ function ContactRow({ contact }: { readonly contact: Contact }) {
       leading={<Avatar name={contact.name} />}
       title={contact.name}
       subtitle={<TaxIdText taxId={contact.tax_id} />}
-      trailing={
+      titleTrailing={side !== 'settled' && <Text weight="medium">{formatMoney(amount)}</Text>}
+      subtitleTrailing={
         side !== 'settled' && (
-          <View className="items-end">
-            <Text weight="medium">{formatMoney(amount)}</Text>
-            <Text variant="caption" color={side === 'debtor' ? 'warning' : 'textSecondary'}>
-              {t(`contacts.balanceSides.${side}`)}
-            </Text>
-          </View>
+          <Text variant="caption" color={side === 'debtor' ? 'warning' : 'textSecondary'}>
+            {t(`contacts.balanceSides.${side}`)}
+          </Text>
         )
       }
       onPress={() => {

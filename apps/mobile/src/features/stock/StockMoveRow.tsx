@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import { View } from 'react-native';
 
 import type { ProductUnit, StockMove } from '@/api';
 import { IconTile, Row, Text } from '@/components';
@@ -37,17 +36,17 @@ export function StockMoveRow({ move, unit }: StockMoveRowProps) {
           ? undefined
           : () => router.navigate(`/documents/${move.document_id}`)
       }
-      trailing={
-        <View className="items-end">
-          <Text weight="medium" color={isIncoming ? 'success' : 'textPrimary'}>
-            {formatQuantity(getStockChange(move), unit, { isSigned: true })}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t('stock.moves.resultingStock', {
-              quantity: formatBareQuantity(move.resulting_stock, unit),
-            })}
-          </Text>
-        </View>
+      titleTrailing={
+        <Text weight="medium" color={isIncoming ? 'success' : 'textPrimary'}>
+          {formatQuantity(getStockChange(move), unit, { isSigned: true })}
+        </Text>
+      }
+      subtitleTrailing={
+        <Text variant="caption" color="textSecondary">
+          {t('stock.moves.resultingStock', {
+            quantity: formatBareQuantity(move.resulting_stock, unit),
+          })}
+        </Text>
       }
     />
   );

@@ -108,7 +108,7 @@ function ProgressRow({ row }: { readonly row: DocumentListItem }) {
       <Row
         title={row.party_name}
         subtitle={[formatMoney(row.total_amount), row.number].filter(Boolean).join(' · ')}
-        trailing={<StatusTag state={row} />}
+        titleTrailing={<StatusTag state={row} />}
         onPress={() => openDocument(row.id)}
       />
       {row.status === 'failed' && (
