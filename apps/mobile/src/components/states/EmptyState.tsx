@@ -8,6 +8,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { hasErrorCode } from '@/api';
 import { useTranslation } from '@/i18n';
+import { goBack } from '@/navigation';
 import type { Tone } from '@/theme';
 
 import { Text } from '../content/Text';
@@ -103,7 +104,9 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
       title={t('common.loadFailed')}
       message={translateError(error)}
       secondaryAction={
-        canRetry ? { label: t('common.retry'), icon: RefreshCw, onPress: onRetry } : undefined
+        canRetry
+          ? { label: t('common.retry'), icon: RefreshCw, onPress: onRetry }
+          : { label: t('common.goBack'), onPress: goBack }
       }
     />
   );

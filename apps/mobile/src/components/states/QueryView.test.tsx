@@ -23,3 +23,12 @@ test('replaces loaded data when the server reports that it is gone', async () =>
   expect(screen.queryByText('Ayşe')).toBeNull();
   expect(screen.getByText(/was not found/)).toBeOnTheScreen();
 });
+
+test.each([
+  ['not_found', 404],
+  ['manager_required', 403],
+] as const)('offers to go back after %s', async (code, status) => {
+  await renderFailedRefetch(new ApiError(code, { status }));
+
+  expect(screen.getByRole('button')).toHaveAccessibleName('Go back');
+});

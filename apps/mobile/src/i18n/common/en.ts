@@ -12,6 +12,7 @@ export const en = {
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  goBack: 'Go back',
   hide: 'Hide',
   loading: 'Loading',
   more: 'More',

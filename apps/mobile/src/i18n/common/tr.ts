@@ -14,6 +14,7 @@ export const tr: typeof en = {
   delete: 'Sil',
   done: 'Tamam',
   edit: 'Düzenle',
+  goBack: 'Geri dön',
   hide: 'Gizle',
   loading: 'Yükleniyor',
   more: 'Diğer işlemler',

@@ -15,7 +15,7 @@ export const tr: typeof en = {
   cashLimit: {
     title: 'Nakit sınırı aşılıyor',
     message:
-      'Bu müşteriyle bugünkü nakit toplamı {{total}} oluyor. Sınır olan {{limit}} aşılırsa ödeme banka ya da kartla yapılmalıdır; yoksa iki tarafa da ceza kesilebilir.',
+      'Bu müşteriyle bugünkü nakit toplamı {{total}} oluyor. {{limit}} üzerindeki ödemeler banka ya da kartla yapılmalıdır; yoksa iki tarafa da ceza kesilebilir.',
     action: 'Yine de kes',
     saveAction: 'Yine de kaydet',
   },

@@ -41,6 +41,12 @@ test('an unknown outcome names the access key that blocks it', async () => {
   expect(screen.getByText(/did not accept the access key/)).toBeVisible();
 });
 
+test('a rejected access key says where to replace it', async () => {
+  await renderDocument({ ...timedOutInvoice, failure_code: 'integrator_credentials_rejected' });
+
+  expect(screen.getByText(/enter a new key in Menu, under Integrations/)).toBeVisible();
+});
+
 test('a document that the server retries warns against creating it again', async () => {
   await renderDocument(
     buildDraft({

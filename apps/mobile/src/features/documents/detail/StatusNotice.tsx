@@ -1,4 +1,4 @@
-import { ApiError, type Document } from '@/api';
+import { ApiError, type Document, type ErrorCode } from '@/api';
 import { Notice } from '@/components';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
@@ -11,6 +11,13 @@ export function StatusNotice({ record }: { readonly record: Document }) {
   const { formatDateTime } = useFormatter();
   const status = getDisplayStatus(record);
 
+  function describeFailure(code: ErrorCode): string {
+    const message = translateError(new ApiError(code));
+    return code === 'integrator_credentials_rejected'
+      ? `${message} ${t('documents.notices.replaceKey')}`
+      : message;
+  }
+
   function appendReason(message: string): string {
     const reason = record.integrator_message;
     return reason === undefined
@@ -19,17 +26,18 @@ export function StatusNotice({ record }: { readonly record: Document }) {
   }
 
   if (record.send_state === 'unknown') {
-    // Any other cause, such as a rejected access key, needs a manager's action.
-    const cause =
-      record.failure_code && record.failure_code !== 'integrator_unreachable'
-        ? `\n${translateError(new ApiError(record.failure_code))}`
-        : '';
     return (
-      <Notice
-        tone="warning"
-        title={t('documents.notices.unknownTitle')}
-        message={t('documents.notices.unknown') + cause}
-      />
+      <>
+        {/* Any other cause, such as a rejected access key, needs a manager's action. */}
+        {record.failure_code && record.failure_code !== 'integrator_unreachable' && (
+          <Notice tone="error" message={describeFailure(record.failure_code)} />
+        )}
+        <Notice
+          tone="warning"
+          title={t('documents.notices.unknownTitle')}
+          message={t('documents.notices.unknown')}
+        />
+      </>
     );
   }
   if (record.retry_deadline !== undefined) {
@@ -48,7 +56,7 @@ export function StatusNotice({ record }: { readonly record: Document }) {
       <Notice
         tone="error"
         title={t('documents.notices.failedTitle')}
-        message={appendReason(translateError(new ApiError(record.failure_code)))}
+        message={appendReason(describeFailure(record.failure_code))}
       />
     );
   }

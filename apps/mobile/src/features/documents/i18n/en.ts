@@ -181,6 +181,7 @@ export const en = {
     unknownTitle: 'Mysoft did not answer in time',
     unknown:
       'The document may have been issued, so do not create another. It completes by itself when Mysoft answers, and Retry is safe.',
+    replaceKey: 'A manager can enter a new key in Menu, under Integrations.',
     integratorReason: 'Reason given: {{reason}}',
     cancelledTitle: 'Cancelled on {{time}}',
     cancelledElsewhere: 'It was cancelled or rejected outside the app.',

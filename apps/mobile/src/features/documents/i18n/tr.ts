@@ -183,6 +183,7 @@ export const tr: typeof en = {
     unknownTitle: 'Mysoft zamanında yanıt vermedi',
     unknown:
       'Belge kesilmiş olabilir; yenisini oluşturmayın. Mysoft yanıt verince kendiliğinden tamamlanır. Yeniden denemek güvenlidir.',
+    replaceKey: 'Yönetici, Menü’deki Entegrasyonlar’dan yeni anahtar girebilir.',
     integratorReason: 'Gerekçe: {{reason}}',
     cancelledTitle: 'İptal tarihi: {{time}}',
     cancelledElsewhere: 'Belge uygulama dışında iptal edildi veya reddedildi.',

@@ -23,7 +23,7 @@ export const tr: typeof en = {
   },
   erasure: {
     action: 'Kaydı imha et',
-    title: 'Kalıcı olarak imha edilsin mi?',
+    title: 'Kayıt kalıcı olarak imha edilsin mi?',
     message:
       '{{name}} adlı müşterinin kimlik bilgileri, görüntüleri ve imzası yok edilir; geri getirilemez. Cari kartı ve kesilmiş belgeler kalır.',
     confirm: 'İmha et',

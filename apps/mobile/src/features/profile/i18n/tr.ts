@@ -23,7 +23,7 @@ export const tr: typeof en = {
     account: {
       title: 'Sizin verileriniz',
       message:
-        'İşletmeniz adınızı, numaranızı, telefon modelinizi ve Miyar’daki işlemlerinizin kaydını tutar.',
+        'İşletmeniz; adınızı, numaranızı, telefon modelinizi ve Miyar’daki işlemlerinizin kaydını tutar.',
     },
   },
   errors: {

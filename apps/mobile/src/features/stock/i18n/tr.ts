@@ -17,8 +17,7 @@ export const tr: typeof en = {
   karat: '{{karat}} ayar',
   empty: {
     title: 'Henüz ürün yok',
-    message:
-      'Sık kullanılan ayarlar, sarrafiye ve külçelerle başlayın. Sonradan düzenleyebilirsiniz.',
+    message: 'Sık satılan takı, sarrafiye ve külçelerle başlayın. Sonradan düzenleyebilirsiniz.',
   },
   sections: {
     negative: 'Eksi stok',
