@@ -13,12 +13,6 @@ test('Home', async ({ app, page, t, saveScreenshot }) => {
   await saveScreenshot('home-branches');
 });
 
-test('Home of staff with one branch', async ({ app, organisation, page, saveScreenshot }) => {
-  await app.open('/', organisation.staff);
-  await page.getByText('Ana hesap').waitFor();
-  await saveScreenshot('home-staff');
-});
-
 test.describe('A hotel', () => {
   test.use({ organisationOptions: { sector: 'lodging', branch_count: 1 } });
 

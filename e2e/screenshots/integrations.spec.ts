@@ -55,8 +55,13 @@ test('Mysoft', async ({ app, page, t, saveScreenshot }) => {
   await app.open('/integrations');
   await pressButton(page, t('integrator.connect'));
   await page.getByLabel(t('integrator.clientId')).fill('ornek-kuyumculuk');
-  await page.getByLabel(t('integrator.clientSecret')).fill('deneme');
+  await page.getByLabel(t('integrator.clientSecret')).fill('wrong-secret');
   await saveScreenshot('integrations-mysoft-key');
+  await pressButton(page, t('integrations.checkAndConnect'));
+  await page.getByText(t('integrator.errors.integrator_credentials_rejected')).waitFor();
+  await saveScreenshot('integrations-mysoft-key-rejected');
+
+  await page.getByLabel(t('integrator.clientSecret')).fill('deneme');
   await pressButton(page, t('integrations.checkAndConnect'));
   await page.getByText(t('integrator.connectedAt')).scrollIntoViewIfNeeded();
   await saveScreenshot('integrations-mysoft-connected');

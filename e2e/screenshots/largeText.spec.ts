@@ -1,8 +1,10 @@
+import { getButton, pressButton, pressButtonContaining } from '../support/buttons';
 import { fillDocument } from '../support/documents';
 import { test } from '../support/screenshotFixtures';
 import { Wizard } from '../support/Wizard';
 
-// A browser has no system text size. Unlike a phone, this rule ignores `maxFontSizeMultiplier`.
+// A browser has no system text size. Unlike a phone, this rule ignores `maxFontSizeMultiplier` and
+// leaves `fontScale` at 1, so layouts that depend on either keep their regular form.
 const LARGE_TEXT_STYLE = '[dir="auto"], input, textarea { zoom: 1.3 }';
 
 test.beforeEach(async ({ app, page }) => {
@@ -56,4 +58,41 @@ test('an invoice at 130% text size', async ({ page, t, saveScreenshot }) => {
     .filter({ visible: true })
     .waitFor();
   await saveScreenshot('large-text-invoice-preview');
+});
+
+test('a document at 130% text size', async ({ page, t, saveScreenshot }) => {
+  await page.getByRole('tab', { name: t('documents.title') }).click();
+  await pressButtonContaining(page, 'Elif Uğurlu');
+  await getButton(page, t('documents.sharePdf')).waitFor();
+  await saveScreenshot('large-text-document');
+  await getButton(page, t('documents.cancellation.action')).scrollIntoViewIfNeeded();
+  await saveScreenshot('large-text-document-end');
+});
+
+test('a contact at 130% text size', async ({ page, t, saveScreenshot }) => {
+  await page.getByRole('tab', { name: t('menu.title') }).click();
+  await pressButton(page, t('contacts.title'));
+  await page.getByRole('button', { name: 'Altınbaşak' }).waitFor();
+  await saveScreenshot('large-text-contacts');
+  await pressButtonContaining(page, 'Altınbaşak');
+  await page.getByText('Sipariş avansı').scrollIntoViewIfNeeded();
+  await saveScreenshot('large-text-contact-account');
+  await page.getByRole('radio', { name: t('contacts.tabs.details') }).click();
+  await page.getByText(t('contacts.fields.email')).scrollIntoViewIfNeeded();
+  await saveScreenshot('large-text-contact-details');
+});
+
+test('stock moves and series at 130% text size', async ({ page, t, saveScreenshot }) => {
+  await page.getByRole('tab', { name: t('menu.title') }).click();
+  await pressButton(page, t('series.title'));
+  await page.getByRole('button', { name: 'KPC' }).waitFor();
+  await saveScreenshot('large-text-series');
+  await pressButton(page, t('common.back'));
+
+  await pressButton(page, t('stock.title'));
+  await pressButtonContaining(page, 'Çeyrek altın');
+  await page
+    .getByText(t('stock.moves.titles.document.out'), { exact: true })
+    .scrollIntoViewIfNeeded();
+  await saveScreenshot('large-text-product');
 });

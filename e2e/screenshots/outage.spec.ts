@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { getButton } from '../support/buttons';
+import type { Document } from '@/api/schema.gen';
+
+import { getButton, pressButtonContaining } from '../support/buttons';
 import { fillDocument } from '../support/documents';
+import { apiUrl } from '../support/environment';
 import { test } from '../support/screenshotFixtures';
 
 test('Documents during a Mysoft outage', async ({ api, app, page, t, saveScreenshot }) => {
@@ -35,4 +38,21 @@ test('Documents during a Mysoft outage', async ({ api, app, page, t, saveScreens
   await scheduledRow.click();
   await getButton(page, t('common.retry')).waitFor();
   await saveScreenshot('documents-outage-detail');
+});
+
+test('A rejected access key', async ({ api, app, page, t, saveScreenshot }) => {
+  await app.open('/documents');
+  await pressButtonContaining(page, 'Elif Uğurlu');
+  await getButton(page, t('documents.sharePdf')).waitFor();
+  const id = new URL(page.url()).pathname.replace('/documents/', '');
+  const blockedInvoice: Document = {
+    ...(await api.get('/documents/{id}', { path: { id } })),
+    status: 'failed',
+    send_state: 'unknown',
+    failure_code: 'integrator_credentials_rejected',
+  };
+  await page.route(`${apiUrl}/documents/${id}`, (route) => route.fulfill({ json: blockedInvoice }));
+  await page.reload();
+  await getButton(page, t('common.retry')).waitFor();
+  await saveScreenshot('documents-detail-key-rejected');
 });

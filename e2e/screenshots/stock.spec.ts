@@ -42,6 +42,8 @@ test('Bulk stock', async ({ app, page, t, saveScreenshot }) => {
   await pressButton(page, t('common.cancel'));
   await addButton.click();
   await saveScreenshot('stock-product-picker');
+  await page.getByRole('dialog').getByRole('radio').last().scrollIntoViewIfNeeded();
+  await saveScreenshot('stock-product-picker-end');
   await page.getByRole('searchbox').fill('pırlanta');
   await page.getByText(t('common.noResults.title')).waitFor();
   await saveScreenshot('stock-product-picker-no-results');

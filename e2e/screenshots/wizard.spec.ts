@@ -1,6 +1,10 @@
+import path from 'node:path';
+
 import { pressButton } from '../support/buttons';
 import { test } from '../support/screenshotFixtures';
 import { generateCustomerPhone, Wizard } from '../support/Wizard';
+
+const HIDDEN_CAMERA_MENU_STYLE = '.dev-camera menu { opacity: 0 }';
 
 test.use({ organisationOptions: { branch_count: 3 } });
 
@@ -8,7 +12,7 @@ test('wizard', async ({ app, page, t, saveScreenshot }) => {
   const wizard = new Wizard(page, t);
   await app.open('/verifications/new');
   await app.setDevSetting('specimen', '03-hard');
-  await page.addStyleTag({ content: '.dev-camera menu { opacity: 0 }' });
+  await page.addStyleTag({ content: HIDDEN_CAMERA_MENU_STYLE });
   await saveScreenshot('wizard-start');
   await wizard.openCamera();
   await page.getByRole('button', { name: 'Specimen back' }).click();
@@ -49,6 +53,17 @@ test('wizard problems', async ({ app, page, organisation, t, saveScreenshot }) =
   await page.reload();
   await wizard.typeIdentity({ national_id: '12345678901', doc_expiry: '01012026' });
   await saveScreenshot('wizard-expired');
+});
+
+test('a covered card', async ({ app, page, t, saveScreenshot }) => {
+  await app.open('/verifications/new');
+  await page.addStyleTag({ content: HIDDEN_CAMERA_MENU_STYLE });
+  await new Wizard(page, t).openCamera();
+  await pressButton(page, 'Specimen front');
+  await page.getByRole('heading', { name: t('cardScan.back.title') }).waitFor();
+  await page.getByLabel('Photo file').setInputFiles(path.join(__dirname, 'covered-card-back.jpg'));
+  await page.getByText(t('cardScan.problems.illegible')).waitFor();
+  await saveScreenshot('wizard-camera-covered');
 });
 
 test.describe(() => {
