@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
@@ -13,9 +14,10 @@ interface SelectedValueProps {
   readonly text: string | undefined;
   readonly placeholder?: string;
   readonly error?: string;
+  readonly isDisabled?: boolean;
 }
 
-export function SelectedValue({ text, placeholder, error }: SelectedValueProps) {
+export function SelectedValue({ text, placeholder, error, isDisabled }: SelectedValueProps) {
   const { t } = useTranslation();
   return (
     <View
@@ -27,14 +29,13 @@ export function SelectedValue({ text, placeholder, error }: SelectedValueProps) 
         className="flex-1">
         {text ?? placeholder ?? t('common.select')}
       </Text>
-      <Icon icon={ChevronDown} size={18} color="textSecondary" />
+      <Icon icon={isDisabled ? Lock : ChevronDown} size={18} color="textSecondary" />
     </View>
   );
 }
 
 interface SelectBoxProps extends FieldFrameProps, SelectedValueProps {
   readonly onPress: PressHandler;
-  readonly isDisabled?: boolean;
 }
 
 /** A field that shows a selection and opens a chooser of the caller's, such as a contact search. */
@@ -51,8 +52,15 @@ export function SelectBox({
       <Pressable
         aria-label={text === undefined ? label : `${label}: ${text}`}
         onPress={onPress}
-        isDisabled={isDisabled}>
-        <SelectedValue text={text} placeholder={placeholder} error={error} />
+        isDisabled={isDisabled}
+        // A value that cannot be changed must stay readable.
+        style={isDisabled && { opacity: 1 }}>
+        <SelectedValue
+          text={text}
+          placeholder={placeholder}
+          error={error}
+          isDisabled={isDisabled}
+        />
       </Pressable>
     </FieldFrame>
   );
