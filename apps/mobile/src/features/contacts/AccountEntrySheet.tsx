@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { router } from 'expo-router';
 
 import { api, invalidateResources, type AccountEntry } from '@/api';
-import { Button, RowGroup, Sheet, Text, ValueRow } from '@/components';
+import { Button, RowGroup, Sheet, ValueRow } from '@/components';
 import { requestConfirmation, showToast } from '@/feedback';
 import { useFormatter } from '@/format';
 import { useTranslation } from '@/i18n';
@@ -57,7 +57,6 @@ function EntryDetails({ entry, onClose }: Required<AccountEntrySheetProps>) {
 
   return (
     <>
-      {entry.note !== undefined && <Text color="textSecondary">{entry.note}</Text>}
       <RowGroup>
         <ValueRow
           label={t('contacts.transaction.amount')}
@@ -79,6 +78,9 @@ function EntryDetails({ entry, onClose }: Required<AccountEntrySheetProps>) {
         <ValueRow label={t('contacts.account.date')} value={formatDateTime(entry.created_at)} />
         <ValueRow label={t('common.branch')} value={branch?.name} />
         <ValueRow label={t('contacts.account.createdBy')} value={entry.created_by_name} />
+        {entry.note !== undefined && (
+          <ValueRow label={t('contacts.transaction.note')} value={entry.note} />
+        )}
       </RowGroup>
       {entry.document_id !== undefined && (
         <Button

@@ -28,7 +28,7 @@ export const en = {
     editTitle: 'Edit branch',
     name: 'Branch name',
     hint: 'Choose who works in this branch under Users.',
-    accessRevoked: 'You no longer have access to that branch.',
+    accessRevoked: 'You no longer have access to the previous branch.',
     noStaff: 'Managers only',
     staffCount_one: '{{count}} staff member',
     staffCount_other: '{{count}} staff members',
