@@ -5,14 +5,14 @@ ORDER BY sort_key, id
 LIMIT @row_limit::integer;
 
 -- name: SearchContacts :many
--- Reads the first prefix of each group that has at most 200 rows, or else its first, which is a compound if it has any.
+-- Reads each group's only prefix, or its first with at most 200 rows, or else its first, which is a compound if it has any.
 SELECT c.* FROM contacts c
 WHERE c.id IN (
     SELECT page.contact_id FROM unnest(@prefix_groups::text[]) AS prefix_group, LATERAL (
         SELECT p.contact_id, p.sort_key FROM contact_search_prefixes p
         WHERE p.org_id = @org_id AND p.prefix = coalesce((
             SELECT listed_prefix FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix
-            WHERE NOT EXISTS (
+            WHERE listed_prefix = prefix_group OR NOT EXISTS (
                 SELECT FROM contact_search_prefixes s WHERE s.org_id = @org_id AND s.prefix = listed_prefix ORDER BY s.sort_key OFFSET 200
             )
             LIMIT 1

@@ -55,8 +55,9 @@ func ParseQuery(text string) Query {
 	compounds := lo.FilterMap(listWordCombinations(termWords), func(combination []string, _ int) (string, bool) {
 		return lo.Last(listCompounds(combination))
 	})
+	shortNameTerms := removeImpliedTerms(slices.Concat(compounds, prefixes))
 	return Query{
-		PrefixGroups: []string{strings.Join(slices.Concat(compounds, prefixes), ","), strings.Join(markAsLongName(prefixes), ",")},
+		PrefixGroups: []string{strings.Join(shortNameTerms, ","), strings.Join(markAsLongName(prefixes), ",")},
 		Patterns:     lo.Map(words, func(word string, _ int) string { return "% " + word + "%" }),
 	}
 }
@@ -89,6 +90,15 @@ func removeImpliedWords(words []string) []string {
 	slices.SortStableFunc(words, func(first, second string) int { return len(second) - len(first) })
 	return lo.Reject(words, func(word string, index int) bool {
 		return slices.ContainsFunc(words[:index], func(longerWord string) bool { return strings.HasPrefix(longerWord, word) })
+	})
+}
+
+// removeImpliedTerms drops a term such as "y" after "meh y", since it cannot have fewer rows.
+func removeImpliedTerms(terms []string) []string {
+	return lo.Reject(terms, func(term string, index int) bool {
+		return slices.ContainsFunc(terms[:index], func(earlierTerm string) bool {
+			return lo.Every(strings.Fields(earlierTerm), strings.Fields(term))
+		})
 	})
 }
 

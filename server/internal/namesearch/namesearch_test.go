@@ -17,9 +17,9 @@ func TestQueryHasTheLongestTermOfEachWordCombination(t *testing.T) {
 		"%,*":               nil,
 		"Mehmut":            {"mehmut", "*mehmut"},
 		"Meh Mehmet":        {"mehmet", "*mehmet"},
-		"Mehmet Y":          {"meh y,mehmet,y", "*mehmet,*y"},
+		"Mehmet Y":          {"meh y,mehmet", "*mehmet,*y"},
 		"Yılmaz Abdullah":   {"abdu yilm,abdullah,yilmaz", "*abdullah,*yilmaz"},
-		"Mehmet Yıldırım C": {"c meh yil,mehm yild,c yil,c meh,yildirim,mehmet,c", "*yildirim,*mehmet,*c"},
+		"Mehmet Yıldırım C": {"c meh yil,mehm yild,yildirim,mehmet", "*yildirim,*mehmet,*c"},
 		"Ali 05321234567":   {"05321234,ali", "*05321234,*ali"},
 	} {
 		assert.Equal(t, expected, namesearch.ParseQuery(text).PrefixGroups, text)
