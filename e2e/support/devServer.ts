@@ -64,12 +64,7 @@ export async function getLatestCode(phone: string): Promise<string> {
 
 /** Creates the app's typed API client with the session of `login`. */
 export function createSessionApi({ token }: Login): ApiClient {
-  const httpClient = axios.create({
-    baseURL: apiUrl,
-    proxy: false,
-    headers: { Authorization: `Bearer ${token}` },
-  });
-  // The app's client selects XMLHttpRequest, which Node does not have.
-  httpClient.interceptors.request.use((config) => ({ ...config, adapter: 'http' }));
-  return createApiClient(httpClient);
+  return createApiClient(
+    axios.create({ baseURL: apiUrl, proxy: false, headers: { Authorization: `Bearer ${token}` } })
+  );
 }
