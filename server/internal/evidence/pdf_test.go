@@ -131,26 +131,37 @@ func TestPersonalDataListsTheContactAndItsTransactions(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewInvoicingServer(t)
 	verification := server.CreateVerification()
-	movement := server.CreateBankMovement("Bilezik bedeli", "134000")
-	invoice := server.InvoiceCustomer(verification, func(request *api.NewDocument) { request.BankMovementID = &movement.ID })
+	invoice := server.InvoiceCustomer(verification)
 	server.Manager.Post("/contacts/"+invoice.ContactID.String()+"/transactions", server.PrepareCollection("500")).RequireSuccess()
 
 	text := readPersonalData(server.Manager, verification)
 
-	for _, expected := range []string{"Cari kart Ad soyad Gülşah Çetinkaya", *invoice.Number, "Tahsilat 500,00 TL", "Gelen: Bilezik bedeli"} {
+	for _, expected := range []string{"Cari kart Ad soyad Gülşah Çetinkaya", *invoice.Number, "Tahsilat 500,00 TL"} {
 		assert.Contains(t, text, expected)
 	}
 }
 
-func TestPersonalDataOmitsTheBankMovementOfAnotherPayer(t *testing.T) {
+func TestPersonalDataDescribesOnlyThePersonsOwnBankMovements(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewInvoicingServer(t)
-	verification := server.CreateVerification()
-	movement := server.CreateBankMovement("Cemal Numune bilezik bedeli", "134000")
-	server.ExecuteSQL("UPDATE bank_movements SET counterparty_tax_id = $1", fixture.GenerateNationalID(7))
-	server.InvoiceCustomer(verification, func(request *api.NewDocument) { request.BankMovementID = &movement.ID })
+	const described, undescribed = "Gelen: Bilezik bedeli", "Gelen 134.000,00 TL"
+	for name, payer := range map[string]struct{ name, taxID, expected string }{
+		"own tax ID":    {"", *fixture.NewIdentity().NationalID, described},
+		"own name":      {"GULSAH CETINKAYA", "", described},
+		"other tax ID":  {"GULSAH CETINKAYA", fixture.GenerateNationalID(7), undescribed},
+		"other name":    {"CEMAL NUMUNE", "", undescribed},
+		"unknown payer": {"", "", undescribed},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			server := apitest.NewInvoicingServer(t)
+			verification := server.CreateVerification()
+			movement := server.CreateBankMovement("Bilezik bedeli", "134000")
+			server.ExecuteSQL("UPDATE bank_movements SET counterparty_name = $1, counterparty_tax_id = $2", payer.name, payer.taxID)
+			server.InvoiceCustomer(verification, func(request *api.NewDocument) { request.BankMovementID = &movement.ID })
 
-	assert.NotContains(t, readPersonalData(server.Manager, verification), "Cemal Numune")
+			assert.Contains(t, readPersonalData(server.Manager, verification), payer.expected)
+		})
+	}
 }
 
 func TestPersonalDataNamesTheCompaniesThatThePersonOwns(t *testing.T) {

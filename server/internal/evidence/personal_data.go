@@ -48,7 +48,7 @@ func (s *Service) ExportPersonalData(ctx context.Context, actor access.Actor, id
 	if err := s.addOwnedCompanies(ctx, page, actor, identity.NationalID); err != nil {
 		return nil, fmt.Errorf("list companies of verification %s: %w", id, err)
 	}
-	if err := s.addTransactions(ctx, page, export, person, identity.NationalID); err != nil {
+	if err := s.addTransactions(ctx, page, export, person, identity); err != nil {
 		return nil, fmt.Errorf("list transactions of verification %s: %w", id, err)
 	}
 	selected := selection{branchIDs: actor.BranchIDs, period: clock.NewPeriod(nil, nil), recordIDs: person.RecordIDs}
@@ -92,7 +92,7 @@ func (s *Service) addOwnedCompanies(ctx context.Context, page pdf.Document, acto
 	return nil
 }
 
-func (s *Service) addTransactions(ctx context.Context, page pdf.Document, export export, person retention.Person, nationalID *string) error {
+func (s *Service) addTransactions(ctx context.Context, page pdf.Document, export export, person retention.Person, identity api.Identity) error {
 	queries, branchIDs := store.New(s.Pool), export.actor.BranchIDs
 	documents, err := queries.ListIssuedDocuments(ctx, person.DocumentIDs, branchIDs)
 	if err != nil {
@@ -102,13 +102,15 @@ func (s *Service) addTransactions(ctx context.Context, page pdf.Document, export
 	if err != nil {
 		return err
 	}
-	movements, err := queries.ListBankMovements(ctx, store.ListBankMovementsParams{BranchIds: branchIDs, NationalID: nationalID, DocumentIds: person.DocumentIDs})
+	movements, err := queries.ListBankMovements(ctx, store.ListBankMovementsParams{
+		BranchIds: branchIDs, NationalID: identity.NationalID, DocumentIds: person.DocumentIDs,
+	})
 	if err != nil {
 		return err
 	}
 	addDocumentTable(page, export, documents)
 	addPaymentTable(page, payments)
-	addMovementTable(page, movements)
+	addMovementTable(page, movements, identity)
 	return nil
 }
 
@@ -128,14 +130,26 @@ func addPaymentTable(page pdf.Document, payments []store.ListPaymentsRow) {
 	}
 }
 
-func addMovementTable(page pdf.Document, movements []store.ListBankMovementsRow) {
+// addMovementTable prints a description and IBAN only if they are the person's own, because someone
+// else can pay for the person's document.
+func addMovementTable(page pdf.Document, movements []store.ListBankMovementsRow, identity api.Identity) {
 	if len(movements) > 0 {
 		page.AddHeading("Banka hareketleri")
 	}
 	for _, movement := range movements {
-		description := fmt.Sprintf("%s: %s %s", lo.Ternary(movement.Amount.IsPositive(), "Gelen", "Giden"), movement.Description, movement.CounterpartyIban)
+		description := lo.Ternary(movement.Amount.IsPositive(), "Gelen", "Giden")
+		if isCounterparty(identity, movement) {
+			description += ": " + movement.Description + " " + movement.CounterpartyIban
+		}
 		addAmountRow(page, turkish.FormatDate(movement.Date), description, turkish.FormatMoney(movement.Amount))
 	}
+}
+
+func isCounterparty(identity api.Identity, movement store.ListBankMovementsRow) bool {
+	if movement.CounterpartyTaxID != "" {
+		return movement.CounterpartyTaxID == lo.FromPtr(identity.NationalID)
+	}
+	return turkish.FoldText(movement.CounterpartyName) == turkish.FoldText(formatFullName(identity))
 }
 
 func (s *Service) addOwnRecord(ctx context.Context, page pdf.Document, export export, id uuid.UUID) error {

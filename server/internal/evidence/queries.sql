@@ -28,11 +28,11 @@ WHERE contact_id = ANY(@contact_ids::uuid[]) AND branch_id = ANY(@branch_ids::uu
 ORDER BY sequence_no;
 
 -- name: ListBankMovements :many
--- Someone else can pay for the person's document, and that movement holds the payer's name and IBAN.
-SELECT m.date, m.amount, m.description, m.counterparty_iban FROM bank_accounts a
+SELECT m.date, m.amount, m.description, m.counterparty_name, m.counterparty_tax_id, m.counterparty_iban
+FROM bank_accounts a
 JOIN bank_movements m ON m.account_id = a.id
 WHERE a.branch_id = ANY(@branch_ids::uuid[])
-    AND (m.counterparty_tax_id = sqlc.narg(national_id) OR (m.counterparty_tax_id = '' AND m.document_id = ANY(@document_ids::uuid[])))
+    AND (m.counterparty_tax_id = sqlc.narg(national_id) OR m.document_id = ANY(@document_ids::uuid[]))
 ORDER BY m.date, m.sort_order;
 
 -- name: ListOwnedCompanies :many
