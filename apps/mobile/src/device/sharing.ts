@@ -12,7 +12,7 @@ export interface Download extends Omit<SharedFile, 'bytes'> {
   readonly onProgress: (byteCount: number) => void;
 }
 
-/** A file in the app's cache. It lasts until the next share, download or launch. */
+/** A file in the app's cache. It lasts until the next share, download, sign-out or launch. */
 export interface DownloadedFile {
   readonly byteCount: number;
   /** Returns the whole file if it is shorter than `byteCount`. */
@@ -27,4 +27,5 @@ export interface Sharing {
   /** Streams a response to storage, so it may exceed the phone's memory. A failure leaves no file. */
   readonly downloadFile: (download: Download) => Promise<DownloadedFile>;
   readonly shareText: (text: string) => Promise<void>;
+  readonly deleteSharedFiles: () => void;
 }

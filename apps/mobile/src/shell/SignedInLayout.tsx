@@ -1,6 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 
+import { useAdapters } from '@/device/adapters';
 import { AppLock, AppSwitcherProtection } from '@/features/appLock';
 import { ChallengePrefetch } from '@/features/chip';
 import { IssuePromptHost } from '@/features/documents';
@@ -15,6 +17,10 @@ const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function SignedInLayout() {
   const isSignedIn = useSessionStore(({ session }) => session !== null);
+  const { sharing } = useAdapters();
+
+  // This layout unmounts when the session ends.
+  useEffect(() => () => sharing.deleteSharedFiles(), [sharing]);
 
   // Screens and open sheets unmount in the render that ends the session, before they can read it.
   if (!isSignedIn) return null;

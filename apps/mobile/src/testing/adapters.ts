@@ -41,6 +41,7 @@ export function createTestAdapters(): Adapters {
       shareFile: jest.fn(() => Promise.resolve()),
       downloadFile: jest.fn(() => Promise.reject(new Error('sharing.downloadFile is not mocked'))),
       shareText: jest.fn(() => Promise.resolve()),
+      deleteSharedFiles: jest.fn(),
     },
     SheetTextInput: TextInput,
     SignaturePad: TestSignaturePad,

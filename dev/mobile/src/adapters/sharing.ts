@@ -44,4 +44,6 @@ export const sharing: Sharing = {
       mimeType: 'text/plain',
       bytes: new TextEncoder().encode(text),
     }),
+  // The app keeps no copy of a browser download.
+  deleteSharedFiles: () => undefined,
 };

@@ -10,9 +10,9 @@ const KEEP_AWAKE_TAG = 'download';
 
 /**
  * Deletes the last shared file. On Android the receiving app may still be reading it when the
- * share sheet closes, so this runs at the next share and at the next launch instead.
+ * share sheet closes, so this runs at the next share, sign-out or launch instead.
  */
-export function deleteSharedFiles(): void {
+function deleteSharedFiles(): void {
   const directory = new Directory(Paths.cache, DIRECTORY_NAME);
   if (directory.exists) directory.delete();
 }
@@ -69,4 +69,5 @@ export const sharing: Sharing = {
   async shareText(text) {
     await Share.share({ message: text });
   },
+  deleteSharedFiles,
 };

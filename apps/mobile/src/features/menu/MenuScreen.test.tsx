@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import Lock from 'lucide-react-native/icons/lock';
 
 import { setQueuedCount } from '@/api';
-import { isManager } from '@/session';
+import { isManager, signOut } from '@/session';
 import { managerProfile, renderApp, renderScreen, staffProfile } from '@/testing';
 
 import { MenuScreen } from './MenuScreen';
@@ -24,6 +24,16 @@ test('warns about unsent verifications before signing out', async () => {
   await user.press(screen.getByRole('button', { name: 'Sign out' }));
 
   expect(screen.getByText(/2 verifications have not been sent yet/)).toBeOnTheScreen();
+});
+
+test('signing out deletes the last shared file', async () => {
+  const { adapters } = await renderApp({ url: '/menu' });
+  await screen.findByRole('heading', { name: 'Menu' });
+  expect(adapters.sharing.deleteSharedFiles).not.toHaveBeenCalled();
+
+  await act(signOut);
+
+  expect(adapters.sharing.deleteSharedFiles).toHaveBeenCalledTimes(1);
 });
 
 test.each([

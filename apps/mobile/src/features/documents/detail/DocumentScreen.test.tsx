@@ -73,14 +73,13 @@ test("a rejection shows the integrator's reason", async () => {
 });
 
 test('the PDF is shared under the document number', async () => {
-  const sharing = { shareFile: jest.fn(), shareText: jest.fn(), downloadFile: jest.fn() };
   mockApi('get', '/documents/{id}/pdf', new Uint8Array([1]));
-  const { user } = await renderDocument(buildDocument(), { adapters: { sharing } });
+  const { user, adapters } = await renderDocument(buildDocument());
 
   await user.press(screen.getByRole('button', { name: 'Share PDF' }));
 
   await waitFor(() =>
-    expect(sharing.shareFile).toHaveBeenCalledWith(
+    expect(adapters.sharing.shareFile).toHaveBeenCalledWith(
       expect.objectContaining({ name: 'KPC2027000000001.pdf' })
     )
   );
