@@ -47,10 +47,13 @@ export const test = baseTest.extend<ScreenshotFixtures>({
     );
     const colorSchemes: ColorScheme[] = ['light', 'dark'];
     await use(async (name) => {
-      if (!name.endsWith('-loading')) await skeletons.first().waitFor({ state: 'detached' });
+      const isLoadingState = name.endsWith('-loading');
+      if (!isLoadingState) await skeletons.first().waitFor({ state: 'detached' });
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
       for (const colorScheme of colorSchemes) {
         await setColorScheme(page, colorScheme);
+        // A live update refetches a failed query, which shows its skeleton again.
+        if (!isLoadingState) await skeletons.first().waitFor({ state: 'detached' });
         await page.screenshot({
           animations: 'disabled',
           path: path.join(OUTPUT_DIRECTORY, `${colorScheme}-${project.name}`, `${name}.png`),
