@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/samber/lo"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 )
 
 // defaultSessionSettings apply unless the database URL has a parameter of the same name.
@@ -39,6 +40,11 @@ func Open(ctx context.Context, url string) (*pgxpool.Pool, error) {
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
 	config.ConnConfig.RuntimeParams = lo.Assign(defaultSessionSettings, config.ConnConfig.RuntimeParams)
+	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		// pgx would encode a uuid.UUID through its text form.
+		pgxuuid.Register(connection.TypeMap())
+		return nil
+	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
