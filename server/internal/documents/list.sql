@@ -30,14 +30,15 @@ FROM branches b, unnest(@doc_types::text[]) AS listed_type, unnest(@statuses::te
         )
         LIMIT 1
     ), (
-        SELECT listed_prefix FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix, LATERAL (
-            SELECT s.edited_at FROM document_search_prefixes s
-            WHERE s.branch_id = b.id AND s.doc_type = listed_type AND s.status = listed_status AND s.prefix = listed_prefix
-            ORDER BY s.edited_at DESC
-            LIMIT 32
-        ) newest
-        GROUP BY listed_prefix
-        ORDER BY max(newest.edited_at) - min(newest.edited_at) DESC
+        SELECT listed_prefix FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix
+        ORDER BY (
+            SELECT max(newest.edited_at) - min(newest.edited_at) FROM (
+                SELECT s.edited_at FROM document_search_prefixes s
+                WHERE s.branch_id = b.id AND s.doc_type = listed_type AND s.status = listed_status AND s.prefix = listed_prefix
+                ORDER BY s.edited_at DESC
+                LIMIT 32
+            ) newest
+        ) DESC
         LIMIT 1
     ))
         AND ' ' || p.search_text LIKE ALL(@patterns::text[])

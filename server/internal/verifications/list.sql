@@ -30,14 +30,15 @@ FROM branches b, unnest(@statuses::text[]) AS listed_status, unnest(@prefix_grou
         )
         LIMIT 1
     ), (
-        SELECT listed_prefix FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix, LATERAL (
-            SELECT s.created_at FROM verification_name_prefixes s
-            WHERE s.branch_id = b.id AND s.status = listed_status AND s.prefix = listed_prefix
-            ORDER BY s.created_at DESC
-            LIMIT 32
-        ) newest
-        GROUP BY listed_prefix
-        ORDER BY max(newest.created_at) - min(newest.created_at) DESC
+        SELECT listed_prefix FROM unnest(string_to_array(prefix_group, ',')) AS listed_prefix
+        ORDER BY (
+            SELECT max(newest.created_at) - min(newest.created_at) FROM (
+                SELECT s.created_at FROM verification_name_prefixes s
+                WHERE s.branch_id = b.id AND s.status = listed_status AND s.prefix = listed_prefix
+                ORDER BY s.created_at DESC
+                LIMIT 32
+            ) newest
+        ) DESC
         LIMIT 1
     ))
         AND ' ' || p.folded_name LIKE ALL(@patterns::text[])
